@@ -1,0 +1,63 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
+const expo = require("eslint-config-expo/flat");
+const globals = require("globals");
+
+// Imports run one way.
+const OPEN_TO_ALL = ["helpers", "content", "assets", "node_modules"];
+const MAY_IMPORT = {
+  navigation: ["screens", "components", "redux", "theme"],
+  screens: ["components", "redux", "device", "theme"],
+  components: ["theme"],
+  redux: ["database", "device"],
+  device: ["modules"],
+  database: [],
+  helpers: [],
+  modules: [],
+  theme: [],
+};
+const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
+  target: `./${folder}`,
+  from: ".",
+  except: [...new Set([folder, ...allowed, ...OPEN_TO_ALL])],
+  message: `${folder}/ may not import this; see docs/architecture.md.`,
+}));
+
+const TESTS = ["**/*.test.js", "testing/**"];
+
+module.exports = defineConfig([
+  globalIgnores([".expo", "build", "dist", "ios", "android"]),
+  expo,
+  {
+    rules: {
+      curly: ["error", "multi-line"],
+      eqeqeq: ["error", "smart"],
+      "no-shadow": ["error", { builtinGlobals: false }],
+      "prefer-const": "error",
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+    },
+  },
+  {
+    files: Object.keys(MAY_IMPORT).map((folder) => `${folder}/**`),
+    ignores: TESTS,
+    rules: {
+      "import/no-restricted-paths": ["error", { basePath: __dirname, zones }],
+    },
+  },
+  {
+    files: ["App.js", "{components,navigation,screens}/**"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]",
+          message: "Colours belong in theme/.",
+        },
+      ],
+    },
+  },
+  {
+    files: ["*.config.js", "{plugins,scripts}/**", ...TESTS],
+    languageOptions: { globals: globals.node },
+  },
+  { files: TESTS, languageOptions: { globals: globals.jest } },
+]);

@@ -1,0 +1,33 @@
+import fc from "fast-check";
+import cases from "../testing/cases/days.json";
+import { checkContact, newContactValues } from "./contactForm";
+import { dayOf, daysSince, formatDay, formatMoment, shiftDay } from "./days";
+
+test.each(cases)("$zone: $why", ({ zone, now, contactDate, days }) => {
+  global.setProcessTimeZone(zone);
+  const today = dayOf(Date.parse(now));
+  expect(daysSince(contactDate, today)).toBe(days);
+  const { errors } = checkContact(newContactValues(contactDate), today);
+  expect(errors.contactDate?.message).toBe(
+    days < 0 ? "Date cannot be in the future" : undefined,
+  );
+});
+
+test("in every zone, days are counted as on a wall calendar", () => {
+  const zones = fc.constantFrom(...Intl.supportedValuesOf("timeZone"));
+  const utcDay = (number) =>
+    new Date(Date.UTC(2025, 0, number)).toISOString().slice(0, 10);
+  fc.assert(
+    fc.property(zones, fc.nat(3000), fc.nat(400), (zone, start, days) => {
+      global.setProcessTimeZone(zone);
+      expect(shiftDay(utcDay(start), days)).toBe(utcDay(start + days));
+      expect(daysSince(utcDay(start), utcDay(start + days))).toBe(days);
+    }),
+    { numRuns: 500 },
+  );
+});
+
+test("dates are written in local time with the month as a word", () => {
+  expect(formatDay("2027-01-09")).toBe("Sat 9 Jan 2027");
+  expect(formatMoment("2027-01-11T23:05:00Z")).toBe("08:05 on Tue 12 Jan 2027");
+});

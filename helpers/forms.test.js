@@ -1,0 +1,57 @@
+import fc from "fast-check";
+import { checkContact, newContactValues } from "./contactForm";
+import { checkMissingAt } from "./petForm";
+import { checkText, cleanText } from "./text";
+
+const today = "2027-01-12";
+const contactErrors = (change, savedDay) =>
+  checkContact({ ...newContactValues(today), ...change }, today, savedDay)
+    .errors;
+
+test.each([
+  ["officeName", 100],
+  ["referenceNo", 50],
+  ["notes", 2000],
+])("%s holds %i code points and refuses more", (name, limit) => {
+  expect(contactErrors({ [name]: ` ${"𠮷".repeat(limit)}\n` })).toEqual({});
+  expect(contactErrors({ [name]: "𠮷".repeat(limit + 1) })).toEqual({
+    [name]: { message: `Too long by 1 character. The limit is ${limit}.` },
+  });
+});
+
+test("text is stored whole or refused, never cut", () => {
+  fc.assert(
+    fc.property(fc.string({ unit: "grapheme", maxLength: 12 }), (typed) => {
+      const { value } = checkText(typed, { limit: 6 });
+      const whole = typed.trim();
+      expect(value).toBe([...whole].length <= 6 ? whole : undefined);
+    }),
+  );
+});
+
+test("pasted line breaks and control characters are tidied", () => {
+  expect(cleanText("a\r\nb\tc\0d")).toBe("a b cd");
+  expect(cleanText("a\r\n\r\nb\u2028c", { multiline: true })).toBe("a\n\nb\nc");
+});
+
+test("a saved date that travel put in the future does not block an edit", () => {
+  const contactDate = "2027-01-13";
+  expect(contactErrors({ contactDate }, contactDate)).toEqual({});
+  expect(contactErrors({ contactDate }, today)).toHaveProperty("contactDate");
+});
+
+test.each([
+  ["", "Enter the date of the call."],
+  ["0009-01-09", "Check the year. It must be 2000 or later."],
+])("the date %j is refused with its cause", (contactDate, message) => {
+  expect(contactErrors({ contactDate })).toEqual({ contactDate: { message } });
+});
+
+test("yesterday is offered only for a later time today", () => {
+  const now = Date.parse("2027-01-12T00:15+09:00");
+  const offerFor = (time) => checkMissingAt(time, now).error.offer?.change;
+  expect(offerFor("2027-01-12T23:30+09:00")).toEqual({
+    missingAt: "2027-01-11T14:30:00.000Z",
+  });
+  expect(offerFor("2027-01-13T00:10+09:00")).toBeUndefined();
+});

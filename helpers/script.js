@@ -1,0 +1,63 @@
+import { formatMoment } from "./days";
+import { cleanText } from "./text";
+import { capitalise, joinParts } from "./wording";
+
+export const NOT_ENTERED = "(not entered)";
+
+export function animalWord(species) {
+  return species === "dog" || species === "cat" ? species : "pet";
+}
+
+// The owner's own full stop or comma would double the template's.
+function asClause(value) {
+  return cleanText(value ?? "").replace(/\s*[.,。、．，]+$/, "");
+}
+
+/** Ends `text` with exactly one mark. */
+export function asSentence(text) {
+  return /[!?！？…]$/.test(text) ? text : `${asClause(text)}.`;
+}
+
+/** "Coat: brown, size: small." from label and value pairs; "" if all empty. */
+export function describe(pairs, placeholder = "") {
+  const clauses = pairs.map(([label, value]) => {
+    const shown = asClause(value) || placeholder;
+    return shown && `${label}: ${shown}`;
+  });
+  const text = joinParts(clauses);
+  return text && capitalise(asSentence(text));
+}
+
+/**
+ * The phone script's sentences. An empty field reads as `placeholder`, or
+ * without one is left out.
+ */
+export function scriptSentences(pet, missingAt, placeholder = "") {
+  const place = asClause(pet.lostPlace) || placeholder;
+  const opening = `My ${animalWord(pet.species)} went missing around ${formatMoment(missingAt)}`;
+  const details = [
+    [["name", pet.name]],
+    [
+      ["coat", pet.coatColour],
+      ["size", pet.size],
+    ],
+    [["marks", pet.marks]],
+    [["contact", pet.ownerContact]],
+  ];
+  return [
+    asSentence(joinParts([opening, place], " near ")),
+    ...details.map((pairs) => describe(pairs, placeholder)),
+  ].filter(Boolean);
+}
+
+export function scriptText(pet, missingAt) {
+  return scriptSentences(pet, missingAt).join(" ");
+}
+
+/** What offices often ask beyond the script. */
+export function extraSentences(pet) {
+  return [
+    describe([["breed", pet.breed]], NOT_ENTERED),
+    describe([["collar or microchip", pet.idInfo]], NOT_ENTERED),
+  ];
+}

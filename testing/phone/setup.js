@@ -1,0 +1,5 @@
+import fc from "fast-check";
+
+fc.configureGlobal({ seed: Number(process.env.TEST_SEED ?? 2027) });
+
+beforeEach(() => global.setProcessTimeZone("Asia/Tokyo"));
