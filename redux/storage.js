@@ -1,0 +1,36 @@
+import { createSlice } from "@reduxjs/toolkit";
+import { currentTime } from "../device/clock";
+import { describeOpenFailure } from "../helpers/faults";
+import { everythingDeleted, storageOpened } from "./events";
+
+const { reducer, actions } = createSlice({
+  name: "storage",
+  // `generation` changes when open screens must forget what they hold.
+  initialState: { isOpen: false, fault: null, generation: 0 },
+  reducers: {
+    failed(state, { payload: fault }) {
+      state.fault = fault;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(storageOpened, (state) => {
+        state.isOpen = true;
+      })
+      .addCase(everythingDeleted, (state) => {
+        state.generation += 1;
+      }),
+});
+
+export const storageReducer = reducer;
+
+export const selectStorage = (state) => state.storage;
+
+export const loadStorage =
+  () =>
+  (dispatch, _, { database }) =>
+    database.contents.then(
+      (contents) =>
+        dispatch(storageOpened({ ...contents, now: currentTime() })),
+      (error) => dispatch(actions.failed(describeOpenFailure(error))),
+    );

@@ -1,0 +1,32 @@
+import { configureStore } from "@reduxjs/toolkit";
+import { clockReducer } from "./clock";
+import { contactsReducer } from "./contacts";
+import { searchReducer } from "./search";
+import { loadStorage, storageReducer } from "./storage";
+import { checklistTicks, taskTicks } from "./ticks";
+import { unsavedFormsReducer } from "./unsavedForms";
+
+/** Thunks get `services` (the database and the store's billing) as `extra`. */
+export function createAppStore(services) {
+  const store = configureStore({
+    reducer: {
+      storage: storageReducer,
+      clock: clockReducer,
+      search: searchReducer,
+      taskTicks: taskTicks.reducer,
+      checklistTicks: checklistTicks.reducer,
+      contacts: contactsReducer,
+      unsavedForms: unsavedFormsReducer,
+    },
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: { ...services, pendingForms: new Map() } },
+        // Both walk the whole contact log on every action in development.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+    devTools: __DEV__,
+  });
+  store.dispatch(loadStorage());
+  return store;
+}
