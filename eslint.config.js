@@ -29,7 +29,6 @@ module.exports = defineConfig([
   expo,
   {
     rules: {
-      curly: ["error", "multi-line"],
       eqeqeq: ["error", "smart"],
       "no-shadow": ["error", { builtinGlobals: false }],
       "prefer-const": "error",

@@ -9,7 +9,7 @@ config.resolver.assetExts.push("wasm");
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(
     context,
-    name === "@expo/vector-icons/MaterialCommunityIcons"
+    name.endsWith("/MaterialCommunityIcons")
       ? "@expo/vector-icons/MaterialIcons"
       : name,
     platform,

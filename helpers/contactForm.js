@@ -10,22 +10,21 @@ export const CONTACT_RULES = {
   notes: { limit: 2000, multiline: true },
 };
 
-/** The editor's values for a new call, to a known office if one is given. */
-export function newContactValues(today, office) {
+/** `carried` is what `carriedOver` gave for a known office, if any. */
+export function newContactValues(today, carried) {
   return {
     contactDate: today,
-    outcome: "spoke",
+    officeName: "",
+    phone: "",
+    referenceNo: "",
     notes: "",
-    ...carriedOver(office),
+    outcome: "spoke",
+    ...carried,
   };
 }
 
-export function carriedOver(office) {
-  return {
-    officeName: office?.name ?? "",
-    phone: office?.phone ?? "",
-    referenceNo: office?.referenceNo ?? "",
-  };
+export function carriedOver({ name, phone, referenceNo }) {
+  return { officeName: name, phone, referenceNo };
 }
 
 function checkContactDate(day, today, savedDay) {

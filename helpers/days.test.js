@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import cases from "../testing/cases/days.json";
 import { checkContact, newContactValues } from "./contactForm";
 import { dayOf, daysSince, formatDay, formatMoment, shiftDay } from "./days";

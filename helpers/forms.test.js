@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { checkContact, newContactValues } from "./contactForm";
 import { checkMissingAt } from "./petForm";
 import { checkText, cleanText } from "./text";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { daysSince, noonOf, shiftDay } from "./days";
 import { dueDayAfter, withFollowUp } from "./followUp";
 import { groupByOffice } from "./offices";

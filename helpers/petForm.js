@@ -4,13 +4,14 @@ import { checkTexts, checkYear, gatherChecks } from "./forms";
 
 const PET_TEXT = { limit: 200 };
 
+// In screen order, so that the first error is the highest on the page.
 export const PET_RULES = {
+  lostPlace: PET_TEXT,
   name: PET_TEXT,
   breed: PET_TEXT,
   coatColour: PET_TEXT,
   marks: { ...PET_TEXT, multiline: true },
   idInfo: PET_TEXT,
-  lostPlace: PET_TEXT,
   ownerContact: { ...PET_TEXT, multiline: true },
 };
 

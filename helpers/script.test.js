@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { EMPTY_PET } from "./petForm";
 import { NOT_ENTERED, scriptSentences, scriptText } from "./script";
 

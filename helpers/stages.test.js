@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import cases from "../testing/cases/stages.json";
 import { checkMissingAt } from "./petForm";
 import {

@@ -36,3 +36,7 @@ export function formatDaysAgo(days) {
 export function formatDueCount(count) {
   return count > 0 ? `${count} to call again` : "";
 }
+
+export function formatContacted(kindCount) {
+  return `Contacted: ${kindCount}/4 offices`;
+}

@@ -1,5 +1,56 @@
-import fc from "fast-check";
+import { cleanup } from "@testing-library/react-native";
+import * as fc from "fast-check";
+import { resetSystem } from "./system";
+import { disk } from "./sqlite";
+
+jest.mock("expo-sqlite", () => require("./sqlite"));
+jest.mock("expo-crypto", () => require("node:crypto"));
+jest.mock("expo-clipboard", () => require("./system").clipboard);
+jest.mock("expo-linking", () => require("./system").linking);
+jest.mock("expo-font", () => ({ isLoaded: () => true }));
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+// Only the dialogs are replaced; the library's own JavaScript runs.
+jest.mock(
+  "@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker",
+  () => require("./system").pickerDialog("date"),
+);
+jest.mock(
+  "@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker",
+  () => require("./system").pickerDialog("time"),
+);
+jest.mock(
+  "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker",
+  () => ({}),
+);
+jest.mock(
+  "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker",
+  () => ({}),
+);
 
 fc.configureGlobal({ seed: Number(process.env.TEST_SEED ?? 2027) });
 
-beforeEach(() => global.setProcessTimeZone("Asia/Tokyo"));
+let complaints;
+
+beforeEach(() => {
+  global.setProcessTimeZone("Asia/Tokyo");
+  disk.insert();
+  resetSystem();
+  complaints = [];
+  for (const level of ["error", "warn"]) {
+    jest.spyOn(console, level).mockImplementation((...words) => {
+      complaints.push(words.join(" "));
+    });
+  }
+});
+
+afterEach(() => {
+  cleanup();
+  jest.clearAllTimers();
+  jest.useRealTimers();
+  disk.eject();
+  // A warning from React or a library is a fault that a phone would meet.
+  expect(complaints).toEqual([]);
+});

@@ -1,0 +1,29 @@
+import { Chip } from "./Chip";
+import { Field } from "./Field";
+import { Wrap } from "./Wrap";
+
+/** One of `options`, an object of labels by value. */
+export function Choices({ label, options, value, onChange }) {
+  return (
+    <Wrap role="radiogroup" aria-label={label}>
+      {Object.entries(options).map(([option, optionLabel]) => (
+        <Chip
+          key={option}
+          role="radio"
+          aria-checked={option === value}
+          isSelected={option === value}
+          label={optionLabel}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </Wrap>
+  );
+}
+
+export function ChoiceField({ icon, ...choices }) {
+  return (
+    <Field icon={icon} label={choices.label}>
+      <Choices {...choices} />
+    </Field>
+  );
+}

@@ -1,0 +1,23 @@
+import { Component } from "react";
+import faults from "../content/faults.json";
+import { FaultPage } from "./FaultPage";
+
+/** `children` is called with whether a rendering error has happened before. */
+export class ErrorBoundary extends Component {
+  state = { isFailing: false, hasFailed: false };
+
+  static getDerivedStateFromError() {
+    return { isFailing: true, hasFailed: true };
+  }
+
+  render() {
+    if (!this.state.isFailing) return this.props.children(this.state.hasFailed);
+    return (
+      <FaultPage
+        fault={faults.render}
+        action="Back to Now"
+        onPress={() => this.setState({ isFailing: false })}
+      />
+    );
+  }
+}

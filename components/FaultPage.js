@@ -1,0 +1,31 @@
+import { ScrollView } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { PAGE_PADDING } from "../theme/metrics";
+import { themedStyles } from "../theme/themes";
+import { Button } from "./Button";
+import { Icon } from "./Icon";
+import { Heading, Text } from "./Text";
+
+export function FaultPage({ fault, action, onPress }) {
+  const styles = useStyles();
+  return (
+    <SafeAreaView style={styles.page}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Icon name="error" size={48} ink="error" />
+        <Heading>{fault.title}</Heading>
+        <Text role="alert">{fault.text}</Text>
+        <Button look="filled" label={action} onPress={onPress} />
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.background },
+  content: {
+    flexGrow: 1,
+    justifyContent: "center",
+    gap: 16,
+    padding: PAGE_PADDING,
+  },
+}));

@@ -1,0 +1,55 @@
+import { use, useEffect, useRef } from "react";
+import { View } from "react-native";
+import { RADIUS, TARGET, TYPE } from "../theme/metrics";
+import { themedStyles } from "../theme/themes";
+import { Button } from "./Button";
+import { IconLine } from "./IconLine";
+import { RevealContext } from "./Page";
+import { Problem } from "./Problem";
+
+/**
+ * A control under its icon and label. An `error` is `{ message, offer,
+ * isFirst }`; the page scrolls to the first, and `onOffer` takes an offer up.
+ */
+export function Field({ icon, label, error, onOffer, footer, children }) {
+  const styles = useFieldStyles();
+  const reveal = use(RevealContext);
+  const view = useRef(null);
+
+  useEffect(() => {
+    if (error?.isFirst) reveal(view.current);
+  }, [error, reveal]);
+
+  return (
+    <View ref={view} collapsable={false} style={styles.field}>
+      {/* The control carries the label for screen readers. */}
+      <IconLine aria-hidden icon={icon} kind="body" ink="onSurface">
+        {label}
+      </IconLine>
+      {children}
+      {error && <Problem message={error.message} />}
+      {error?.offer && (
+        <Button
+          label={error.offer.label}
+          onPress={() => onOffer(error.offer.change)}
+        />
+      )}
+      {footer}
+    </View>
+  );
+}
+
+export const useFieldStyles = themedStyles((colors) => ({
+  field: { gap: 8, paddingTop: 4 },
+  box: {
+    minHeight: TARGET,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  input: { fontSize: TYPE.body.fontSize, color: colors.onSurface },
+  invalid: { borderColor: colors.error },
+}));

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from "react-native";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+export function IconLine({
+  icon,
+  kind = "detail",
+  ink = "onSurfaceVariant",
+  selectable,
+  children,
+  ...props
+}) {
+  return (
+    <View style={styles.line} {...props}>
+      <Icon name={icon} size={20} ink={ink} />
+      <Text {...{ kind, ink, selectable }} style={styles.text}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", gap: 8 },
+  text: { flex: 1 },
+});

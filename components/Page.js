@@ -1,0 +1,64 @@
+import { createContext, useCallback, useRef } from "react";
+import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { GAP, PAGE_PADDING } from "../theme/metrics";
+import { themedStyles } from "../theme/themes";
+import { Header } from "./Header";
+
+/** Scrolls the page to one of its views. */
+export const RevealContext = createContext(null);
+
+/**
+ * A header over scrolling content that stays clear of the keyboard and the
+ * system bars. `pinned` stays in view; a page with no controls `isReading`.
+ */
+export function Page({ pinned, isReading, children, ...header }) {
+  const styles = usePageStyles();
+  const { bottom } = useSafeAreaInsets();
+  const scroller = useRef(null);
+  const content = useRef(null);
+
+  const reveal = useCallback((view) => {
+    view.measureLayout(content.current, (_, y) =>
+      scroller.current?.scrollTo({ y }),
+    );
+  }, []);
+
+  return (
+    // On iOS the scroll view makes its own room and follows the caret.
+    <KeyboardAvoidingView
+      behavior={Platform.OS === "android" ? "padding" : undefined}
+      style={styles.page}
+    >
+      <Header {...header} />
+      {pinned && <View style={[styles.column, styles.pinned]}>{pinned}</View>}
+      <ScrollView
+        ref={scroller}
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        tabIndex={isReading ? 0 : undefined}
+      >
+        <View
+          ref={content}
+          collapsable={false}
+          style={[styles.column, { paddingBottom: PAGE_PADDING + bottom }]}
+        >
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+export const usePageStyles = themedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.background },
+  column: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: 640,
+    gap: GAP,
+    paddingHorizontal: PAGE_PADDING,
+    paddingTop: 4,
+  },
+  pinned: { paddingBottom: 8 },
+}));

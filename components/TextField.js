@@ -1,0 +1,56 @@
+import { StyleSheet, TextInput } from "react-native";
+import { cleanText, countCharacters } from "../helpers/text";
+import { useColors } from "../theme/themes";
+import { Field, useFieldStyles } from "./Field";
+import { Detail } from "./Text";
+
+const COUNTER_FROM = 0.8;
+
+/**
+ * Echoes typing untouched. There is no `maxLength`: it cuts pastes silently
+ * and breaks Japanese conversion, so `rule` only drives the counter.
+ */
+export function TextField({
+  icon,
+  label,
+  error,
+  onOffer,
+  footer,
+  rule = {},
+  value,
+  onChange,
+  ...props
+}) {
+  const fieldStyles = useFieldStyles();
+  const colors = useColors();
+  const length = countCharacters(cleanText(value, rule));
+  return (
+    <Field {...{ icon, label, error, onOffer, footer }}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        value={value}
+        onChangeText={onChange}
+        multiline={rule.multiline}
+        autoComplete="off"
+        placeholderTextColor={colors.onSurfaceFaint}
+        style={[
+          fieldStyles.box,
+          fieldStyles.input,
+          rule.multiline && styles.multiline,
+          error && fieldStyles.invalid,
+        ]}
+        {...props}
+      />
+      {length >= rule.limit * COUNTER_FROM && (
+        <Detail style={styles.counter}>{`${length}/${rule.limit}`}</Detail>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Past the maximum the text scrolls, keeping the caret above the keyboard.
+  multiline: { minHeight: 104, maxHeight: 220, textAlignVertical: "top" },
+  counter: { textAlign: "right" },
+});

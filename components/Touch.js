@@ -1,0 +1,24 @@
+import { Pressable, StyleSheet } from "react-native";
+import { TARGET } from "../theme/metrics";
+
+/** The base of every control: big enough for a thumb, and shows the press. */
+export function Touch({ style, ...props }) {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, minWidth: TARGET },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
+});

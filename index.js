@@ -1,0 +1,14 @@
+import { registerRootComponent } from "expo";
+import { App } from "./App";
+import { loadIconFont } from "./components/Icon";
+import { openDatabase } from "./database/connection";
+import { holdSplash } from "./device/app";
+import { createAppStore } from "./redux/store";
+
+// Storage and the icon font load while React starts.
+const database = openDatabase();
+holdSplash();
+loadIconFont();
+const store = createAppStore({ database });
+
+registerRootComponent(() => <App store={store} />);

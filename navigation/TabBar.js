@@ -1,0 +1,70 @@
+import { Platform, View } from "react-native";
+import { Icon } from "../components/Icon";
+import { Text } from "../components/Text";
+import { Touch } from "../components/Touch";
+import { themedStyles } from "../theme/themes";
+
+// VoiceOver says "tab, 1 of 4" only inside a "tabbar".
+const BAR_ROLE = Platform.OS === "ios" ? "tabbar" : "tablist";
+
+/** The stock bar has a fixed height, which clips large text. */
+export function TabBar({ state, descriptors, navigation, insets }) {
+  const styles = useStyles();
+
+  function open(route, isActive) {
+    navigation.emit({
+      type: "tabPress",
+      target: route.key,
+      canPreventDefault: true,
+    });
+    if (!isActive) navigation.navigate(route.name);
+  }
+
+  return (
+    <View
+      accessibilityRole={BAR_ROLE}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
+      {state.routes.map((route, index) => {
+        const { title, icon } = descriptors[route.key].options;
+        const isActive = index === state.index;
+        const ink = isActive ? "onPrimaryContainer" : "onSurface";
+        return (
+          <Touch
+            key={route.key}
+            role="tab"
+            aria-label={title}
+            aria-selected={isActive}
+            onPress={() => open(route, isActive)}
+            style={styles.tab}
+          >
+            <View style={[styles.pill, isActive && styles.activePill]}>
+              <Icon name={icon} ink={ink} />
+            </View>
+            <Text
+              kind="caption"
+              ink={ink}
+              maxFontSizeMultiplier={2}
+              style={isActive && styles.activeLabel}
+            >
+              {title}
+            </Text>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { flexDirection: "row", backgroundColor: colors.tabBar },
+  tab: { flexGrow: 1, alignItems: "center", gap: 2, paddingVertical: 8 },
+  pill: {
+    paddingHorizontal: 16,
+    paddingVertical: 3,
+    borderRadius: 15,
+    backgroundColor: colors.tabBar,
+  },
+  activePill: { backgroundColor: colors.primaryContainer },
+  activeLabel: { fontWeight: "600" },
+}));

@@ -1,0 +1,8 @@
+import { Stack } from "../Stack";
+
+const screens = {
+  Settings: () => require("../../screens/Settings").Settings,
+  About: () => require("../../screens/settings/About").About,
+};
+
+export const SettingsTab = () => <Stack screens={screens} />;

@@ -1,0 +1,92 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useRef, useState } from "react";
+import { useDispatch, useSelector } from "react-redux";
+import { Button } from "../../components/Button";
+import { IconLine } from "../../components/IconLine";
+import { MenuRow } from "../../components/MenuRow";
+import { SafetyNotice } from "../../components/Notices";
+import { Text } from "../../components/Text";
+import { showToast, showWriteFailure } from "../../components/Toasts";
+import notices from "../../content/notices.json";
+import { minutesToNextStage, stagePosition } from "../../helpers/stages";
+import { formatDuration } from "../../helpers/wording";
+import {
+  selectElapsedMinutes,
+  selectStage,
+  setFound,
+} from "../../redux/search";
+import { ContactedCard } from "./ContactedCard";
+import { Hero, HERO_INK } from "./Hero";
+import { StageStrip } from "./StageStrip";
+import { TaskList } from "./TaskList";
+
+function NextStage() {
+  const minutes = minutesToNextStage(useSelector(selectElapsedMinutes));
+  return (
+    <Text kind="detail" ink={HERO_INK}>
+      {minutes === null
+        ? notices.support
+        : `Next stage in ${formatDuration(minutes)}`}
+    </Text>
+  );
+}
+
+function useStageAnnouncement(stage) {
+  const navigation = useNavigation();
+  const announced = useRef(stage);
+  useEffect(() => {
+    if (stage !== announced.current && navigation.isFocused()) {
+      showToast(`New stage: ${stage.title}. The tasks have changed.`);
+    }
+    announced.current = stage;
+  }, [stage, navigation]);
+}
+
+function Timeline({ current }) {
+  const [shown, setShown] = useState(current);
+  const isPreview = shown !== current;
+  return (
+    <>
+      <StageStrip current={current} shown={shown} onShow={setShown} />
+      <ContactedCard />
+      {isPreview && (
+        <>
+          <Text kind="section" aria-live="polite">
+            {`${shown.title}, ${stagePosition(shown.index, current.index)}`}
+          </Text>
+          <Button
+            icon="undo"
+            label="Back to the current stage"
+            onPress={() => setShown(current)}
+          />
+        </>
+      )}
+      <TaskList stage={shown} isReadOnly={isPreview} />
+    </>
+  );
+}
+
+export function Searching() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const stage = useSelector(selectStage);
+  useStageAnnouncement(stage);
+
+  const markFound = () => dispatch(setFound(true)).catch(showWriteFailure);
+
+  return (
+    <>
+      <Hero title={stage.title} aside={<NextStage />} />
+      {/* New rows for a new stage: a press already begun lands on nothing. */}
+      <Timeline key={stage.index} current={stage} />
+      <SafetyNotice />
+      <IconLine icon="info">{notices.stages}</IconLine>
+      <MenuRow
+        icon="pets"
+        label="Pet profile"
+        onPress={() => navigation.navigate("PetProfile")}
+      />
+      <Button icon="favorite" label="Pet found" onPress={markFound} />
+    </>
+  );
+}

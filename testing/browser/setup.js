@@ -1,0 +1,5 @@
+const { closeApps } = require("./openApp");
+
+afterEach(async () => {
+  expect(await closeApps()).toEqual([]);
+});

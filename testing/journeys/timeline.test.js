@@ -1,0 +1,167 @@
+import {
+  expectStage,
+  expectTicked,
+  install,
+  logCall,
+  MINUTE,
+  openTab,
+  startSearch,
+} from "../owner";
+
+const CENTRES = /^Reach the health centre/;
+const POLICE = /^File a lost-property report/;
+const CHIP = /^Check the microchip/;
+
+test("the first task is two taps from a fresh install", async () => {
+  const app = await install();
+  await app.tap("Start");
+  await app.expectText(/Do not enter private land/);
+  await app.tap("Save");
+  await expectTicked(app, /^Check indoors/, false);
+  await expectStage(app, "Up to 1 hour");
+  expect(app.taps).toBe(2);
+});
+
+test.each([
+  ["30 min ago", "30 min", "Up to 1 hour"],
+  ["1 h ago", "1 h", "1–3 hours"],
+  ["3 h ago", "3 h", "3–6 hours"],
+])("the quick choice %s needs no picker", async (choice, elapsed, stage) => {
+  const app = await install();
+  await app.tap("Start");
+  await app.wait(20_000);
+  await app.tap(choice, "radio");
+  await app.expectControl("radio", choice, { checked: true });
+  await app.tap("Continue");
+  await expectStage(app, stage);
+  await app.expectText(elapsed);
+});
+
+test("report 5: 23:40 picked at 00:15 is refused, with yesterday offered", async () => {
+  const app = await startSearch({
+    now: "2027-01-12T00:15:00+09:00",
+    since: "2027-01-12T23:40",
+    species: "Dog",
+  });
+  await app.expectControl("alert", undefined);
+  await app.expectText("Time cannot be in the future");
+  await app.expectControl("radio", "Dog", { checked: true });
+  await app.tap("Use this time yesterday");
+  await app.tap("Save");
+  await app.expectText("35 min");
+});
+
+test("report 6: a picked time stays put through minute ticks", async () => {
+  const app = await install();
+  await app.tap("Start");
+  await app.pick("Missing since", "2027-01-11T21:00");
+  await app.wait(2 * MINUTE);
+  await app.tap("Save");
+  await app.expectText("21 h 2 min");
+});
+
+test("the stage turns on screen, says so, and carries office ticks over", async () => {
+  const app = await startSearch({ since: "2027-01-12T17:02", species: "Dog" });
+  await app.tap(CENTRES, "checkbox");
+  await app.tap(/^Walk the way your dog ran/, "checkbox");
+  await app.wait(MINUTE);
+  await app.expectText("59 min");
+  await app.wait(MINUTE - 20_000);
+  await expectStage(app, "Up to 1 hour");
+  await app.wait(20_000);
+  await expectStage(app, "1–3 hours");
+  await expectTicked(app, CENTRES);
+  await expectTicked(app, /^Search the parks/, false);
+  await app.expectText("1 of 5 done");
+});
+
+test("correcting the time changes the stage at once and keeps ticks", async () => {
+  const app = await startSearch();
+  await app.tap(/^Check indoors/, "checkbox");
+  await app.tap(/Edit the missing time$/);
+  await app.pick("Missing since", "2027-01-12T11:00");
+  await app.tap("Save");
+  await expectStage(app, "6–12 hours");
+  await app.tap(/Edit the missing time$/);
+  await app.tap("Just now", "radio");
+  await app.tap("Save");
+  await expectTicked(app, /^Check indoors/);
+});
+
+test("other stages are read-only, with one tap back", async () => {
+  const app = await startSearch({ since: "2027-01-12T14:00" });
+  await app.tap("12–24 hours, upcoming");
+  await app.expectText("12–24 hours, upcoming");
+  await app.expectText("Put up posters, with permission");
+  expect(await app.namesOf("checkbox")).toEqual([]);
+  await app.tap("Up to 1 hour, earlier");
+  await app.expectText("Up to 1 hour, earlier");
+  await expectStage(app, "3–6 hours");
+  await app.tap("Back to the current stage");
+  await expectTicked(app, CHIP, false);
+});
+
+test("a cat missing 50 hours: daily tasks reopen, one-off ticks stay", async () => {
+  const app = await startSearch({ since: "2027-01-10T16:00", species: "Cat" });
+  const search = /^Search close to home at a quiet hour/;
+  await app.expectText("2 days 2 h");
+  for (const task of [POLICE, CENTRES, CHIP, search]) {
+    await app.tap(task, "checkbox");
+  }
+  await app.leave();
+  await app.returnAt("2027-01-13T03:58:00+09:00");
+  await app.expectText("4 of 10 done");
+  await app.wait(2 * MINUTE);
+  await expectTicked(app, search, false);
+  await app.restart();
+  for (const task of [POLICE, CENTRES, CHIP]) await expectTicked(app, task);
+  await app.tap(search, "checkbox");
+  await expectTicked(app, search);
+});
+
+test("an office task shows what is logged and leads there", async () => {
+  const app = await startSearch({ since: "2027-01-10T16:00" });
+  await logCall(app, "Police", { date: "2027-01-10" });
+  await openTab(app, "Now");
+  await app.expectControl("button", "Public health centre, not contacted yet");
+  await expectTicked(app, POLICE, false);
+  await app.tap(POLICE, "checkbox");
+  await app.tap("Police, 2 days ago");
+  await app.expectControl("button", /^Edit call, 2 days ago/);
+  await app.tap("Back");
+  await expectTicked(app, POLICE);
+});
+
+test("a clock set back before the loss shows 0 min", async () => {
+  const app = await startSearch({ since: "2027-01-12T14:00" });
+  await app.leave();
+  await app.returnAt("2027-01-11T09:00:00+09:00");
+  await app.expectText("0 min");
+  await expectStage(app, "Up to 1 hour");
+});
+
+test("Pet found stops the clock and the reminders, and can be undone", async () => {
+  const app = await startSearch({ since: "2027-01-12T14:00", name: "Mochi" });
+  await logCall(app, "Police", { outcome: "No answer" });
+  await openTab(app, "Now");
+  await app.tap("Pet found");
+  await app.restart();
+  await app.returnAt("2027-01-13T18:00:30+09:00");
+  await app.expectText("Mochi was missing for");
+  await app.expectText("4 h");
+  await app.expectText(/small meals at first, and see a vet/);
+  await app.expectControl("button", "Contacted: 1/4 offices");
+  await app.tap("Still searching");
+  await app.expectText("1 day 4 h");
+  await app.expectControl("button", "Contacted: 1/4 offices, 1 to call again");
+});
+
+test("a screen that needs a case is reached through Setup", async () => {
+  const app = await install();
+  await openTab(app, "Tools");
+  await app.tap("Phone script");
+  await app.tap("Save");
+  await app.expectText(/^My pet went missing around 18:00/);
+  await app.tap("Back");
+  await app.expectControl("heading", "Tools");
+});

@@ -1,0 +1,71 @@
+// What an owner does, written once. The journeys run through these steps under
+// both phone presets and, with the other driver mapped in, in Chromium.
+//
+// A driver acts with tap, doubleTap, longPress, type and pick; moves time with
+// wait, leave and returnAt; relaunches with restart and kill; and checks with
+// expectText, expectNoText, expectControl, expectValue, namesOf, clipboard and
+// storedBytes. Controls are found by role and accessible name.
+import { openApp } from "./phone/openApp";
+
+export const MINUTE = 60_000;
+
+/** A fresh install, by default on a Tuesday evening in Tokyo. */
+export function install(options) {
+  return openApp({
+    now: "2027-01-12T18:00:00+09:00",
+    zone: "Asia/Tokyo",
+    ...options,
+  });
+}
+
+/** A fresh install taken through Setup. `since` is a local date and time. */
+export async function startSearch({ since, species, name, ...options } = {}) {
+  const app = await install(options);
+  await app.tap("Start");
+  if (since) await app.pick("Missing since", since);
+  if (species) await app.tap(species, "radio");
+  if (name) await app.type("Name", name);
+  await app.tap("Save");
+  return app;
+}
+
+export const openTab = (app, name) => app.tap(name, "tab");
+
+export async function fillIn(app, texts) {
+  for (const [label, text] of Object.entries(texts))
+    await app.type(label, text);
+}
+
+export async function expectValues(app, texts) {
+  for (const [label, text] of Object.entries(texts)) {
+    await app.expectValue(label, text);
+  }
+}
+
+export async function openNewCall(app, kind) {
+  await openTab(app, "Contacts");
+  await app.tap(`Add contact, ${kind}`);
+}
+
+/** Logs a call from the Contacts tab. Other keys are field labels. */
+export async function logCall(app, kind, { date, outcome, ...texts } = {}) {
+  await openNewCall(app, kind);
+  if (date) await app.pick("Contact date", date);
+  await fillIn(app, texts);
+  if (outcome) await app.tap(outcome, "radio");
+  await app.tap("Save");
+}
+
+export async function saveProfile(app, texts) {
+  await app.tap("Pet profile");
+  await fillIn(app, texts);
+  await app.tap("Save");
+}
+
+export const expectTicked = (app, name, checked = true) =>
+  app.expectControl("checkbox", name, { checked });
+
+export const expectStage = async (app, title) => {
+  await app.expectControl("heading", title);
+  expect(await app.namesOf("heading")).toEqual([title]);
+};

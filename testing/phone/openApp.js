@@ -1,0 +1,116 @@
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from "@testing-library/react-native";
+import fs from "node:fs";
+import { App } from "../../App";
+import { openDatabase } from "../../database/connection";
+import { createAppStore } from "../../redux/store";
+import { answerPicker } from "./pickers";
+import { disk } from "./sqlite";
+import { system } from "./system";
+
+const FRAME_MS = 20;
+
+const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+function textOf(node) {
+  return typeof node === "string" ? node : node.children.map(textOf).join("");
+}
+
+function setAppState(state) {
+  return act(async () =>
+    [...system.appStateListeners].forEach((listener) => listener(state)),
+  );
+}
+
+/** The app on a phone. `testing/owner.js` describes what this offers. */
+export async function openApp({ now, zone, databaseFile, services }) {
+  global.setProcessTimeZone(zone);
+  jest.useFakeTimers({ now: Date.parse(now) });
+  if (databaseFile) fs.copyFileSync(databaseFile, disk.file);
+
+  async function launch() {
+    app.store = createAppStore({ database: openDatabase(), ...services });
+    render(<App store={app.store} />);
+    await pass(0);
+  }
+
+  const app = {
+    taps: 0,
+
+    async tap(name, role = "button") {
+      app.taps += 1;
+      fireEvent.press(screen.getByRole(role, { name }));
+      await pass(FRAME_MS);
+    },
+    async doubleTap(name) {
+      const button = screen.getByRole("button", { name });
+      await act(async () => {
+        fireEvent.press(button);
+        fireEvent.press(button);
+      });
+      await pass(FRAME_MS);
+    },
+    async longPress(text) {
+      const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
+      await user.longPress(screen.getByText(text), { duration: 600 });
+      await pass(FRAME_MS);
+    },
+    async type(label, text) {
+      fireEvent.changeText(screen.getByLabelText(label), text);
+      await pass(0);
+    },
+    async pick(label, local) {
+      await app.tap(label);
+      await answerPicker(local);
+    },
+
+    wait: pass,
+    leave: () => setAppState("background"),
+    async returnAt(time) {
+      jest.setSystemTime(Date.parse(time));
+      await setAppState("active");
+    },
+    async kill() {
+      screen.unmount();
+      // Clearing the timers also winds the clock back.
+      const time = Date.now();
+      jest.clearAllTimers();
+      jest.setSystemTime(time);
+      disk.disconnect();
+      await launch();
+    },
+    async restart() {
+      await app.leave();
+      await pass(0);
+      await app.kill();
+    },
+
+    async expectText(text) {
+      expect(screen.getAllByText(text)).not.toEqual([]);
+    },
+    async expectNoText(text) {
+      expect(screen.queryAllByText(text).map(textOf)).toEqual([]);
+    },
+    async expectControl(role, name, state) {
+      expect(screen.getByRole(role, { name, ...state })).toBeOnTheScreen();
+    },
+    async expectValue(label, value) {
+      expect(screen.getByLabelText(label)).toHaveProp("value", value);
+    },
+    async namesOf(role, name) {
+      return screen
+        .queryAllByRole(role, { name })
+        .map((node) => node.props.accessibilityLabel ?? textOf(node));
+    },
+    clipboard: async () => system.clipboard,
+    storedBytes: async () => disk.contents(),
+  };
+
+  await launch();
+  return app;
+}

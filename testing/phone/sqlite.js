@@ -1,0 +1,76 @@
+// expo-sqlite's async API over a real SQLite file in a temporary folder.
+import fs from "node:fs";
+import os from "node:os";
+import path from "node:path";
+import { Database } from "node-sqlite3-wasm";
+
+export const disk = {
+  folder: null,
+  connections: [],
+  /** Statements that match fail, as they would on a faulty disk. */
+  failing: null,
+  /** While set, statements wait for this promise. */
+  held: null,
+
+  get file() {
+    return path.join(this.folder, "lost-pet-search.db");
+  },
+
+  insert() {
+    this.folder = fs.mkdtempSync(path.join(os.tmpdir(), "lost-pet-search-"));
+    this.failing = null;
+    this.held = null;
+  },
+
+  /** As when the process ends: an open transaction is lost. */
+  disconnect() {
+    this.connections.splice(0).forEach((connection) => connection.close());
+  },
+
+  eject() {
+    this.disconnect();
+    fs.rmSync(this.folder, { recursive: true });
+  },
+
+  /** Reads or changes the file from outside the app. */
+  query(sql) {
+    const connection = new Database(this.file);
+    try {
+      return connection.all(sql);
+    } finally {
+      connection.close();
+    }
+  },
+
+  /** Makes SQLite itself report a full disk once the file needs to grow. */
+  setFull(isFull) {
+    const pages = isFull ? 1 : 1_000_000;
+    this.connections.at(-1).exec(`PRAGMA max_page_count = ${pages}`);
+  },
+
+  /** Every byte of the database and any journal, as text. */
+  contents() {
+    return fs
+      .readdirSync(this.folder, { withFileTypes: true })
+      .filter((entry) => entry.isFile())
+      .map(({ name }) => fs.readFileSync(path.join(this.folder, name), "utf8"))
+      .join("");
+  },
+};
+
+export async function openDatabaseAsync(name) {
+  const connection = new Database(path.join(disk.folder, name));
+  disk.connections.push(connection);
+  const call = (method) => async (sql, values) => {
+    await disk.held;
+    if (disk.failing?.test(sql)) throw new Error("disk I/O error");
+    return connection[method](sql, values);
+  };
+  return {
+    execAsync: call("exec"),
+    runAsync: call("run"),
+    getAllAsync: call("all"),
+    getFirstAsync: call("get"),
+    isInTransactionAsync: async () => connection.inTransaction,
+  };
+}

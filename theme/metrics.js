@@ -1,0 +1,14 @@
+export const PAGE_PADDING = 20;
+export const GAP = 12;
+export const RADIUS = 10;
+export const TARGET = 48;
+
+export const TYPE = {
+  display: { fontSize: 34, lineHeight: 40 },
+  section: { fontSize: 26, lineHeight: 32 },
+  title: { fontSize: 19, lineHeight: 25 },
+  strong: { fontSize: 16, lineHeight: 22, fontWeight: "600" },
+  body: { fontSize: 16, lineHeight: 23 },
+  detail: { fontSize: 14, lineHeight: 20 },
+  caption: { fontSize: 12, lineHeight: 16 },
+};
