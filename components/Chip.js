@@ -3,13 +3,13 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
 
-export function Chip({ label, isSelected = false, ...props }) {
+export function Chip({ label, isSelected = false, style, ...props }) {
   const styles = useStyles();
   const ink = isSelected ? "onPrimaryContainer" : "onSurface";
   return (
     <Touch
       aria-label={label}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && styles.selected, style]}
       {...props}
     >
       {isSelected && <Icon name="check" size={18} ink={ink} />}
@@ -24,6 +24,7 @@ const useStyles = themedStyles((colors) => ({
   chip: {
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "center",
     gap: 4,
     maxWidth: "100%",
     paddingHorizontal: 12,

@@ -3,7 +3,7 @@ import { Field } from "./Field";
 import { Wrap } from "./Wrap";
 
 /** One of `options`, an object of labels by value. */
-export function Choices({ label, options, value, onChange }) {
+export function Choices({ label, options, value, onChange, minWidth }) {
   return (
     <Wrap role="radiogroup" aria-label={label}>
       {Object.entries(options).map(([option, optionLabel]) => (
@@ -13,6 +13,7 @@ export function Choices({ label, options, value, onChange }) {
           aria-checked={option === value}
           isSelected={option === value}
           label={optionLabel}
+          style={{ flexGrow: 1, ...(minWidth && { minWidth }) }}
           onPress={() => onChange(option)}
         />
       ))}

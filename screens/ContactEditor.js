@@ -81,6 +81,12 @@ export function ContactEditor({ route, navigation }) {
         {...textField("officeName")}
       />
       <PhoneField form={form} isNewCall={!id} dialsAtOnce={dialsAtOnce} />
+      <ChoiceField
+        icon="phone-in-talk"
+        label="Outcome"
+        options={choices.outcome}
+        {...form.field("outcome")}
+      />
       <CallPrompts kind={kind} />
       <TextField
         icon="tag"
@@ -95,14 +101,9 @@ export function ContactEditor({ route, navigation }) {
         placeholder="What they told you"
         {...textField("notes")}
       />
-      <ChoiceField
-        icon="phone-in-talk"
-        label="Outcome"
-        options={choices.outcome}
-        {...form.field("outcome")}
-      />
+      <Button look="filled" label="Done" onPress={save} />
       {id && (
-        <Button look="outlined" icon="delete" label="Delete" onPress={remove} />
+        <Button look="plain" icon="delete" label="Delete" onPress={remove} />
       )}
     </FormPage>
   );

@@ -1,3 +1,4 @@
+import { Button } from "../components/Button";
 import { ChoiceField } from "../components/ChoiceField";
 import { Detail } from "../components/Text";
 import choices from "../content/choices.json";
@@ -57,6 +58,7 @@ export function PetProfile() {
         label="Your contact details"
         placeholder="Who to ring, and the number"
       />
+      <Button look="filled" label="Done" onPress={save} />
     </FormPage>
   );
 }

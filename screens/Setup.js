@@ -32,6 +32,7 @@ function QuickTimes({ form }) {
       options={MINUTES_AGO}
       value={picked[form.values.missingAt]}
       onChange={pick}
+      minWidth="40%"
     />
   );
 }
@@ -47,7 +48,6 @@ export function Setup() {
       <MissingSinceField form={form} footer={<QuickTimes form={form} />} />
       <SpeciesAndNameFields form={form} />
       <Notices />
-      {/* The same as Save, within reach of one thumb. */}
       <Button look="filled" label="Continue" onPress={save} />
     </FormPage>
   );

@@ -57,5 +57,5 @@ export const CallCard = memo(function Call({ call, isDue }) {
 
 const styles = StyleSheet.create({
   call: { flex: 1, gap: 4, padding: GAP },
-  when: { justifyContent: "space-between", rowGap: 0 },
+  when: { alignItems: "baseline", rowGap: 0 },
 });

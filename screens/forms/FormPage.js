@@ -2,7 +2,10 @@ import { Button } from "../../components/Button";
 import { Page } from "../../components/Page";
 import { Problem } from "../../components/Problem";
 
-/** Save stays in the header, above any keyboard, with a failed write below. */
+/**
+ * Save stays in the header, above any keyboard, with a failed write below it.
+ * Forms also end in a button that saves, within reach of one thumb.
+ */
 export function FormPage({ form, saveLabel = "Save", onSave, ...page }) {
   return (
     <Page
