@@ -1,0 +1,58 @@
+import { PRODUCT_ID } from "../../helpers/entitlement";
+import { appStore } from "./appStore";
+import { playStore } from "./playStore";
+
+const unavailable = () => Promise.reject("unavailable");
+
+/**
+ * Billing over the native bridge. Whatever goes wrong, a missing bridge
+ * included, a call rejects with "unavailable".
+ */
+export function createStoreBilling(bridge, platform) {
+  const store = platform === "ios" ? appStore : playStore;
+
+  /** Finishes what needs it, and gives the purchases that are paid for. */
+  function settle(purchases) {
+    const ours = purchases.filter(({ productId }) => productId === PRODUCT_ID);
+    for (const { token } of ours.filter(store.needsFinishing)) {
+      // The owner has paid either way; the next check tries again.
+      bridge.finish(token).catch(() => {});
+    }
+    return ours.filter(store.isPaid).map(({ productId }) => ({ productId }));
+  }
+
+  async function getProduct() {
+    const priceString = await bridge.getPrice(PRODUCT_ID);
+    return priceString ? { id: PRODUCT_ID, priceString } : unavailable();
+  }
+
+  async function buy() {
+    const { purchases, otherwise } = await store.purchase(bridge, PRODUCT_ID);
+    if (settle(purchases).length > 0) return "purchased";
+    return otherwise ?? unavailable();
+  }
+
+  // Syncing can ask the owner to sign in, so only their own tap does it.
+  async function restore({ isFromTap = false } = {}) {
+    const [sync] = await Promise.allSettled([isFromTap && store.sync(bridge)]);
+    const owned = settle(await bridge.getPurchases());
+    const isUnsure = owned.length === 0 && sync.status === "rejected";
+    return isUnsure ? unavailable() : owned;
+  }
+
+  const getOriginalPurchase = async () => store.originalPurchase(bridge);
+
+  return {
+    getProduct: () => getProduct().catch(unavailable),
+    buy: () => buy().catch(unavailable),
+    restore: (options) => restore(options).catch(unavailable),
+    getOriginalPurchase: () => getOriginalPurchase().catch(unavailable),
+    onPurchase(listener) {
+      const subscription = bridge?.addListener(
+        "onPurchasesUpdated",
+        ({ purchases }) => settle(purchases).length > 0 && listener(),
+      );
+      return () => subscription?.remove();
+    },
+  };
+}
