@@ -10,11 +10,13 @@ import { Toasts } from "./components/Toasts";
 import { hideSplash, restartApp } from "./device/app";
 import { RootNavigator } from "./navigation/RootNavigator";
 import { selectStorage } from "./redux/storage";
+import { useLaunchChecks } from "./redux/useLaunchChecks";
 import { useLifecycle } from "./redux/useLifecycle";
 import { darkTheme, lightTheme } from "./theme/themes";
 
 function OpenApp({ generation }) {
   useLifecycle();
+  useLaunchChecks();
   return (
     <ErrorBoundary>
       {(hasFailed) => (

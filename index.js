@@ -3,12 +3,13 @@ import { App } from "./App";
 import { loadIconFont } from "./components/Icon";
 import { openDatabase } from "./database/connection";
 import { holdSplash } from "./device/app";
+import { openBilling } from "./device/billing";
 import { createAppStore } from "./redux/store";
 
 // Storage and the icon font load while React starts.
 const database = openDatabase();
 holdSplash();
 loadIconFont();
-const store = createAppStore({ database });
+const store = createAppStore({ database, ...openBilling() });
 
 registerRootComponent(() => <App store={store} />);

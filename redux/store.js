@@ -1,12 +1,14 @@
 import { configureStore } from "@reduxjs/toolkit";
 import { clockReducer } from "./clock";
 import { contactsReducer } from "./contacts";
+import { draftsReducer } from "./drafts";
+import { entitlementReducer } from "./entitlement";
 import { searchReducer } from "./search";
 import { loadStorage, storageReducer } from "./storage";
 import { checklistTicks, taskTicks } from "./ticks";
 import { unsavedFormsReducer } from "./unsavedForms";
 
-/** Thunks get `services` (the database and the store's billing) as `extra`. */
+/** Thunks get `services` (`database`, `billing`, `freeSince`) as `extra`. */
 export function createAppStore(services) {
   const store = configureStore({
     reducer: {
@@ -16,6 +18,8 @@ export function createAppStore(services) {
       taskTicks: taskTicks.reducer,
       checklistTicks: checklistTicks.reducer,
       contacts: contactsReducer,
+      drafts: draftsReducer,
+      entitlement: entitlementReducer,
       unsavedForms: unsavedFormsReducer,
     },
     middleware: (defaults) =>

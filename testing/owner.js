@@ -2,7 +2,7 @@
 // both phone presets and, with the other driver mapped in, in Chromium.
 //
 // A driver acts with tap, doubleTap, longPress, type and pick; moves time with
-// wait, leave and returnAt; relaunches with restart and kill; and checks with
+// wait, leave and returnAt; relaunches with restart and kill; can goOffline; and checks with
 // expectText, expectNoText, expectControl, expectValue, namesOf, clipboard and
 // storedBytes. Controls are found by role and accessible name.
 import { openApp } from "./phone/openApp";
@@ -69,3 +69,20 @@ export const expectStage = async (app, title) => {
   await app.expectControl("heading", title);
   expect(await app.namesOf("heading")).toEqual([title]);
 };
+
+export async function setTestStore(app, choice) {
+  await openTab(app, "Settings");
+  await app.tap(choice, "radio");
+}
+
+/** A started search with the unlock bought, back on Now. */
+export async function startUnlocked(options) {
+  const app = await startSearch(options);
+  await openTab(app, "Tools");
+  await app.tap("Post template, locked");
+  await app.tap("Buy");
+  await app.expectControl("button", "Copy all");
+  await app.tap("Back");
+  await openTab(app, "Now");
+  return app;
+}

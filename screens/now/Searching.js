@@ -72,7 +72,11 @@ export function Searching() {
   const stage = useSelector(selectStage);
   useStageAnnouncement(stage);
 
-  const markFound = () => dispatch(setFound(true)).catch(showWriteFailure);
+  const markFound = () =>
+    dispatch(setFound(true)).then(
+      () => navigation.navigate("FoundChecklist"),
+      showWriteFailure,
+    );
 
   return (
     <>

@@ -54,7 +54,7 @@ async function openApp({ now, zone, databaseFile, browser }) {
   // The browser's database works on another thread, in real time.
   async function settle() {
     await app.page.waitForTimeout(80);
-    await app.page.locator('[aria-label="Save"][aria-busy="true"]').waitFor({
+    await app.page.locator('[aria-label^="Save"][aria-busy="true"]').waitFor({
       state: "hidden",
     });
   }
@@ -81,6 +81,7 @@ async function openApp({ now, zone, databaseFile, browser }) {
     taps: 0,
     origin: server.origin,
     control,
+    load,
 
     async tap(name, role = "button") {
       app.taps += 1;
@@ -95,6 +96,7 @@ async function openApp({ now, zone, databaseFile, browser }) {
     type: (label, text) => field(label).fill(text),
     pick: (label, local) => field(label).fill(local),
 
+    goOffline: () => context.setOffline(true),
     async wait(ms) {
       await context.clock.runFor(ms);
       await settle();

@@ -5,7 +5,9 @@ import {
   logCall,
   openTab,
   saveProfile,
+  setTestStore,
   startSearch,
+  startUnlocked,
 } from "../owner";
 
 test("1. a fresh install shows the empty state, and Contacts 0/4", async () => {
@@ -86,4 +88,92 @@ test("7. a long press copies the script without its empty marks", async () => {
   expect(await app.clipboard()).toBe(
     "My cat went missing around 15:30 on Tue 12 Jan 2027 near Kita Park. Name: Mochi. Coat: grey. Contact: 090-0123-4567.",
   );
+});
+
+test("8. a locked tool opens Unlock, and Contacts still works", async () => {
+  const app = await install();
+  await openTab(app, "Tools");
+  expect(await app.namesOf("button", /locked$/)).toEqual([
+    "Post template, locked",
+    "Poster template, locked",
+    "Found checklist, locked",
+  ]);
+  await app.tap("Poster template, locked");
+  await app.expectControl("heading", "Unlock all features");
+  await app.expectText("¥0 (test), paid once");
+  await openTab(app, "Contacts");
+  await app.tap(/^Police/);
+  await app.expectText(/Reports at any hour/);
+});
+
+test("9. a purchase removes the locks, also after a restart offline", async () => {
+  const app = await startSearch();
+  await openTab(app, "Tools");
+  await app.tap("Post template, locked");
+  await app.tap("Buy");
+  await app.expectValue("Headline", "Lost pet");
+  await app.tap("Back");
+  expect(await app.namesOf("button", /locked$/)).toEqual([]);
+  await app.restart();
+  await app.goOffline();
+  await openTab(app, "Tools");
+  await app.expectControl("button", "Poster template");
+  expect(await app.namesOf("button", /locked$/)).toEqual([]);
+});
+
+test("10. Delete records only keeps the draft", async () => {
+  const app = await startUnlocked({ name: "Mochi" });
+  await app.tap(/^Check indoors/, "checkbox");
+  await logCall(app, "Police", { Notes: "PRIVATE-NOTE" });
+  await app.tap(/^Police/);
+  await openTab(app, "Tools");
+  await app.tap("Post template");
+  await app.type("Headline", "KEPT-HEADLINE");
+  await app.tap("Save draft");
+  await openTab(app, "Settings");
+  await app.tap("Delete records only");
+  await app.expectText(/pet profile and drafts stay/);
+  await app.tap("Delete");
+  await app.expectText("Records deleted");
+  await openTab(app, "Contacts");
+  await app.expectText("Contacted: 0/4 offices");
+
+  const bytes = await app.storedBytes();
+  expect(bytes.match(/PRIVATE-NOTE|0-indoors|KEPT-HEADLINE/g)).toEqual([
+    "KEPT-HEADLINE",
+  ]);
+  await app.restart();
+  await expectTicked(app, /^Check indoors/, false);
+  await app.expectText("Mochi has been missing for");
+  await openTab(app, "Tools");
+  await app.tap("Post template");
+  await app.expectValue("Headline", "KEPT-HEADLINE");
+});
+
+// A browser's test store starts afresh at launch, so there the receipt is read
+// on Restore. testing/phone/purchases.test.js has the check at launch.
+test("11. a paid download unlocks everything as a legacy buyer", async () => {
+  const app = await install();
+  await setTestStore(app, "Paid download");
+  await app.tap("Restore purchases");
+  await app.restart();
+  await openTab(app, "Settings");
+  await app.expectText(/unlocked because you bought the paid app/);
+  await openTab(app, "Tools");
+  await app.expectControl("button", "Found checklist");
+});
+
+test("12. a case, a contact and the script all work offline", async () => {
+  const app = await install();
+  await app.goOffline();
+  await app.tap("Start");
+  await app.tap("Save");
+  await logCall(app, "Police");
+  await app.expectText("Contacted: 1/4 offices");
+  await openTab(app, "Tools");
+  await app.tap("Phone script");
+  await app.expectNoText(/unavailable|network|offline|error/i);
+  await app.tap("Copy");
+  await app.expectText("Copied");
+  expect(await app.clipboard()).toMatch(/^My pet went missing/);
 });

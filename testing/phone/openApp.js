@@ -8,6 +8,8 @@ import {
 import fs from "node:fs";
 import { App } from "../../App";
 import { openDatabase } from "../../database/connection";
+import { openBilling } from "../../device/billing";
+import { getTestStore } from "../../redux/entitlement";
 import { createAppStore } from "../../redux/store";
 import { answerPicker } from "./pickers";
 import { disk } from "./sqlite";
@@ -34,7 +36,11 @@ export async function openApp({ now, zone, databaseFile, services }) {
   if (databaseFile) fs.copyFileSync(databaseFile, disk.file);
 
   async function launch() {
-    app.store = createAppStore({ database: openDatabase(), ...services });
+    app.store = createAppStore({
+      database: openDatabase(),
+      ...openBilling(),
+      ...services,
+    });
     render(<App store={app.store} />);
     await pass(0);
   }
@@ -69,6 +75,10 @@ export async function openApp({ now, zone, databaseFile, services }) {
       await answerPicker(local);
     },
 
+    async goOffline() {
+      app.store.dispatch(getTestStore()).outcome = "unavailable";
+      await setAppState("active");
+    },
     wait: pass,
     leave: () => setAppState("background"),
     async returnAt(time) {

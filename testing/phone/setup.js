@@ -7,6 +7,10 @@ jest.mock("expo-sqlite", () => require("./sqlite"));
 jest.mock("expo-crypto", () => require("node:crypto"));
 jest.mock("expo-clipboard", () => require("./system").clipboard);
 jest.mock("expo-linking", () => require("./system").linking);
+jest.mock("expo-file-system", () => require("./fileSystem"));
+jest.mock("expo-image-picker", () => require("./photos").imagePicker);
+jest.mock("expo-media-library", () => require("./photos").mediaLibrary);
+jest.mock("react-native-view-shot", () => require("./photos").viewShot);
 jest.mock("expo-font", () => ({ isLoaded: () => true }));
 jest.mock(
   "react-native-safe-area-context",

@@ -48,12 +48,14 @@ export const disk = {
     this.connections.at(-1).exec(`PRAGMA max_page_count = ${pages}`);
   },
 
-  /** Every byte of the database and any journal, as text. */
+  /** Every byte of the app's files, as text. */
   contents() {
     return fs
-      .readdirSync(this.folder, { withFileTypes: true })
+      .readdirSync(this.folder, { withFileTypes: true, recursive: true })
       .filter((entry) => entry.isFile())
-      .map(({ name }) => fs.readFileSync(path.join(this.folder, name), "utf8"))
+      .map(({ parentPath, name }) =>
+        fs.readFileSync(path.join(parentPath, name), "utf8"),
+      )
       .join("");
   },
 };

@@ -38,6 +38,9 @@ export function resetSystem() {
     opensLinks: true,
     opened: [],
     dialogs: [],
+    mayAddPhotos: true,
+    savedImages: [],
+    pendingPick: null,
     appStateListeners: new Set(),
     backListeners: new Set(),
   });

@@ -1,0 +1,2 @@
+/** A browser has no backups. */
+export async function keepOutOfBackups() {}

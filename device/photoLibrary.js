@@ -1,0 +1,20 @@
+import { Asset, requestPermissionsAsync } from "expo-media-library";
+import { captureRef, releaseCapture } from "react-native-view-shot";
+
+/** Asks only to add photos, never to read them. */
+export async function maySaveImages() {
+  const { granted } = await requestPermissionsAsync(true);
+  return granted;
+}
+
+/** Saves a view at its own pixel size. Resolves to where it went. */
+export async function saveViewAsImage(view) {
+  // iOS's default method can return a blank image for a view off screen.
+  const uri = await captureRef(view, { useRenderInContext: true });
+  try {
+    await Asset.create(uri);
+  } finally {
+    releaseCapture(uri);
+  }
+  return "photos";
+}

@@ -1,0 +1,76 @@
+import { formatMoment } from "./days";
+import { checkText, countCharacters } from "./text";
+import { gatherChecks } from "./forms";
+import { animalWord, asSentence, describe } from "./script";
+import { joinParts } from "./wording";
+
+const HEADLINE = { limit: 100 };
+const SECTION = { limit: 500, multiline: true };
+
+export const ruleOfSection = (name) =>
+  name === "headline" ? HEADLINE : SECTION;
+
+const NO_CHASING = "Please do not chase. Note the time and place, and tell us.";
+
+/**
+ * The sections of a post or a poster, filled from the profile. The collar and
+ * microchip text is left out: it is how the owner proves a claim.
+ */
+export function templateOf(kind, pet, missingAt) {
+  const lost = `Lost ${animalWord(pet.species)}`;
+  const named = joinParts([lost, pet.name], ": ");
+  const headline = countCharacters(named) <= HEADLINE.limit ? named : lost;
+  const when = `Missing since ${formatMoment(missingAt)}.`;
+  const where = pet.lostPlace && asSentence(`Last seen near ${pet.lostPlace}`);
+  const looks = joinParts(
+    [
+      describe([["breed", pet.breed]]),
+      describe([
+        ["coat", pet.coatColour],
+        ["size", pet.size],
+      ]),
+      describe([["marks", pet.marks]]),
+    ],
+    " ",
+  );
+  const contact = pet.ownerContact;
+  const lines = (...parts) => joinParts(parts, "\n");
+
+  return kind === "post"
+    ? { headline, when, where, description: lines(looks, NO_CHASING), contact }
+    : { headline, description: lines(when, where, looks, NO_CHASING), contact };
+}
+
+/** The template with the owner's edits over it. */
+export function withEdits(template, edits) {
+  return Object.fromEntries(
+    Object.entries(template).map(([name, text]) => [name, edits[name] ?? text]),
+  );
+}
+
+/** Checks the edited sections; the rest keep following the profile. */
+export function checkEdits(template, edits) {
+  const edited = Object.keys(template).filter((name) => name in edits);
+  return gatherChecks({
+    ...Object.fromEntries(
+      edited.map((name) => [name, checkText(edits[name], ruleOfSection(name))]),
+    ),
+    ...(edits.photo && { photo: { value: edits.photo } }),
+  });
+}
+
+export function draftText(sections) {
+  const texts = Object.values(sections).map((text) => text.trim());
+  return joinParts(texts, "\n\n");
+}
+
+const MOST_POSTER_LINES = 8;
+
+/** Runs many short lines together, as they would shrink past reading. */
+export function posterText(text) {
+  const lines = text
+    .split("\n")
+    .map((line) => line.trim())
+    .filter(Boolean);
+  return lines.join(lines.length > MOST_POSTER_LINES ? " · " : "\n");
+}

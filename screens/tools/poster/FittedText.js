@@ -1,0 +1,39 @@
+import { useState } from "react";
+import { StyleSheet, Text, View } from "react-native";
+
+const LINE_HEIGHT = 1.25;
+
+/**
+ * Text centred in a box, shrunk by measuring until all of it fits; `onFit` is
+ * then called. Give it a new key when the text or the box changes.
+ */
+export function FittedText({ text, height, largest, style, onFit }) {
+  const [{ fontSize, top }, setFit] = useState({ fontSize: largest });
+
+  function measure({ nativeEvent: { layout } }) {
+    if (layout.height > height) {
+      const step = Math.min(0.94, Math.sqrt(height / layout.height));
+      return setFit({ fontSize: fontSize * step });
+    }
+    setFit({ fontSize, top: (height - layout.height) / 2 });
+    onFit?.();
+  }
+
+  return (
+    <View style={{ height }}>
+      {/* Out of the flow, so that the box does not clamp the measurement. */}
+      <View key={fontSize} onLayout={measure} style={[styles.loose, { top }]}>
+        <Text
+          allowFontScaling={false}
+          style={[style, { fontSize, lineHeight: fontSize * LINE_HEIGHT }]}
+        >
+          {text || " "}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  loose: { position: "absolute", left: 0, right: 0 },
+});

@@ -1,0 +1,203 @@
+import {
+  expectTicked,
+  expectValues,
+  install,
+  logCall,
+  openTab,
+  saveProfile,
+  setTestStore,
+  startSearch,
+  startUnlocked,
+} from "../owner";
+
+async function openTool(app, name) {
+  await openTab(app, "Tools");
+  await app.tap(name);
+}
+
+test("the guide needs no case, and shows the safety notice", async () => {
+  const app = await install();
+  await openTool(app, "First-steps guide");
+  await app.expectControl("heading", "1. Check at home");
+  await app.expectControl("heading", "6. Report to the police");
+  await app.expectText(/Do not enter private land/);
+});
+
+describe("the post", () => {
+  async function openPost() {
+    const app = await startUnlocked({ species: "Cat", name: "Mochi" });
+    await saveProfile(app, {
+      "Lost place": "Kita Park",
+      "Coat colour": "grey",
+      "Collar or microchip": "392000000000001",
+      "Your contact details": "090-0123-4567",
+    });
+    await openTool(app, "Post template");
+    return app;
+  }
+
+  test("is filled from the profile, without the microchip", async () => {
+    const app = await openPost();
+    await app.expectText(/leave out your home address/);
+    await app.tap("Copy all");
+    expect(await app.clipboard()).toBe(
+      [
+        "Lost cat: Mochi",
+        "Missing since 18:00 on Tue 12 Jan 2027.",
+        "Last seen near Kita Park.",
+        "Coat: grey.\nPlease do not chase. Note the time and place, and tell us.",
+        "090-0123-4567",
+      ].join("\n\n"),
+    );
+  });
+
+  test("keeps edited sections while the rest follow the profile", async () => {
+    const app = await openPost();
+    await app.type("Headline", "Have you seen Mochi?");
+    await app.type("Contact", "");
+    await app.tap("Save draft");
+    await app.tap("Back");
+    await saveProfile(app, { "Lost place": "Minami Station", Name: "Kuro" });
+    await app.tap("Post template");
+    await expectValues(app, {
+      Headline: "Have you seen Mochi?",
+      Where: "Last seen near Minami Station.",
+      Contact: "",
+    });
+    await app.tap("Reset to template");
+    await app.tap("Discard");
+    await app.restart();
+    await openTool(app, "Post template");
+    await expectValues(app, {
+      Headline: "Lost cat: Kuro",
+      Contact: "090-0123-4567",
+    });
+  });
+
+  test("refuses long text, and loses none by Back, tab or kill", async () => {
+    const app = await openPost();
+    await app.type("Where", "w".repeat(501));
+    await app.tap("Save draft");
+    await app.expectText("Too long by 1 character. The limit is 500.");
+    await openTab(app, "Tools");
+    await app.tap("Keep editing");
+    await app.wait(500);
+    await app.kill();
+    await app.expectValue("Where", "w".repeat(501));
+    await app.tap("Back");
+    await app.tap("Discard");
+    await app.tap("Post template");
+    await app.expectValue("Where", "Last seen near Kita Park.");
+  });
+});
+
+test("Pet found opens the checklist, with each contacted kind", async () => {
+  const app = await startUnlocked();
+  await logCall(app, "Police", {
+    "Office name": "Kita",
+    "Reference number": "7",
+  });
+  await logCall(app, "Police", { "Office name": "Minami" });
+  await openTab(app, "Now");
+  await app.tap("Pet found");
+  await app.expectControl("heading", "Found checklist");
+  expect(await app.namesOf("checkbox", /^Tell/)).toEqual([
+    "Tell the police. Minami\nKita, reference 7",
+  ]);
+  await app.tap(/^Tell the police/, "checkbox");
+  await app.restart();
+  await app.tap("Found checklist");
+  await expectTicked(app, /^Tell the police/);
+  await expectTicked(app, /^See a vet/, false);
+});
+
+describe("Unlock", () => {
+  async function buyWith(outcome) {
+    const app = await startSearch();
+    await setTestStore(app, outcome);
+    await openTool(app, "Post template, locked");
+    await app.tap("Buy");
+    return app;
+  }
+
+  async function completeLater(app) {
+    await app.tap("Cancel");
+    await app.expectControl("button", "Post template, locked");
+    await openTab(app, "Settings");
+    await app.tap("Complete a waiting purchase");
+    await openTab(app, "Tools");
+  }
+
+  test("Pet found is saved, with its free line of safety", async () => {
+    const app = await startSearch();
+    await app.tap("Pet found");
+    await app.expectControl("button", "Buy");
+    await app.expectText(/small meals at first, and see a vet/);
+    await app.tap("Cancel");
+    await app.expectControl("button", "Found checklist, locked");
+  });
+
+  test("a cancelled purchase changes nothing", async () => {
+    const app = await buyWith("Cancelled");
+    await app.expectNoText(/unlocked|unavailable|Awaiting/);
+    await app.tap("Restore purchases");
+    await app.expectText("No earlier purchase was found");
+  });
+
+  test("an unreachable store says so", async () => {
+    const app = await buyWith("Unavailable");
+    await app.expectText("Store unavailable, try later");
+    await app.expectControl("button", "Buy");
+  });
+
+  test("a pending purchase unlocks when it is approved", async () => {
+    const app = await buyWith("Pending");
+    await app.expectText("Awaiting approval");
+    await completeLater(app);
+    await app.expectControl("button", "Post template");
+  });
+
+  test("a slow purchase can be cancelled, and still unlocks", async () => {
+    const app = await buyWith("Slow");
+    await completeLater(app);
+    await app.expectControl("button", "Post template");
+  });
+
+  test("buying before Setup leads on to the tool", async () => {
+    const app = await install();
+    await openTool(app, "Post template, locked");
+    await app.tap("Buy");
+    await app.tap("Start");
+    await app.tap("Dog", "radio");
+    await app.tap("Save");
+    await app.expectValue("Headline", "Lost dog");
+  });
+});
+
+test("Delete everything leaves only the unlock, and no readable text", async () => {
+  const app = await startUnlocked({ name: "PRIVATE-NAME" });
+  await logCall(app, "Police", { Notes: "PRIVATE-NOTE ".repeat(150) });
+  await openTool(app, "Post template");
+  await app.type("Where", "PRIVATE-DRAFT");
+  await app.tap("Save draft");
+  await app.type("Headline", "PRIVATE-UNSAVED");
+  await openTab(app, "Settings");
+  await app.tap("Delete everything");
+  await app.tap("Delete");
+  await app.expectText("Everything deleted");
+  await app.expectControl("button", "Start");
+  await app.wait(1000);
+  expect((await app.storedBytes()).match(/PRIVATE-\w+/g)).toBeNull();
+
+  await openTool(app, "Post template");
+  await app.tap("Save");
+  await expectValues(app, { Headline: "Lost pet", Where: "" });
+});
+
+test("About shows the notices", async () => {
+  const app = await install();
+  await openTab(app, "Settings");
+  await app.tap("About");
+  await app.expectText(/Do not enter private land/);
+  await app.expectText(/does not promise that your pet will be found/);
+});

@@ -1,0 +1,113 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import {
+  expectValues,
+  fillIn,
+  logCall,
+  openNewCall,
+  startSearch,
+} from "../owner";
+import { disk } from "./sqlite";
+import { system } from "./system";
+
+const NUMBER = { "Phone number": "\u2068+81 90-0123-4567\u2069" };
+const TYPED = { ...NUMBER, "Reference number": "R-1", Notes: "On hold" };
+
+async function typeInNewCall(texts = TYPED) {
+  const app = await startSearch();
+  await openNewCall(app, "Police");
+  await fillIn(app, texts);
+  return app;
+}
+
+/** The iOS swipe, or Android's Back button. */
+async function systemBack() {
+  if (Platform.OS === "android") {
+    return act(async () =>
+      [...system.backListeners].reverse().some((l) => l()),
+    );
+  }
+  const top = screen.UNSAFE_getAllByType("RNSScreen").at(-1);
+  expect(top.props.preventNativeDismiss).toBe(true);
+  fireEvent(top, "nativeDismissCancelled", {
+    nativeEvent: { dismissCount: 1 },
+  });
+}
+
+test("reports 9 and 11: Call dials even if the phone denies having a dialler", async () => {
+  const app = await typeInNewCall();
+  system.saysItCanDial = false;
+  await app.tap("Call");
+  expect(system.opened).toEqual(["tel:+819001234567"]);
+  expect(system.clipboard).toBe("");
+});
+
+test("report 11: with no dialler the number is copied", async () => {
+  const app = await typeInNewCall();
+  Object.assign(system, { saysItCanDial: false, opensLinks: false });
+  await app.tap("Call");
+  await app.expectText(/^Number copied/);
+  expect(system.clipboard).toBe("+81 90-0123-4567");
+});
+
+test("cancelling iOS's call prompt is not taken for a missing dialler", async () => {
+  const app = await typeInNewCall();
+  system.opensLinks = false;
+  await app.tap("Call");
+  expect(system.clipboard).toBe(
+    Platform.OS === "ios" ? "" : "+81 90-0123-4567",
+  );
+});
+
+test("a refused number is not dialled", async () => {
+  const app = await typeInNewCall({ "Phone number": "03-0123-4567 ext. 2" });
+  await app.tap("Call");
+  await app.expectControl("button", "Use 03-0123-4567");
+  expect(system.opened).toEqual([]);
+});
+
+test("report 12: Call stores the form before the dialler opens", async () => {
+  const app = await typeInNewCall();
+  await app.tap("Call");
+  await app.kill();
+  await expectValues(app, TYPED);
+});
+
+test("report 12: the system's Back asks before discarding", async () => {
+  const app = await typeInNewCall();
+  await systemBack();
+  await app.tap("Keep editing");
+  await expectValues(app, TYPED);
+  await systemBack();
+  await app.tap("Discard");
+  await app.expectText("Contacted: 0/4 offices");
+  expect(disk.query("SELECT * FROM unsavedForms")).toEqual([]);
+});
+
+test("an office's Call dials once and leaves a call to log", async () => {
+  const app = await startSearch();
+  await logCall(app, "Police", { "Office name": "Kita", ...NUMBER });
+  await app.tap(/^Police/);
+  await app.tap("Call");
+  await app.kill();
+  expect(system.opened).toEqual(["tel:+819001234567"]);
+  await app.expectValue("Office name", "Kita");
+  await app.tap("Back");
+  await app.expectText(/not in your log yet/);
+});
+
+test("steady typing is stored within half a second", async () => {
+  const app = await typeInNewCall({});
+  for (const text of ["a", "ab", "abc", "abcd", "abcde"]) {
+    await app.type("Notes", text);
+    await app.wait(100);
+  }
+  expect(disk.contents()).toContain('"notes":"abc');
+});
+
+test("going to the background stores the form at once", async () => {
+  const app = await typeInNewCall();
+  await app.leave();
+  await app.kill();
+  await expectValues(app, TYPED);
+});

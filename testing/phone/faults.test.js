@@ -1,0 +1,130 @@
+import { reloadAppAsync } from "expo";
+import fs from "node:fs";
+import { MIGRATIONS } from "../../database/migrations";
+import * as script from "../../helpers/script";
+import {
+  expectTicked,
+  install,
+  logCall,
+  openNewCall,
+  openTab,
+  startSearch,
+} from "../owner";
+import { disk } from "./sqlite";
+
+jest.mock("expo", () => ({
+  ...jest.requireActual("expo"),
+  reloadAppAsync: jest.fn(),
+}));
+
+test("a full disk keeps the form, says so, and saves once there is room", async () => {
+  const notes = "長".repeat(2000);
+  const app = await startSearch();
+  await openNewCall(app, "Police");
+  disk.setFull(true);
+  await app.type("Notes", notes);
+  await app.tap("Save");
+  await app.expectText(/^Not saved: your phone's storage is full/);
+  await app.expectValue("Notes", notes);
+  disk.setFull(false);
+  await app.tap("Save");
+  await app.expectControl("button", /^Police, 1 record/);
+});
+
+test("after a failed Save the form still comes back from a kill", async () => {
+  const app = await startSearch();
+  disk.failing = /INTO contactRecords/;
+  await logCall(app, "Police", { Notes: "Keep me" });
+  await app.expectText(/^Not saved/);
+  await app.wait(500);
+  await app.kill();
+  await app.expectValue("Notes", "Keep me");
+});
+
+test("a failing disk does not trap the owner in a form", async () => {
+  const app = await startSearch();
+  await openNewCall(app, "Police");
+  disk.failing = /unsavedForms/;
+  await app.type("Notes", "x");
+  await app.wait(500);
+  await app.expectText(/^Not saved/);
+  await app.tap("Back");
+  await app.tap("Discard");
+  await app.expectText("Contacted: 0/4 offices");
+});
+
+test("a tick shows before it is written, and rolls back if that fails", async () => {
+  const app = await startSearch();
+  let release;
+  disk.held = new Promise((resolve) => (release = resolve));
+  disk.failing = /taskTicks/;
+  await app.tap(/^Check indoors/, "checkbox");
+  await expectTicked(app, /^Check indoors/);
+  release();
+  await app.wait(0);
+  await expectTicked(app, /^Check indoors/, false);
+  await app.expectText(/^Not saved/);
+});
+
+test("a delete that fails part-way deletes nothing", async () => {
+  const app = await startSearch();
+  await logCall(app, "Police");
+  disk.failing = /DELETE FROM cases/;
+  await openTab(app, "Settings");
+  await app.tap("Delete everything");
+  await app.tap("Delete");
+  await app.expectText(/^Deleting did not finish/);
+  expect(disk.query("SELECT * FROM contactRecords")).toHaveLength(1);
+});
+
+describe("report 13: a database that cannot be used is never replaced", () => {
+  async function expectRefusal(app, title) {
+    const before = fs.readFileSync(disk.file);
+    await app.kill();
+    await app.expectControl("heading", title);
+    await app.tap("Try again");
+    expect(reloadAppAsync).toHaveBeenCalled();
+    expect(fs.readFileSync(disk.file).equals(before)).toBe(true);
+  }
+
+  test("written by a newer version", async () => {
+    const app = await startSearch();
+    disk.query(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
+    await expectRefusal(app, "Please update the app");
+  });
+
+  test("unreadable", async () => {
+    const app = await install();
+    fs.writeFileSync(disk.file, "damaged ".repeat(1000));
+    await expectRefusal(app, "Your search could not be opened");
+  });
+
+  test("whose migration fails half-way", async () => {
+    const app = await startSearch({ name: "Mochi" });
+    MIGRATIONS.push("DELETE FROM pets; SELECT * FROM nowhere");
+    await expectRefusal(app, "Your search could not be opened").finally(() =>
+      MIGRATIONS.pop(),
+    );
+    await app.kill();
+    await app.expectText("Mochi has been missing for");
+  });
+});
+
+test("a rendering error shows a way back, and what was typed survives", async () => {
+  const app = await startSearch();
+  await openNewCall(app, "Police");
+  await app.type("Notes", "Keep me");
+  console.error.mockImplementation(() => {});
+  const broken = jest
+    .spyOn(script, "scriptSentences")
+    .mockImplementation(() => {
+      throw new Error("Broken on purpose");
+    });
+  await app.tap("Phone script");
+  broken.mockRestore();
+  await app.expectControl("heading", "This screen ran into a problem");
+  await app.tap("Back to Now");
+  await expectTicked(app, /^Check indoors/, false);
+  await openNewCall(app, "Police");
+  await app.expectValue("Notes", "Keep me");
+});

@@ -1,0 +1,88 @@
+import { screen } from "@testing-library/react-native";
+import { CheckRow } from "../../components/CheckRow";
+import { expectStage, install, logCall, MINUTE, startSearch } from "../owner";
+import { answerPicker, pickerTime } from "./pickers";
+import { disk } from "./sqlite";
+
+const storedDates = () =>
+  disk
+    .query("SELECT contactDate FROM contactRecords")
+    .map((r) => r.contactDate);
+
+test.each([
+  ["Asia/Tokyo", "2027-01-12T08:30:00+09:00"],
+  ["America/New_York", "2027-01-12T20:00:00-05:00"],
+])(
+  "report 4: in %s the picker reopens on the stored day",
+  async (zone, now) => {
+    const app = await startSearch({ zone, now });
+    await logCall(app, "Police");
+    expect(storedDates()).toEqual(["2027-01-12"]);
+    await app.tap(/^Police/);
+    await app.tap(/^Edit call/);
+    await app.tap("Contact date");
+    expect(new Date(pickerTime()).getDate()).toBe(12);
+  },
+);
+
+test("report 6: an open picker is not moved or reopened by ticks", async () => {
+  const app = await install();
+  await app.tap("Start");
+  await app.tap("Missing since");
+  const shown = pickerTime();
+  await app.wait(2 * MINUTE);
+  expect(pickerTime()).toBe(shown);
+  await answerPicker("2027-01-11T21:00");
+  await app.tap("Save");
+  expect(disk.query("SELECT missingAt FROM cases")).toEqual([
+    { missingAt: "2027-01-11T12:00:00.000Z" },
+  ]);
+});
+
+test("report 7: the Japanese era calendar does not reach stored dates", async () => {
+  const { DateTimeFormat } = Intl;
+  const inReiwa = (_, options) =>
+    new DateTimeFormat("en-u-ca-japanese", options);
+  const spy = jest.spyOn(Intl, "DateTimeFormat").mockImplementation(inReiwa);
+  const app = await startSearch();
+  const toLocal = jest
+    .spyOn(Date.prototype, "toLocaleDateString")
+    .mockReturnValue("0009-01-09");
+  await logCall(app, "Police", { date: "2027-01-09" });
+  spy.mockRestore();
+  toLocal.mockRestore();
+  expect(storedDates()).toEqual(["2027-01-09"]);
+  await app.expectText("3 days ago, Sat 9 Jan 2027");
+});
+
+test("the stage turns on the case's own second", async () => {
+  const app = await startSearch({ now: "2027-01-12T18:00:37+09:00" });
+  const due = Date.parse("2027-01-12T19:00:37+09:00") + 20;
+  await app.wait(due - Date.now() - 100);
+  await expectStage(app, "Up to 1 hour");
+  await app.wait(100);
+  await expectStage(app, "1–3 hours");
+  await app.expectText("New stage: 1–3 hours. The tasks have changed.");
+});
+
+// A phone gives a press to the view that it began on, or to none.
+test("no row is reused when the stage turns, so a press cannot stray", async () => {
+  const app = await startSearch({ since: "2027-01-12T17:01" });
+  const rows = screen.getAllByRole("checkbox");
+  await app.wait(MINUTE);
+  await expectStage(app, "1–3 hours");
+  const reused = screen
+    .getAllByRole("checkbox")
+    .filter((r) => rows.includes(r));
+  expect(reused).toHaveLength(0);
+});
+
+test("a minute tick redraws the clock and not the tasks", async () => {
+  const app = await startSearch();
+  const rowProps = () =>
+    screen.UNSAFE_getAllByType(CheckRow).map((r) => r.props);
+  const before = rowProps();
+  await app.wait(2 * MINUTE);
+  await app.expectText("2 min");
+  rowProps().forEach((props, index) => expect(props).toBe(before[index]));
+});
