@@ -25,7 +25,7 @@ const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
 const TESTS = ["**/*.test.js", "testing/**"];
 
 module.exports = defineConfig([
-  globalIgnores([".expo", "build", "dist", "ios", "android"]),
+  globalIgnores(["**/.expo", "build", "**/dist", "ios", "android"]),
   expo,
   {
     rules: {
@@ -55,7 +55,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["*.config.js", "{plugins,scripts}/**", ...TESTS],
+    files: ["**/*.config.js", "{plugins,scripts}/**", ...TESTS],
     languageOptions: { globals: globals.node },
   },
   { files: TESTS, languageOptions: { globals: globals.jest } },

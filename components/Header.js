@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
     paddingVertical: 4,
   },
-  side: { flexDirection: "row", minWidth: 72 },
-  end: { justifyContent: "flex-end" },
+  side: { minWidth: 72, maxWidth: "42%", alignItems: "flex-start" },
+  end: { alignItems: "stretch" },
   title: { flex: 1, textAlign: "center" },
 });

@@ -5,6 +5,7 @@ import { Field, useFieldStyles } from "./Field";
 import { Detail } from "./Text";
 
 const COUNTER_FROM = 0.8;
+const LINE_HEIGHT = 21;
 
 /**
  * Echoes typing untouched. There is no `maxLength`: it cuts pastes silently
@@ -17,6 +18,7 @@ export function TextField({
   onOffer,
   footer,
   rule = {},
+  lines = 4,
   value,
   onChange,
   ...props
@@ -37,7 +39,10 @@ export function TextField({
         style={[
           fieldStyles.box,
           fieldStyles.input,
-          rule.multiline && styles.multiline,
+          rule.multiline && [
+            styles.multiline,
+            { minHeight: (lines + 1) * LINE_HEIGHT },
+          ],
           error && fieldStyles.invalid,
         ]}
         {...props}
@@ -51,6 +56,6 @@ export function TextField({
 
 const styles = StyleSheet.create({
   // Past the maximum the text scrolls, keeping the caret above the keyboard.
-  multiline: { minHeight: 104, maxHeight: 220, textAlignVertical: "top" },
+  multiline: { maxHeight: 220, textAlignVertical: "top" },
   counter: { textAlign: "right" },
 });

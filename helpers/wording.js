@@ -22,13 +22,6 @@ export function formatDuration(totalMinutes) {
   return `${minutes} min`;
 }
 
-/** Screen readers spell out "h" and "min". */
-export function spokenDuration(text) {
-  return text
-    .replace(/(\d+) h\b/, (_, hours) => countOf(Number(hours), "hour"))
-    .replace(/(\d+) min\b/, (_, minutes) => countOf(Number(minutes), "minute"));
-}
-
 export function formatDaysAgo(days) {
   return days <= 0 ? "today" : `${countOf(days, "day")} ago`;
 }

@@ -1,6 +1,11 @@
 import { DefaultTheme } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { MD3DarkTheme, MD3LightTheme, useTheme } from "react-native-paper";
+import { useTheme } from "react-native-paper";
+// Paper's Babel plugin cannot place these, and would bundle all of Paper.
+import {
+  MD3DarkTheme,
+  MD3LightTheme,
+} from "react-native-paper/lib/module/styles/themes";
 import { darkPalette, lightPalette } from "./palettes";
 
 // One object serves both Paper and React Navigation.

@@ -5,7 +5,14 @@ import choices from "../../content/choices.json";
 import { PET_RULES } from "../../helpers/petForm";
 
 export function PetTextField({ form, name, ...props }) {
-  return <TextField rule={PET_RULES[name]} {...form.field(name)} {...props} />;
+  return (
+    <TextField
+      rule={PET_RULES[name]}
+      lines={2}
+      {...form.field(name)}
+      {...props}
+    />
+  );
 }
 
 export function MissingSinceField({ form, footer }) {

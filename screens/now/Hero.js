@@ -6,7 +6,7 @@ import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { Wrap } from "../../components/Wrap";
 import { animalWord } from "../../helpers/script";
-import { formatDuration, spokenDuration } from "../../helpers/wording";
+import { formatDuration } from "../../helpers/wording";
 import {
   selectElapsedMinutes,
   selectIsFound,
@@ -30,7 +30,7 @@ export function Hero({ title, aside }) {
   return (
     <View style={styles.hero}>
       <Touch
-        aria-label={`${lead} ${spokenDuration(elapsed)}. Edit the missing time`}
+        aria-label={`${lead} ${elapsed}. Edit the missing time`}
         onPress={() => navigation.navigate("Setup")}
         style={styles.clock}
       >
@@ -41,7 +41,7 @@ export function Hero({ title, aside }) {
           <Text kind="detail" ink={HERO_INK}>
             {lead}
           </Text>
-          <Text kind="display" ink={HERO_INK}>
+          <Text kind="display" ink={HERO_INK} maxFontSizeMultiplier={1.4}>
             {elapsed}
           </Text>
         </View>

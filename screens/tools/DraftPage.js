@@ -24,6 +24,7 @@ export function DraftPage({ title, draft, afterHeadline, children }) {
       icon={ICONS[name]}
       label={capitalise(name)}
       rule={ruleOfSection(name)}
+      lines={name === "description" ? 7 : 2}
       {...form.field(name)}
       value={text}
       onChange={(typed) => edit(name, typed)}

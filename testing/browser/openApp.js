@@ -120,7 +120,7 @@ async function openApp({ now, zone, databaseFile, browser }) {
     expectNoText: (text) => words(text).first().waitFor({ state: "detached" }),
     expectControl: (role, name, state) => control(role, name, state).waitFor(),
     async expectValue(label, value) {
-      expect(await field(label).inputValue()).toBe(value);
+      expect(await field(label).inputValue()).toEqual(value);
     },
     namesOf: (role, name) =>
       control(role, name).evaluateAll((nodes) =>

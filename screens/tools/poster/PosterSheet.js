@@ -7,7 +7,7 @@ import { FittedText } from "./FittedText";
 // Sizes are in millimetres of an A4 page.
 const PAGE = { width: 210, height: 297, margin: 10, gap: 5 };
 const HEIGHTS = { headline: 36, photo: 112, contact: 40 };
-const LARGEST_TYPE = { headline: 24, description: 13, contact: 15 };
+const LARGEST_TYPE = { headline: 24, description: 10, contact: 15 };
 
 /** The poster at any `width`. `onReady` fires once all of it is drawn. */
 export function PosterSheet({
@@ -71,7 +71,7 @@ export function PosterSheet({
             fadeDuration={0}
             onLoad={markPhotoDrawn}
             onError={onError}
-            style={{ width: "100%", height: HEIGHTS.photo * mm }}
+            style={{ width: "100%", height: (HEIGHTS.photo - PAGE.gap) * mm }}
           />
         )}
         {fitted("description", styles.body)}
@@ -86,7 +86,7 @@ export function PosterSheet({
 const styles = StyleSheet.create({
   paper: { backgroundColor: posterPalette.paper, overflow: "hidden" },
   band: { backgroundColor: posterPalette.band },
-  middle: { flex: 1 },
+  middle: { flex: 1, justifyContent: "space-between" },
   loud: { color: posterPalette.onBand, fontWeight: "700", textAlign: "center" },
   body: { color: posterPalette.ink, textAlign: "center" },
 });

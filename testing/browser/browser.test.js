@@ -1,0 +1,163 @@
+import fs from "node:fs";
+import path from "node:path";
+import {
+  expectStage,
+  fillIn,
+  MINUTE,
+  openNewCall,
+  openTab,
+  startSearch,
+  startUnlocked,
+} from "../owner";
+
+test("a second tab says so, and opens once the first is closed", async () => {
+  const app = await startSearch({ name: "Mochi" });
+  const first = app.page;
+  app.page = await first.context().newPage();
+  await app.load();
+  await app.expectControl("heading", "Already open in another tab");
+  await first.close();
+  await app.tap("Try again");
+  await app.expectText("Mochi has been missing for");
+});
+
+test("a reload is not taken for a second tab", async () => {
+  const app = await startSearch({ name: "Mochi" });
+  for (let reloads = 0; reloads < 5; reloads++) {
+    await app.page.reload();
+    await app.expectText("Mochi has been missing for");
+  }
+});
+
+test("a press begun before the stage turns ticks nothing", async () => {
+  const app = await startSearch({ since: "2027-01-12T17:01" });
+  await app.control("checkbox").first().hover();
+  await app.page.mouse.down();
+  await app.wait(MINUTE);
+  await expectStage(app, "1–3 hours");
+  await app.page.mouse.up();
+  await app.wait(500);
+  await app.expectText("0 of 5 done");
+});
+
+test("a real input method composes across a minute tick", async () => {
+  const app = await startSearch();
+  await openNewCall(app, "Police");
+  await app.page.getByLabel("Office name").focus();
+  const session = await app.page.context().newCDPSession(app.page);
+  await session.send("Input.imeSetComposition", {
+    text: "ほけんじょ",
+    selectionStart: 5,
+    selectionEnd: 5,
+  });
+  await app.wait(MINUTE);
+  await session.send("Input.insertText", { text: "保健所" });
+  await app.expectValue("Office name", "保健所");
+});
+
+test("a date typed key by key is kept, and a cleared one is refused", async () => {
+  const app = await startSearch({ browser: { locale: "en-US" } });
+  await app.tap(/Edit the missing time$/);
+  await app.pick("Missing since", "");
+  await app.tap("Save");
+  await app.expectText("Enter a date and a time.");
+  await app.page.getByLabel("Missing since").focus();
+  await app.page.keyboard.type("010120270101A");
+  await app.expectValue("Missing since", "2027-01-01T01:01");
+});
+
+test("Call copies the number, since a browser may have no dialler", async () => {
+  const app = await startSearch();
+  await openNewCall(app, "Police");
+  await fillIn(app, {
+    "Phone number": "０３ー０１２３ー４５６７",
+    Notes: "On hold",
+  });
+  await app.tap("Call");
+  await app.expectText(/^Number copied/);
+  expect(await app.clipboard()).toBe("03-0123-4567");
+  await app.tap("Save");
+  await app.expectText("Contacted: 1/4 offices");
+});
+
+describe("the poster", () => {
+  const PHOTO = path.join(__dirname, "../../assets/icon.png");
+  const OUTPUT = path.join(__dirname, "../../build/posters");
+  const longest = (words) => ({
+    Headline: words.repeat(100).slice(0, 100),
+    Description: words.repeat(100).slice(0, 500),
+    Contact: words.repeat(100).slice(0, 500),
+  });
+
+  async function openPoster({ hasPhoto }) {
+    const app = await startUnlocked({ browser: { deviceScaleFactor: 3 } });
+    await openTab(app, "Tools");
+    await app.tap("Poster template");
+    if (hasPhoto) {
+      const chooser = app.page.waitForEvent("filechooser");
+      await app.tap("Choose photo");
+      await (await chooser).setFiles(PHOTO);
+      await app.expectControl("button", "Change photo");
+    }
+    return app;
+  }
+
+  // Whether each section of the preview lies inside the box that it was given.
+  const sectionsFit = (app) =>
+    app.page.waitForFunction(() => {
+      const texts = [...document.querySelectorAll('[style*="line-height"]')];
+      const heightOf = (node) => node.getBoundingClientRect().height;
+      const fits = (text) =>
+        heightOf(text) <= heightOf(text.parentElement.parentElement) + 1;
+      return texts.length === 3 && texts.every(fits);
+    });
+
+  test.each([
+    ["english", false, { Contact: "090-0123-4567" }],
+    ["english-photo", true, { Contact: "090-0123-4567" }],
+    ["english-longest-photo", true, longest("White cat with ginger patches. ")],
+    [
+      "japanese-longest",
+      false,
+      longest("白地に茶色のぶちの猫を探しています。"),
+    ],
+    [
+      "japanese-longest-photo",
+      true,
+      longest("白地に茶色のぶちの猫を探しています。"),
+    ],
+    ["many-lines-photo", true, { Description: "a\n".repeat(250) }],
+  ])("%s fits and downloads as A4, offline", async (name, hasPhoto, texts) => {
+    const app = await openPoster({ hasPhoto });
+    await app.goOffline();
+    await fillIn(app, texts);
+    await sectionsFit(app);
+    const download = app.page.waitForEvent("download");
+    await app.tap("Export as an image");
+    // Left in build/posters for a person to look at.
+    const file = path.join(OUTPUT, `${name}.png`);
+    await (await download).saveAs(file);
+    const png = fs.readFileSync(file);
+    const [width, height] = [png.readUInt32BE(16), png.readUInt32BE(20)];
+    expect(width).toBeGreaterThanOrEqual(1654);
+    expect(height / width).toBeCloseTo(297 / 210, 2);
+  });
+
+  test("its photo outlives a restart but not Delete everything", async () => {
+    const app = await openPoster({ hasPhoto: true });
+    const photoCount = () =>
+      app.page.evaluate(async () => {
+        const root = await navigator.storage.getDirectory();
+        const folder = await root.getDirectoryHandle("photos");
+        return (await Array.fromAsync(folder.keys())).length;
+      });
+    await app.tap("Save draft");
+    await app.restart();
+    expect(await photoCount()).toBe(1);
+    await openTab(app, "Settings");
+    await app.tap("Delete everything");
+    await app.tap("Delete");
+    await app.expectText("Everything deleted");
+    expect(await photoCount()).toBe(0);
+  });
+});

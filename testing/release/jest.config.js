@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: "release",
+  transform: {},
+  testTimeout: 180_000,
+};

@@ -1,0 +1,152 @@
+// Reads the native projects that `expo prebuild` generates; no SDK is needed.
+const { execFileSync } = require("node:child_process");
+const fs = require("node:fs");
+const os = require("node:os");
+const path = require("node:path");
+
+const ROOT = path.join(__dirname, "../..");
+const BRIDGE = path.join(ROOT, "modules/store-bridge");
+const COPIED = ["app.config.js", "package.json", "assets", "plugins"];
+
+// Prebuild edits the project that it runs in, so it runs in a copy.
+const copy = fs.mkdtempSync(path.join(os.tmpdir(), "lost-pet-search-"));
+const read = (...parts) => fs.readFileSync(path.join(...parts), "utf8");
+const captures = (text, pattern) =>
+  [...text.matchAll(pattern)].map(([, captured]) => captured);
+
+function runTool(tool, command, cwd) {
+  const options = { cwd, encoding: "utf8" };
+  return execFileSync(
+    process.execPath,
+    [require.resolve(tool), ...command],
+    options,
+  );
+}
+
+function linkedModules(platform) {
+  const command = ["resolve", "--platform", platform, "--json"];
+  return JSON.parse(runTool("expo/bin/autolinking", command, ROOT)).modules;
+}
+
+beforeAll(() => {
+  for (const name of COPIED) {
+    fs.cpSync(path.join(ROOT, name), path.join(copy, name), {
+      recursive: true,
+    });
+  }
+  const modules = path.join(ROOT, "node_modules");
+  fs.symlinkSync(modules, path.join(copy, "node_modules"), "junction");
+  const template = path.join(modules, "expo/template.tgz");
+  runTool(
+    "expo/bin/cli",
+    ["prebuild", "--no-install", "--template", template],
+    copy,
+  );
+});
+
+afterAll(() => fs.rmSync(copy, { recursive: true }));
+
+describe("Android", () => {
+  const main = path.join(copy, "android/app/src/main");
+
+  test("is left out of cloud backup and device transfer", () => {
+    const manifest = read(main, "AndroidManifest.xml");
+    expect(manifest).toContain('android:allowBackup="false"');
+    const [name] = captures(manifest, /dataExtractionRules="@xml\/(\w+)"/g);
+    const rules = read(main, `res/xml/${name}.xml`);
+    expect(rules).not.toContain("<include");
+    for (const kind of ["cloud-backup", "device-transfer"]) {
+      const [section] = captures(
+        rules,
+        new RegExp(`<${kind}>(.*)</${kind}>`, "gs"),
+      );
+      expect(captures(section, /<exclude domain="(\w+)" path="\."/g)).toEqual([
+        "root",
+        "file",
+        "database",
+        "sharedpref",
+        "external",
+      ]);
+    }
+  });
+
+  test("asks for three permissions, counting those that libraries merge in", () => {
+    const { dependencies } = require("../../package.json");
+    const libraries = [
+      ...linkedModules("android").flatMap((m) =>
+        m.projects.map((p) => p.sourceDir),
+      ),
+      ...Object.keys(dependencies).map((d) =>
+        path.join(ROOT, "node_modules", d, "android"),
+      ),
+    ];
+    const tags = [path.join(copy, "android/app"), ...libraries]
+      .map((folder) => path.join(folder, "src/main/AndroidManifest.xml"))
+      .filter((file) => fs.existsSync(file))
+      .flatMap((file) => captures(read(file), /(<uses-permission[^>]*>)/g));
+    const nameIn = (tag) => captures(tag, /name="[\w.]+\.(\w+)"/g)[0];
+    const removed = tags
+      .filter((tag) => tag.includes('node="remove"'))
+      .map(nameIn);
+    const asked = tags.map(nameIn).filter((name) => !removed.includes(name));
+    expect(new Set(asked)).toEqual(
+      new Set(["INTERNET", "BILLING", "WRITE_EXTERNAL_STORAGE"]),
+    );
+  });
+});
+
+test("iOS explains its two photo permissions, asks for no others, and may dial", () => {
+  const plist = read(copy, "ios/LostPetSearch/Info.plist");
+  const purposes = [
+    ...plist.matchAll(/(\w+UsageDescription)<\/key>\s*<string>(.*)</g),
+  ];
+  expect(
+    Object.fromEntries(purposes.map(([, key, text]) => [key, text])),
+  ).toEqual({
+    NSPhotoLibraryAddUsageDescription:
+      expect.stringMatching(/saves your poster/),
+    NSPhotoLibraryUsageDescription: expect.stringMatching(
+      /photo that you choose/,
+    ),
+  });
+  expect(plist).toMatch(
+    /LSApplicationQueriesSchemes<\/key>\s*<array>\s*<string>tel</,
+  );
+});
+
+// Autolinking lists a misspelt class too, so names are matched to the sources.
+describe("the store bridge", () => {
+  const SHARED = [
+    "getPrice",
+    "purchase",
+    "getPurchases",
+    "finish",
+    "getOriginalPurchase",
+  ];
+  const bridgeOn = (platform) =>
+    linkedModules(platform).find((m) => m.packageName === "store-bridge");
+
+  function expectInterface(source, functions) {
+    expect(captures(source, /AsyncFunction\("(\w+)"\)/g).sort()).toEqual(
+      functions.sort(),
+    );
+    expect(source).toContain('Name("StoreBridge")');
+    expect(source).toContain('Events("onPurchasesUpdated")');
+  }
+
+  test("is linked on iOS", () => {
+    const [{ class: name }] = bridgeOn("apple").modules;
+    const source = read(BRIDGE, `ios/${name}.swift`);
+    expect(source).toContain(`public class ${name}: Module {`);
+    expectInterface(source, [...SHARED, "sync", "excludeFromBackup"]);
+  });
+
+  test("is linked on Android", () => {
+    const parts =
+      bridgeOn("android").projects[0].modules[0].classifier.split(".");
+    const source = read(BRIDGE, `android/src/main/java/${parts.join("/")}.kt`);
+    expect(source).toContain(`class ${parts.pop()} : Module() {`);
+    expect(source).toContain(`package ${parts.join(".")}\n`);
+    expectInterface(source, SHARED);
+  });
+});
