@@ -6,6 +6,7 @@ import { Provider, useSelector } from "react-redux";
 import { ConfirmProvider } from "./components/Confirm";
 import { ErrorBoundary } from "./components/ErrorBoundary";
 import { FaultPage } from "./components/FaultPage";
+import { Later } from "./components/Later";
 import { Toasts } from "./components/Toasts";
 import { hideSplash, restartApp } from "./device/app";
 import { RootNavigator } from "./navigation/RootNavigator";
@@ -55,7 +56,9 @@ export function App({ store }) {
       <PaperProvider theme={theme}>
         <StatusBar style="auto" />
         <Launch />
-        <Toasts />
+        <Later>
+          <Toasts />
+        </Later>
       </PaperProvider>
     </Provider>
   );

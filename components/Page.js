@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GAP, PAGE_PADDING } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
 import { Header } from "./Header";
+import { Later } from "./Later";
 
 /** Scrolls the page to one of its views. */
 export const RevealContext = createContext(null);
@@ -11,8 +12,9 @@ export const RevealContext = createContext(null);
 /**
  * A header over scrolling content that stays clear of the keyboard and the
  * system bars. `pinned` stays in view; a page with no controls `isReading`.
+ * The header answers a tap at once, and content follows unless `isUrgent`.
  */
-export function Page({ pinned, isReading, children, ...header }) {
+export function Page({ pinned, isReading, isUrgent, children, ...header }) {
   const styles = usePageStyles();
   const { bottom } = useSafeAreaInsets();
   const scroller = useRef(null);
@@ -43,7 +45,9 @@ export function Page({ pinned, isReading, children, ...header }) {
           collapsable={false}
           style={[styles.column, { paddingBottom: PAGE_PADDING + bottom }]}
         >
-          <RevealContext value={reveal}>{children}</RevealContext>
+          <RevealContext value={reveal}>
+            {isUrgent ? children : <Later>{children}</Later>}
+          </RevealContext>
         </View>
       </ScrollView>
     </KeyboardAvoidingView>

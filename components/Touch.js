@@ -6,6 +6,8 @@ export function Touch({ style, ...props }) {
   return (
     <Pressable
       role="button"
+      // As on a phone; a browser would wait 50 ms before showing the press.
+      delayPressIn={0}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -16,6 +16,7 @@ export function Now() {
       title="Lost Pet Search"
       hasBack={false}
       isHeading={false}
+      isUrgent
     >
       {isFound ? <Found /> : <Searching />}
     </Page>

@@ -4,6 +4,7 @@ import { useSelector } from "react-redux";
 import { Button, IconButton } from "../components/Button";
 import { Header } from "../components/Header";
 import { IconLine } from "../components/IconLine";
+import { Later } from "../components/Later";
 import { usePageStyles } from "../components/Page";
 import officeKinds from "../content/offices.json";
 import { officeTitle } from "../helpers/offices";
@@ -77,27 +78,29 @@ export function OfficeKind({ route }) {
   return (
     <View style={pageStyles.page}>
       <Header title={kind.title} />
-      <FlatList
-        data={rowsOf(offices, unfoldedKeys)}
-        renderItem={renderRow}
-        initialNumToRender={6}
-        maxToRenderPerBatch={4}
-        windowSize={7}
-        contentContainerStyle={[pageStyles.column, styles.list]}
-        ListHeaderComponent={
-          <View style={styles.top}>
-            <KindGuide kind={kind} />
-            <DueSummary offices={offices} />
-          </View>
-        }
-        ListEmptyComponent={
-          <Button
-            look="filled"
-            label="Log the first call"
-            onPress={addContact}
-          />
-        }
-      />
+      <Later>
+        <FlatList
+          data={rowsOf(offices, unfoldedKeys)}
+          renderItem={renderRow}
+          initialNumToRender={6}
+          maxToRenderPerBatch={4}
+          windowSize={7}
+          contentContainerStyle={[pageStyles.column, styles.list]}
+          ListHeaderComponent={
+            <View style={styles.top}>
+              <KindGuide kind={kind} />
+              <DueSummary offices={offices} />
+            </View>
+          }
+          ListEmptyComponent={
+            <Button
+              look="filled"
+              label="Log the first call"
+              onPress={addContact}
+            />
+          }
+        />
+      </Later>
       <IconButton
         look="filled"
         icon="add"

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { Button } from "../../components/Button";
 import { IconLine } from "../../components/IconLine";
+import { Later } from "../../components/Later";
 import { MenuRow } from "../../components/MenuRow";
 import { SafetyNotice } from "../../components/Notices";
 import { Text } from "../../components/Text";
@@ -61,7 +62,7 @@ function Timeline({ current }) {
           />
         </>
       )}
-      <TaskList stage={shown} isReadOnly={isPreview} />
+      <TaskList key={shown.index} stage={shown} isReadOnly={isPreview} />
     </>
   );
 }
@@ -83,14 +84,16 @@ export function Searching() {
       <Hero title={stage.title} aside={<NextStage />} />
       {/* New rows for a new stage: a press already begun lands on nothing. */}
       <Timeline key={stage.index} current={stage} />
-      <SafetyNotice />
-      <IconLine icon="info">{notices.stages}</IconLine>
-      <MenuRow
-        icon="pets"
-        label="Pet profile"
-        onPress={() => navigation.navigate("PetProfile")}
-      />
-      <Button icon="favorite" label="Pet found" onPress={markFound} />
+      <Later>
+        <SafetyNotice />
+        <IconLine icon="info">{notices.stages}</IconLine>
+        <MenuRow
+          icon="pets"
+          label="Pet profile"
+          onPress={() => navigation.navigate("PetProfile")}
+        />
+        <Button icon="favorite" label="Pet found" onPress={markFound} />
+      </Later>
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 import { DueBadge } from "../../components/DueBadge";
@@ -35,7 +36,7 @@ function TaskLink({ icon, title, status, dueCount, onPress }) {
 }
 
 /** What is logged for one kind of office, and the way to its calls. */
-export function OfficeLink({ officeType }) {
+export const OfficeLink = memo(function Link({ officeType }) {
   const navigation = useNavigation();
   const { callCount, daysAgo, dueCount } = useSelector((state) =>
     selectKind(state, officeType),
@@ -48,7 +49,7 @@ export function OfficeLink({ officeType }) {
       onPress={() => navigation.navigate("OfficeKind", { officeType })}
     />
   );
-}
+});
 
 export function ProfileLink() {
   const navigation = useNavigation();

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { Card } from "../../components/Card";
 import { CheckRow } from "../../components/CheckRow";
+import { Later } from "../../components/Later";
 import { ProgressBar } from "../../components/ProgressBar";
 import { Detail, Text } from "../../components/Text";
 import { showWriteFailure } from "../../components/Toasts";
@@ -12,6 +13,9 @@ import { selectSearchDay } from "../../redux/clock";
 import { selectPet } from "../../redux/search";
 import { taskTicks } from "../../redux/ticks";
 import { OfficeLink, ProfileLink } from "./TaskLinks";
+
+// The rest are mostly below the fold.
+const FIRST_DRAWN = 2;
 
 const Task = memo(function TaskCard({ task, isDone, isReadOnly }) {
   const dispatch = useDispatch();
@@ -52,6 +56,9 @@ export function TaskList({ stage, isReadOnly }) {
   const searchDay = useSelector(selectSearchDay);
   const tasks = tasksFor(stage, species);
   const isDone = (task) => isTaskDone(task, marks[task.id], searchDay);
+  const rows = tasks.map((task) => (
+    <Task key={task.id} isDone={isDone(task)} {...{ task, isReadOnly }} />
+  ));
   return (
     <>
       {!isReadOnly && (
@@ -60,9 +67,8 @@ export function TaskList({ stage, isReadOnly }) {
           total={tasks.length}
         />
       )}
-      {tasks.map((task) => (
-        <Task key={task.id} isDone={isDone(task)} {...{ task, isReadOnly }} />
-      ))}
+      {rows.slice(0, FIRST_DRAWN)}
+      <Later>{rows.slice(FIRST_DRAWN)}</Later>
     </>
   );
 }
