@@ -5,7 +5,7 @@ import { Wrap } from "./Wrap";
 /** One of `options`, an object of labels by value. */
 export function Choices({ label, options, value, onChange, minWidth }) {
   return (
-    <Wrap role="radiogroup" aria-label={label}>
+    <Wrap role="radiogroup" collapsable={false} aria-label={label}>
       {Object.entries(options).map(([option, optionLabel]) => (
         <Chip
           key={option}

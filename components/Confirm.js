@@ -59,7 +59,8 @@ export function ConfirmProvider({ children }) {
 const styles = StyleSheet.create({
   page: { flex: 1 },
   overlay: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 },
-  dialog: { maxHeight: "90%" },
+  // Not maxHeight, which Paper gives to an inner view on iOS.
+  dialog: { flexShrink: 1 },
   content: { gap: 16, paddingHorizontal: 24, paddingBottom: 20 },
   actions: { justifyContent: "flex-end" },
 });

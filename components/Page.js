@@ -27,7 +27,7 @@ export function Page({ pinned, isReading, isUrgent, children, ...header }) {
   }, []);
 
   return (
-    // On iOS the scroll view makes its own room and follows the caret.
+    // On iOS the scroll view makes its own room for the keyboard.
     <KeyboardAvoidingView
       behavior={Platform.OS === "android" ? "padding" : undefined}
       style={styles.page}

@@ -34,6 +34,8 @@ export function TextField({
         value={value}
         onChangeText={onChange}
         multiline={rule.multiline}
+        // The field grows instead, so that iOS scrolls the page to the caret.
+        scrollEnabled={false}
         autoComplete="off"
         placeholderTextColor={colors.onSurfaceFaint}
         style={[
@@ -55,7 +57,6 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  // Past the maximum the text scrolls, keeping the caret above the keyboard.
-  multiline: { maxHeight: 220, textAlignVertical: "top" },
+  multiline: { textAlignVertical: "top" },
   counter: { textAlign: "right" },
 });

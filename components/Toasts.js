@@ -1,4 +1,4 @@
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, Keyboard, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { describeWriteFailure } from "../helpers/faults";
@@ -6,12 +6,16 @@ import { PAGE_PADDING, RADIUS } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
 import { Text } from "./Text";
 
+const CLEAR_OF_HEADER = 64;
 const CLEAR_OF_TAB_BAR = 88;
 
 export function showToast(message) {
   // Long enough to read: more words, more time.
   const visibilityTime = 2500 + 60 * message.length;
-  Toast.show({ type: "message", text1: message, visibilityTime });
+  // The library lifts a toast above the keyboard only on iOS.
+  const position =
+    Platform.OS === "android" && Keyboard.isVisible() ? "top" : "bottom";
+  Toast.show({ text1: message, visibilityTime, position });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -33,12 +37,12 @@ const config = {
 };
 
 export function Toasts() {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Toast
       type="message"
       config={config}
-      position="bottom"
+      topOffset={top + CLEAR_OF_HEADER}
       bottomOffset={bottom + CLEAR_OF_TAB_BAR}
       swipeable={false}
     />

@@ -23,6 +23,8 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   return (
     <View
       accessibilityRole={BAR_ROLE}
+      // Flattened, the bar would not contain its tabs for a screen reader.
+      collapsable={false}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
       {state.routes.map((route, index) => {

@@ -18,6 +18,7 @@ import { KnownOffices } from "./contacts/KnownOffices";
 import { PhoneField } from "./contacts/PhoneField";
 import { FormPage } from "./forms/FormPage";
 import { useForm } from "./forms/useForm";
+import { useOpeningRoute } from "./forms/useOpeningRoute";
 
 const DELETE_QUESTION = {
   title: "Delete this call?",
@@ -32,7 +33,8 @@ const UNLOGGED_QUESTION = {
 const today = () => dayOf(currentTime());
 
 /** Edits the call `id`, or logs a new one with an office's `carried` fields. */
-export function ContactEditor({ route, navigation }) {
+export function ContactEditor({ navigation }) {
+  const route = useOpeningRoute();
   // Reopening the form after a restart must not dial again.
   const { dialsAtOnce, ...params } = route.params;
   const { officeType, id, carried } = params;

@@ -1,13 +1,14 @@
-import { useNavigation, useRoute } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { currentInstant, currentTime } from "../../device/clock";
 import { checkPetForm } from "../../helpers/petForm";
 import { saveSearch, selectMissingAt, selectPet } from "../../redux/search";
 import { useForm } from "./useForm";
+import { useOpeningRoute } from "./useOpeningRoute";
 
 /** Setup and the Pet profile show different fields of this one form. */
 export function usePetForm() {
   const navigation = useNavigation();
-  const { name: screen, params } = useRoute();
+  const { name: screen, params } = useOpeningRoute();
 
   const form = useForm({
     screen,

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { Keyboard, Platform } from "react-native";
+import Toast from "react-native-toast-message";
 import {
   expectValues,
   fillIn,
@@ -110,4 +111,31 @@ test("going to the background stores the form at once", async () => {
   await app.leave();
   await app.kill();
   await expectValues(app, TYPED);
+});
+
+test("tapping two calls at once cannot save one over the other", async () => {
+  const app = await startSearch();
+  await logCall(app, "Police", { Notes: "first" });
+  await logCall(app, "Police", { Notes: "second" });
+  await app.tap(/^Police/);
+  const other = screen.getByRole("button", { name: /second$/ });
+  await app.tap(/first$/);
+  fireEvent.press(other);
+  await app.tap("Save");
+  expect(disk.query("SELECT notes FROM contactRecords")).toEqual([
+    { notes: "first" },
+    { notes: "second" },
+  ]);
+});
+
+test("on Android a toast moves out from behind the keyboard", async () => {
+  const app = await typeInNewCall();
+  const keyboard = jest.spyOn(Keyboard, "isVisible").mockReturnValue(true);
+  const show = jest.spyOn(Toast, "show");
+  await app.tap("Copy number");
+  keyboard.mockRestore();
+  await app.expectText("Copied");
+  expect(show.mock.lastCall[0].position).toBe(
+    Platform.OS === "android" ? "top" : "bottom",
+  );
 });
