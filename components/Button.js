@@ -1,6 +1,6 @@
 import { ActivityIndicator } from "react-native";
 import { RADIUS, TARGET } from "../theme/metrics";
-import { themedStyles, useColors } from "../theme/themes";
+import { themedStyles, useTheme } from "../theme/themes";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
@@ -22,7 +22,7 @@ export function Button({
   ...props
 }) {
   const styles = useStyles();
-  const colors = useColors();
+  const { colors } = useTheme();
   const ink = INKS[look];
   return (
     <Touch

@@ -1,31 +1,15 @@
 import { createContext, use, useCallback, useState } from "react";
-import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
-import { Dialog } from "react-native-paper";
-import { Button } from "./Button";
-import { Heading, Text } from "./Text";
-import { Wrap } from "./Wrap";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { Later } from "./Later";
+import { QuestionDialog } from "./QuestionDialog";
 
 const ConfirmContext = createContext(null);
 
 /** Gives `confirm({ title, text, yes, no })`, which resolves to the answer. */
 export const useConfirm = () => use(ConfirmContext);
 
-function Question({ title, text, yes, no = "Cancel", onAnswer }) {
-  return (
-    <View role="dialog" aria-modal aria-label={title} style={styles.overlay}>
-      <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
-          <Heading>{title}</Heading>
-          <Text>{text}</Text>
-          <Wrap style={styles.actions}>
-            <Button look="plain" label={no} onPress={() => onAnswer(false)} />
-            <Button look="filled" label={yes} onPress={() => onAnswer(true)} />
-          </Wrap>
-        </ScrollView>
-      </Dialog>
-    </View>
-  );
-}
+// A module loads when its element is made, so that has to wait for Later too.
+const LateDialog = (props) => <QuestionDialog {...props} />;
 
 export function ConfirmProvider({ children }) {
   const [open, setOpen] = useState(null);
@@ -51,16 +35,11 @@ export function ConfirmProvider({ children }) {
       >
         {children}
       </View>
-      {open && <Question {...open.question} onAnswer={answer} />}
+      <Later>
+        <LateDialog question={open?.question} onAnswer={answer} />
+      </Later>
     </ConfirmContext>
   );
 }
 
-const styles = StyleSheet.create({
-  page: { flex: 1 },
-  overlay: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 },
-  // Not maxHeight, which Paper gives to an inner view on iOS.
-  dialog: { flexShrink: 1 },
-  content: { gap: 16, paddingHorizontal: 24, paddingBottom: 20 },
-  actions: { justifyContent: "flex-end" },
-});
+const styles = StyleSheet.create({ page: { flex: 1 } });

@@ -3,8 +3,8 @@ import DateTimePicker, {
 } from "@react-native-community/datetimepicker";
 import { useState } from "react";
 import { Keyboard, Platform, StyleSheet } from "react-native";
-import { useTheme } from "react-native-paper";
 import { dayOf, formatDay, formatMoment, noonOf } from "../helpers/days";
+import { useTheme } from "../theme/themes";
 import { Field, useFieldStyles } from "./Field";
 import { Icon } from "./Icon";
 import { Text } from "./Text";

@@ -1,7 +1,7 @@
 import { lightFormat } from "date-fns/lightFormat";
 import { StyleSheet } from "react-native";
-import { useTheme } from "react-native-paper";
 import { unstable_createElement as createElement } from "react-native-web";
+import { useTheme } from "../theme/themes";
 import { Field, useFieldStyles } from "./Field";
 
 // An unfinished or cleared input gives "". The maximum only keeps years to

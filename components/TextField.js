@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput } from "react-native";
 import { cleanText, countCharacters } from "../helpers/text";
-import { useColors } from "../theme/themes";
+import { useTheme } from "../theme/themes";
 import { Field, useFieldStyles } from "./Field";
 import { Detail } from "./Text";
 
@@ -24,7 +24,7 @@ export function TextField({
   ...props
 }) {
   const fieldStyles = useFieldStyles();
-  const colors = useColors();
+  const { colors } = useTheme();
   const length = countCharacters(cleanText(value, rule));
   return (
     <Field {...{ icon, label, error, onOffer, footer }}>

@@ -1,43 +1,36 @@
-const byKey = (rows, key, valueOf) =>
-  Object.fromEntries(rows.map((row) => [row[key], valueOf(row)]));
+const objectOf = (columns) =>
+  `json_object(${columns.split(/\s+/).map((name) => `'${name}', ${name}`)})`;
+
+// One row of JSON, because each query and each row costs a trip to native code.
+const EVERYTHING = `SELECT json_object(
+  'activeCase', (
+    SELECT ${objectOf("id missingAt status foundAt createdAt")} FROM cases),
+  'pet', (
+    SELECT ${objectOf(`caseId name species breed coatColour size marks idInfo
+      lostPlace ownerContact`)} FROM pets),
+  'taskTicks', (
+    SELECT json_group_object(taskId, doneAt) FROM taskTicks WHERE done),
+  'checklistTicks', (
+    SELECT json_group_object(itemId, json('true'))
+    FROM checklistTicks WHERE done),
+  'contacts', (
+    SELECT json_group_array(${objectOf(`id caseId officeType contactDate
+      officeName phone referenceNo notes outcome updatedAt`)}
+      ORDER BY addedOrder)
+    FROM contactRecords),
+  'drafts', (
+    SELECT json_group_object(kind, json(sections)) FROM drafts),
+  'unsavedForms', (
+    SELECT json_group_object(formKey, json(form) ORDER BY addedOrder)
+    FROM unsavedForms),
+  'entitlement', (
+    SELECT json_object('unlocked', json(iif(unlocked, 'true', 'false')),
+      'source', source, 'checkedAt', checkedAt)
+    FROM entitlement)
+) AS everything`;
 
 /** All that is stored, in the shape that the Redux slices hold it. */
 export async function readEverything(db) {
-  const [
-    [activeCase = null],
-    [pet = null],
-    taskTicks,
-    checklistTicks,
-    contacts,
-    drafts,
-    unsavedForms,
-    [entitlement = null],
-  ] = await Promise.all(
-    [
-      "SELECT * FROM cases",
-      "SELECT * FROM pets",
-      "SELECT taskId, doneAt FROM taskTicks WHERE done",
-      "SELECT itemId FROM checklistTicks WHERE done",
-      `SELECT id, caseId, officeType, contactDate, officeName, phone,
-         referenceNo, notes, outcome, updatedAt
-       FROM contactRecords ORDER BY addedOrder`,
-      "SELECT kind, sections FROM drafts",
-      "SELECT formKey, form FROM unsavedForms ORDER BY addedOrder",
-      "SELECT unlocked, source, checkedAt FROM entitlement",
-    ].map((query) => db.getAllAsync(query)),
-  );
-
-  return {
-    activeCase,
-    pet,
-    taskTicks: byKey(taskTicks, "taskId", (row) => row.doneAt),
-    checklistTicks: byKey(checklistTicks, "itemId", () => true),
-    contacts,
-    drafts: byKey(drafts, "kind", (row) => JSON.parse(row.sections)),
-    unsavedForms: byKey(unsavedForms, "formKey", (row) => JSON.parse(row.form)),
-    entitlement: entitlement && {
-      ...entitlement,
-      unlocked: Boolean(entitlement.unlocked),
-    },
-  };
+  const { everything } = await db.getFirstAsync(EVERYTHING);
+  return JSON.parse(everything);
 }

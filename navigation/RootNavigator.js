@@ -1,8 +1,8 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { useState } from "react";
-import { useTheme } from "react-native-paper";
 import { useStore } from "react-redux";
 import { selectUnsavedForms } from "../redux/unsavedForms";
+import { useTheme } from "../theme/themes";
 import { Stack } from "./Stack";
 import { Tabs } from "./Tabs";
 

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Platform, View } from "react-native";
 import { Icon } from "../components/Icon";
 import { Text } from "../components/Text";
@@ -6,6 +7,26 @@ import { themedStyles } from "../theme/themes";
 
 // VoiceOver says "tab, 1 of 4" only inside a "tabbar".
 const BAR_ROLE = Platform.OS === "ios" ? "tabbar" : "tablist";
+
+const TabFace = memo(function Face({ title, icon, isActive }) {
+  const styles = useStyles();
+  const ink = isActive ? "onPrimaryContainer" : "onSurface";
+  return (
+    <>
+      <View style={[styles.pill, isActive && styles.activePill]}>
+        <Icon name={icon} ink={ink} />
+      </View>
+      <Text
+        kind="caption"
+        ink={ink}
+        maxFontSizeMultiplier={2}
+        style={isActive && styles.activeLabel}
+      >
+        {title}
+      </Text>
+    </>
+  );
+});
 
 /** The stock bar has a fixed height, which clips large text. */
 export function TabBar({ state, descriptors, navigation, insets }) {
@@ -30,7 +51,6 @@ export function TabBar({ state, descriptors, navigation, insets }) {
       {state.routes.map((route, index) => {
         const { title, icon } = descriptors[route.key].options;
         const isActive = index === state.index;
-        const ink = isActive ? "onPrimaryContainer" : "onSurface";
         return (
           <Touch
             key={route.key}
@@ -40,17 +60,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
             onPress={() => open(route, isActive)}
             style={styles.tab}
           >
-            <View style={[styles.pill, isActive && styles.activePill]}>
-              <Icon name={icon} ink={ink} />
-            </View>
-            <Text
-              kind="caption"
-              ink={ink}
-              maxFontSizeMultiplier={2}
-              style={isActive && styles.activeLabel}
-            >
-              {title}
-            </Text>
+            <TabFace {...{ title, icon, isActive }} />
           </Touch>
         );
       })}

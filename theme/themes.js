@@ -1,21 +1,13 @@
-import { DefaultTheme } from "@react-navigation/native";
+import { DarkTheme, DefaultTheme } from "@react-navigation/native";
+import { createContext, use } from "react";
 import { StyleSheet } from "react-native";
-import { useTheme } from "react-native-paper";
-// Paper's Babel plugin cannot place these, and would bundle all of Paper.
-import {
-  MD3DarkTheme,
-  MD3LightTheme,
-} from "react-native-paper/lib/module/styles/themes";
 import { darkPalette, lightPalette } from "./palettes";
 
-// One object serves both Paper and React Navigation.
+// React Navigation's theme, carrying the whole palette.
 const createTheme = (base, palette) => ({
   ...base,
-  fonts: { ...DefaultTheme.fonts, ...base.fonts },
   colors: {
-    ...base.colors,
     ...palette,
-    elevation: { ...base.colors.elevation, level3: palette.dialog },
     card: palette.background,
     text: palette.onSurface,
     border: palette.outlineVariant,
@@ -23,16 +15,21 @@ const createTheme = (base, palette) => ({
   },
 });
 
-export const lightTheme = createTheme(MD3LightTheme, lightPalette);
-export const darkTheme = createTheme(MD3DarkTheme, darkPalette);
+export const lightTheme = createTheme(DefaultTheme, lightPalette);
+export const darkTheme = createTheme(DarkTheme, darkPalette);
 
-export const useColors = () => useTheme().colors;
+export const ThemeContext = createContext(lightTheme);
 
-/** Builds a sheet for each palette up front; the hook only picks one. */
+export const useTheme = () => use(ThemeContext);
+
+/** A hook for styles made from the palette. Each sheet is built only once. */
 export function themedStyles(describe) {
-  const light = StyleSheet.create(describe(lightPalette));
-  const dark = StyleSheet.create(describe(darkPalette));
+  const sheets = new Map();
   return function useStyles() {
-    return useTheme().dark ? dark : light;
+    const { colors } = useTheme();
+    if (!sheets.has(colors)) {
+      sheets.set(colors, StyleSheet.create(describe(colors)));
+    }
+    return sheets.get(colors);
   };
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { useDeferredValue, useEffect, useRef, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { Button } from "../../components/Button";
 import { IconLine } from "../../components/IconLine";
@@ -44,11 +44,13 @@ function useStageAnnouncement(stage) {
 }
 
 function Timeline({ current }) {
-  const [shown, setShown] = useState(current);
+  const [picked, setShown] = useState(current);
+  // The strip answers the tap, and the list follows.
+  const shown = useDeferredValue(picked);
   const isPreview = shown !== current;
   return (
     <>
-      <StageStrip current={current} shown={shown} onShow={setShown} />
+      <StageStrip current={current} shown={picked} onShow={setShown} />
       <ContactedCard />
       {isPreview && (
         <>

@@ -50,7 +50,7 @@ function Progress({ doneCount, total }) {
   );
 }
 
-export function TaskList({ stage, isReadOnly }) {
+export const TaskList = memo(function Tasks({ stage, isReadOnly }) {
   const { species } = useSelector(selectPet);
   const marks = useSelector(taskTicks.selectMarks);
   const searchDay = useSelector(selectSearchDay);
@@ -71,7 +71,7 @@ export function TaskList({ stage, isReadOnly }) {
       <Later>{rows.slice(FIRST_DRAWN)}</Later>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   titles: {

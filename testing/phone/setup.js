@@ -11,7 +11,7 @@ jest.mock("expo-file-system", () => require("./fileSystem"));
 jest.mock("expo-image-picker", () => require("./photos").imagePicker);
 jest.mock("expo-media-library", () => require("./photos").mediaLibrary);
 jest.mock("react-native-view-shot", () => require("./photos").viewShot);
-jest.mock("expo-font", () => ({ isLoaded: () => true }));
+jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
