@@ -1,4 +1,10 @@
-import { createContext, use, useCallback, useState } from "react";
+import {
+  createContext,
+  use,
+  useCallback,
+  useDeferredValue,
+  useState,
+} from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Later } from "./Later";
 import { QuestionDialog } from "./QuestionDialog";
@@ -13,6 +19,8 @@ const LateDialog = (props) => <QuestionDialog {...props} />;
 
 export function ConfirmProvider({ children }) {
   const [open, setOpen] = useState(null);
+  // Restyling the whole page can follow the dialog.
+  const isCovered = useDeferredValue(open !== null);
 
   const confirm = useCallback((question) => {
     Keyboard.dismiss();
@@ -28,8 +36,8 @@ export function ConfirmProvider({ children }) {
     <ConfirmContext value={confirm}>
       {/* Paper keeps only VoiceOver out of the page behind its dialog. */}
       <View
-        aria-hidden={Boolean(open)}
-        inert={Boolean(open)}
+        aria-hidden={isCovered}
+        inert={isCovered}
         collapsable={false}
         style={styles.page}
       >

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { Later } from "../components/Later";
 import { TabBar } from "./TabBar";
 import { ContactsTab } from "./tabs/ContactsTab";
 import { NowTab } from "./tabs/NowTab";
@@ -6,6 +7,9 @@ import { SettingsTab } from "./tabs/SettingsTab";
 import { ToolsTab } from "./tabs/ToolsTab";
 
 const { Navigator, Screen } = createBottomTabNavigator();
+
+// On a tab's first visit the bar answers the tap, and its stack follows.
+const later = ({ children }) => <Later>{children}</Later>;
 
 export function Tabs() {
   return (
@@ -22,16 +26,19 @@ export function Tabs() {
       <Screen
         name="ContactsTab"
         component={ContactsTab}
+        layout={later}
         options={{ title: "Contacts", icon: "call" }}
       />
       <Screen
         name="ToolsTab"
         component={ToolsTab}
+        layout={later}
         options={{ title: "Tools", icon: "widgets", popToTopOnBlur: false }}
       />
       <Screen
         name="SettingsTab"
         component={SettingsTab}
+        layout={later}
         options={{ title: "Settings", icon: "settings" }}
       />
     </Navigator>

@@ -1,21 +1,11 @@
 import { Button } from "../components/Button";
-import { ChoiceField } from "../components/ChoiceField";
 import { useConfirm } from "../components/Confirm";
-import { DateField } from "../components/DateField";
-import { TextField } from "../components/TextField";
-import choices from "../content/choices.json";
 import officeKinds from "../content/offices.json";
 import { currentTime } from "../device/clock";
-import {
-  checkContact,
-  CONTACT_RULES,
-  newContactValues,
-} from "../helpers/contactForm";
+import { checkContact, newContactValues } from "../helpers/contactForm";
 import { dayOf } from "../helpers/days";
 import { deleteContact, saveContact, selectContact } from "../redux/contacts";
-import { CallPrompts } from "./contacts/CallPrompts";
-import { KnownOffices } from "./contacts/KnownOffices";
-import { PhoneField } from "./contacts/PhoneField";
+import { ContactFields } from "./contacts/ContactFields";
 import { FormPage } from "./forms/FormPage";
 import { useForm } from "./forms/useForm";
 import { useOpeningRoute } from "./forms/useOpeningRoute";
@@ -38,7 +28,6 @@ export function ContactEditor({ navigation }) {
   // Reopening the form after a restart must not dial again.
   const { dialsAtOnce, ...params } = route.params;
   const { officeType, id, carried } = params;
-  const kind = officeKinds[officeType];
   const confirm = useConfirm();
 
   const form = useForm({
@@ -50,10 +39,6 @@ export function ContactEditor({ navigation }) {
     check: (values, saved) =>
       checkContact(values, today(), id && saved.contactDate),
     discardQuestion: (values) => values.isDialled && UNLOGGED_QUESTION,
-  });
-  const textField = (name) => ({
-    rule: CONTACT_RULES[name],
-    ...form.field(name),
   });
 
   const leave = () => navigation.goBack();
@@ -68,40 +53,11 @@ export function ContactEditor({ navigation }) {
   }
 
   return (
-    <FormPage title={kind.title} form={form} onSave={save}>
-      <DateField
-        mode="date"
-        icon="event"
-        label="Contact date"
-        {...form.field("contactDate")}
-      />
-      <TextField
-        icon="business"
-        label="Office name"
-        autoCapitalize="words"
-        footer={!id && !carried && <KnownOffices {...{ officeType, form }} />}
-        {...textField("officeName")}
-      />
-      <PhoneField form={form} isNewCall={!id} dialsAtOnce={dialsAtOnce} />
-      <ChoiceField
-        icon="phone-in-talk"
-        label="Outcome"
-        options={choices.outcome}
-        {...form.field("outcome")}
-      />
-      <CallPrompts kind={kind} />
-      <TextField
-        icon="tag"
-        label="Reference number"
-        autoCapitalize="none"
-        autoCorrect={false}
-        {...textField("referenceNo")}
-      />
-      <TextField
-        icon="notes"
-        label="Notes"
-        placeholder="What they told you"
-        {...textField("notes")}
+    <FormPage title={officeKinds[officeType].title} form={form} onSave={save}>
+      <ContactFields
+        {...{ form, officeType, dialsAtOnce }}
+        isNewCall={!id}
+        offersOffices={!id && !carried}
       />
       <Button look="filled" label="Done" onPress={save} />
       {id && (

@@ -84,7 +84,7 @@ export function OfficeKind({ route }) {
           renderItem={renderRow}
           initialNumToRender={6}
           maxToRenderPerBatch={4}
-          windowSize={7}
+          windowSize={5}
           contentContainerStyle={[pageStyles.column, styles.list]}
           ListHeaderComponent={
             <View style={styles.top}>

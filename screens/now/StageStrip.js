@@ -33,14 +33,12 @@ export function StageStrip({ current, shown, onShow }) {
                 isPreviewed && styles.previewed,
               ]}
             >
-              <Text kind="detail" ink={ink}>
+              <Text kind={isCurrent ? "strong" : "detail"} ink={ink}>
                 {stage.shortTitle}
               </Text>
-              {isCurrent && (
-                <Text kind="caption" ink={ink} style={styles.mark}>
-                  now
-                </Text>
-              )}
+              <Text kind="caption" ink={ink}>
+                {stage.endHour === 1 ? "hour" : "hours"}
+              </Text>
             </View>
           </Touch>
         );
@@ -65,5 +63,4 @@ const useStyles = themedStyles((colors) => ({
   current: { backgroundColor: colors.primary },
   upcoming: { backgroundColor: colors.surface },
   previewed: { borderColor: colors.onSurface },
-  mark: { fontWeight: "600" },
 }));
