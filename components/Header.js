@@ -15,6 +15,7 @@ export function Header({ title, isHeading = true, hasBack = true, action }) {
           <IconButton
             label="Back"
             icon="arrow-back"
+            series="back"
             onPress={() => navigation.goBack()}
           />
         )}

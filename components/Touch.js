@@ -1,13 +1,32 @@
+import { useId } from "react";
 import { Pressable, StyleSheet } from "react-native";
+import { isStrayTap } from "../helpers/taps";
 import { TARGET } from "../theme/metrics";
 
-/** The base of every control: big enough for a thumb, and shows the press. */
-export function Touch({ style, ...props }) {
+let lastTap = null;
+
+function acceptTap(control, event) {
+  const { pageX: x, pageY: y, detail } = event?.nativeEvent ?? {};
+  const tap = { control, time: Date.now(), x, y };
+  // A browser counts clicks itself, and says when one stands alone.
+  if (detail !== 1 && isStrayTap(lastTap, tap)) return false;
+  lastTap = tap;
+  return true;
+}
+
+/**
+ * The base of every control: big enough for a thumb, shows the press, and
+ * ignores a double tap meant for what was here before. Controls that share a
+ * `series` may be tapped in a quick run.
+ */
+export function Touch({ style, series, onPress, ...props }) {
+  const id = useId();
   return (
     <Pressable
       role="button"
       // As on a phone; a browser would wait 50 ms before showing the press.
       delayPressIn={0}
+      onPress={(event) => acceptTap(series ?? id, event) && onPress?.()}
       style={({ pressed }) => [
         styles.target,
         style,

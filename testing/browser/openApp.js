@@ -85,7 +85,8 @@ async function openApp({ now, zone, databaseFile, browser }) {
 
     async tap(name, role = "button") {
       app.taps += 1;
-      await control(role, name).tap();
+      // Not a touch: at this speed, two on one spot would be a double tap.
+      await control(role, name).click();
       await settle();
     },
     async doubleTap(name) {
