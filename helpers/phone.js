@@ -2,6 +2,7 @@ import { checkText } from "./text";
 
 const PHONE_LIMIT = 20;
 const DIGITS_IN_AN_OFFER = 8;
+const DIGITS_IN_A_WHOLE_NUMBER = 10;
 
 // Not NFKC, which would also turn a footnote mark such as ① into a digit.
 const FULL_WIDTH = /[０-９＋（）]/g;
@@ -28,17 +29,23 @@ function tidy(typed) {
 
 const digitsOf = (text) => text.replace(/\D/g, "");
 
+const isWhole = (text) => digitsOf(text).length >= DIGITS_IN_A_WHOLE_NUMBER;
+
 const trimToNumber = (text) => /[+(\d](?:.*\d)?/.exec(text)?.[0] ?? "";
 
 // In "03-0123-4567 (2nd floor)" the bracket belongs to what follows.
 const splitAtOpenBracket = (text) => text.split(/\((?![^()]*\))/);
 
 /** The one phone number inside other text, or null if there is doubt. */
-function numberWithin(text) {
+function numberWithin(typed) {
+  // A line break ends a whole number, but not one that was merely wrapped.
+  const lines = typed.split(/[\r\n]+/).map(tidy);
   const candidates =
-    text
+    lines
+      .map((line) => (isWhole(line) ? `${line};` : line))
+      .join(" ")
       .replace(TIME_OF_DAY, "$1;")
-      .replace(/(\d)[.．](?=\d)/g, "$1-")
+      .replace(/(\d)[.．・･·](?=\d)/g, "$1-")
       .match(NUMBER_LIKE) ?? [];
   const numbers = candidates
     .map(trimToNumber)
@@ -58,11 +65,18 @@ export function checkPhone(typed) {
   const forbidden = FORBIDDEN.exec(phone)?.[0];
   if (forbidden) {
     const message = `A phone number cannot hold “${forbidden}”. Use digits, +, -, spaces and ( ).`;
-    return { error: { message, number: numberWithin(phone) } };
+    return { error: { message, number: numberWithin(typed) } };
   }
   const checked = checkText(phone, { limit: PHONE_LIMIT });
-  if (checked.value && !hasDigit(phone)) {
+  if (!checked.value) return checked;
+  if (!hasDigit(phone)) {
     return { error: { message: "A phone number needs at least one digit." } };
+  }
+  // "03-0123-4567 (234)" holds only allowed characters, but would misdial.
+  const number = numberWithin(typed);
+  if (number && isWhole(number) && digitsOf(number) !== digitsOf(phone)) {
+    const message = `The digits beside ${number} would be dialled too. An extension belongs in Notes.`;
+    return { error: { message, number } };
   }
   return checked;
 }

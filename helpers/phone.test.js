@@ -38,10 +38,23 @@ test.each([
   ["〒160-0022 TEL.03-0123-4567", "03-0123-4567"],
   ["1. 03-0123-4567.", "03-0123-4567"],
   ["tel:+81-3-0123-4567", "+81-3-0123-4567"],
+  ["03・0123・4567", "03-0123-4567"],
+  ["03-0123-4567 (234)", "03-0123-4567"],
+  ["03-0123-4567 (9-17)", "03-0123-4567"],
+  ["03-0123-4567\n9-17", "03-0123-4567"],
+  ["TEL 03-0123-4567\n9-17", "03-0123-4567"],
+  ["TEL 03-\n0123-4567", "03- 0123-4567"],
   ["TEL 03-0123-4567 03-0123-4568", null],
 ])("in %s the number is %s", (typed, number) => {
   expect(checkPhone(typed).error.number).toBe(number);
 });
+
+test.each(["+44 20 7946 (0123)", "(03-0123-4567)", "03-0123-\n4567"])(
+  "%j is one number, brackets or line break and all",
+  (typed) => {
+    expect(checkPhone(typed)).toEqual({ value: typed.replace("\n", " ") });
+  },
+);
 
 test("the refused character is named whole", () => {
   expect(checkPhone("📞03-0123-4567").error.message).toContain("“📞”");
