@@ -2,7 +2,8 @@ import { Text as NativeText, StyleSheet } from "react-native";
 import { TYPE } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
 
-const sizes = StyleSheet.create({ ...TYPE });
+// The minimum lets a long unbroken word wrap in a browser, as on a phone.
+const styles = StyleSheet.create({ ...TYPE, base: { minWidth: 0 } });
 
 export const useInks = themedStyles((colors) =>
   Object.fromEntries(
@@ -13,7 +14,12 @@ export const useInks = themedStyles((colors) =>
 /** `kind` names a size in the type scale and `ink` a colour role. */
 export function Text({ kind = "body", ink = "onSurface", style, ...props }) {
   const inks = useInks();
-  return <NativeText style={[sizes[kind], inks[ink], style]} {...props} />;
+  return (
+    <NativeText
+      style={[styles.base, styles[kind], inks[ink], style]}
+      {...props}
+    />
+  );
 }
 
 export function Heading(props) {

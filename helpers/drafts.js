@@ -1,7 +1,7 @@
 import { formatMoment } from "./days";
 import { checkText, countCharacters } from "./text";
 import { gatherChecks } from "./forms";
-import { animalWord, asSentence, describe } from "./script";
+import { animalWord, asSentence, describe, placeOf } from "./script";
 import { joinParts } from "./wording";
 
 const HEADLINE = { limit: 100 };
@@ -21,7 +21,8 @@ export function templateOf(kind, pet, missingAt) {
   const named = joinParts([lost, pet.name], ": ");
   const headline = countCharacters(named) <= HEADLINE.limit ? named : lost;
   const when = `Missing since ${formatMoment(missingAt)}.`;
-  const where = pet.lostPlace && asSentence(`Last seen near ${pet.lostPlace}`);
+  const place = placeOf(pet);
+  const where = place && asSentence(`Last seen near ${place}`);
   const looks = joinParts(
     [
       describe([["breed", pet.breed]]),
@@ -66,11 +67,15 @@ export function draftText(sections) {
 
 const MOST_POSTER_LINES = 8;
 
+// Word joiners and no-break spaces keep a phone number on one line.
+const keepWhole = (number) =>
+  number.replace(/-/g, "-\u2060").replace(/ /g, "\u00a0");
+
 /** Runs many short lines together, as they would shrink past reading. */
 export function posterText(text) {
   const lines = text
     .split("\n")
-    .map((line) => line.trim())
+    .map((line) => line.trim().replace(/\d[\d\-() ]{6,17}\d/g, keepWhole))
     .filter(Boolean);
   return lines.join(lines.length > MOST_POSTER_LINES ? " · " : "\n");
 }

@@ -28,3 +28,9 @@ test("a poster keeps a few lines and runs many together", () => {
   expect(posterText("a\n\n\n b\n")).toBe("a\nb");
   expect(posterText("a\n".repeat(9))).toBe(Array(9).fill("a").join(" · "));
 });
+
+test("a poster cannot break a phone number across lines", () => {
+  expect(posterText("Ring 090-0123 4567 or e-mail")).toBe(
+    "Ring 090-\u20600123\u00a04567 or e-mail",
+  );
+});

@@ -13,6 +13,11 @@ function asClause(value) {
   return cleanText(value ?? "").replace(/\s*[.,。、．，]+$/, "");
 }
 
+/** The lost place, ready to follow the word "near". */
+export function placeOf(pet) {
+  return asClause(pet.lostPlace).replace(/^near /i, "");
+}
+
 /** Ends `text` with exactly one mark. */
 export function asSentence(text) {
   return /[!?！？…]$/.test(text) ? text : `${asClause(text)}.`;
@@ -33,7 +38,7 @@ export function describe(pairs, placeholder = "") {
  * without one is left out.
  */
 export function scriptSentences(pet, missingAt, placeholder = "") {
-  const place = asClause(pet.lostPlace) || placeholder;
+  const place = placeOf(pet) || placeholder;
   const opening = `My ${animalWord(pet.species)} went missing around ${formatMoment(missingAt)}`;
   const details = [
     [["name", pet.name]],

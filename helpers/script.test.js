@@ -19,6 +19,7 @@ test.each([
     FULL_PET,
     `My cat ${opening} near Kita Park. Name: Mochi. Coat: grey, size: small. Marks: Bent tail. Contact: 090-0123-4567.`,
   ],
+  [{ lostPlace: "Near the park" }, `My pet ${opening} near the park.`],
   [{}, `My pet ${opening}.`],
   [{ species: "other", size: "small" }, `My pet ${opening}. Size: small.`],
   [

@@ -57,7 +57,7 @@ export function ContactEditor({ navigation }) {
       <ContactFields
         {...{ form, officeType, dialsAtOnce }}
         isNewCall={!id}
-        offersOffices={!id && !carried}
+        isOfficeUnknown={!id && !carried}
       />
       <Button look="filled" label="Done" onPress={save} />
       {id && (

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { Button, IconButton } from "../components/Button";
+import { Card } from "../components/Card";
 import { Header } from "../components/Header";
 import { IconLine } from "../components/IconLine";
 import { Later } from "../components/Later";
@@ -88,7 +89,9 @@ export function OfficeKind({ route }) {
           contentContainerStyle={[pageStyles.column, styles.list]}
           ListHeaderComponent={
             <View style={styles.top}>
-              <KindGuide kind={kind} />
+              <Card>
+                <KindGuide kind={kind} />
+              </Card>
               <DueSummary offices={offices} />
             </View>
           }

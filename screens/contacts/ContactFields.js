@@ -1,10 +1,12 @@
 import { ChoiceField } from "../../components/ChoiceField";
 import { DateField } from "../../components/DateField";
+import { Fold } from "../../components/Fold";
 import { TextField } from "../../components/TextField";
 import choices from "../../content/choices.json";
 import officeKinds from "../../content/offices.json";
 import { CONTACT_RULES } from "../../helpers/contactForm";
 import { CallPrompts } from "./CallPrompts";
+import { KindGuide } from "./KindGuide";
 import { KnownOffices } from "./KnownOffices";
 import { PhoneField } from "./PhoneField";
 
@@ -13,7 +15,7 @@ export function ContactFields({
   form,
   officeType,
   isNewCall,
-  offersOffices,
+  isOfficeUnknown,
   dialsAtOnce,
 }) {
   const textField = (name) => ({
@@ -33,10 +35,15 @@ export function ContactFields({
         icon="business"
         label="Office name"
         autoCapitalize="words"
-        footer={offersOffices && <KnownOffices {...{ officeType, form }} />}
+        footer={isOfficeUnknown && <KnownOffices {...{ officeType, form }} />}
         {...textField("officeName")}
       />
       <PhoneField form={form} isNewCall={isNewCall} dialsAtOnce={dialsAtOnce} />
+      {isOfficeUnknown && (
+        <Fold icon="search" label="Find the number">
+          <KindGuide kind={officeKinds[officeType]} />
+        </Fold>
+      )}
       <ChoiceField
         icon="phone-in-talk"
         label="Outcome"

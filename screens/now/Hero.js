@@ -18,7 +18,7 @@ import { themedStyles } from "../../theme/themes";
 export const HERO_INK = "onPrimaryContainer";
 
 /** The pet and the elapsed time. A tap reopens Setup to correct the time. */
-export function Hero({ title, aside }) {
+export function Hero({ ref, title, aside }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const pet = useSelector(selectPet);
@@ -28,7 +28,7 @@ export function Hero({ title, aside }) {
   const lead = `${name} ${isFound ? "was" : "has been"} missing for`;
 
   return (
-    <View style={styles.hero}>
+    <View ref={ref} style={styles.hero}>
       <Touch
         aria-label={`${lead} ${elapsed}. Edit the missing time`}
         onPress={() => navigation.navigate("Setup")}

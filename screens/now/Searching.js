@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue, useEffect, useRef, useState } from "react";
+import { use, useDeferredValue, useEffect, useRef, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { Button } from "../../components/Button";
 import { IconLine } from "../../components/IconLine";
 import { Later } from "../../components/Later";
 import { MenuRow } from "../../components/MenuRow";
 import { SafetyNotice } from "../../components/Notices";
+import { RevealContext } from "../../components/Page";
 import { Text } from "../../components/Text";
 import { showToast, showWriteFailure } from "../../components/Toasts";
 import notices from "../../content/notices.json";
@@ -32,15 +33,21 @@ function NextStage() {
   );
 }
 
-function useStageAnnouncement(stage) {
+/** Says when the stage turns, and scrolls back to the view it returns a ref for. */
+function useStageChange(stage) {
+  const reveal = use(RevealContext);
+  const top = useRef(null);
   const navigation = useNavigation();
   const announced = useRef(stage);
   useEffect(() => {
-    if (stage !== announced.current && navigation.isFocused()) {
+    if (stage === announced.current) return;
+    announced.current = stage;
+    reveal(top.current);
+    if (navigation.isFocused()) {
       showToast(`New stage: ${stage.title}. The tasks have changed.`);
     }
-    announced.current = stage;
-  }, [stage, navigation]);
+  }, [stage, navigation, reveal]);
+  return top;
 }
 
 function Timeline({ current }) {
@@ -73,7 +80,7 @@ export function Searching() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const stage = useSelector(selectStage);
-  useStageAnnouncement(stage);
+  const top = useStageChange(stage);
 
   const markFound = () =>
     dispatch(setFound(true)).then(
@@ -83,7 +90,7 @@ export function Searching() {
 
   return (
     <>
-      <Hero title={stage.title} aside={<NextStage />} />
+      <Hero ref={top} title={stage.title} aside={<NextStage />} />
       {/* New rows for a new stage: a press already begun lands on nothing. */}
       <Timeline key={stage.index} current={stage} />
       <Later>

@@ -39,6 +39,11 @@ export function DraftPage({ title, draft, afterHeadline, children }) {
       {headline}
       {afterHeadline}
       {others}
+      {!sections.contact.trim() && (
+        <IconLine icon="warning" kind="strong" ink="tertiary">
+          Contact is empty, so a finder could not reach you.
+        </IconLine>
+      )}
       {children}
       <Button
         icon="content-copy"

@@ -3,6 +3,7 @@ import path from "node:path";
 import {
   expectStage,
   fillIn,
+  logCall,
   MINUTE,
   openNewCall,
   openTab,
@@ -38,6 +39,36 @@ test("a press begun before the stage turns ticks nothing", async () => {
   await app.page.mouse.up();
   await app.wait(500);
   await app.expectText("0 of 5 done");
+});
+
+test("a double tap's second touch does not save the form beneath", async () => {
+  const app = await startSearch();
+  await openNewCall(app, "Police");
+  await app.tap("Phone script");
+  await app.tap("Edit details");
+  const { x, y } = await app.control("button", "Save").boundingBox();
+  await app.page.touchscreen.tap(x + 30, y + 20);
+  await app.page.waitForTimeout(150);
+  await app.page.touchscreen.tap(x + 32, y + 22);
+  await app.wait(1000);
+  await app.expectControl("button", "Edit details");
+});
+
+test("a new stage brings the top of the page back", async () => {
+  const app = await startSearch({ since: "2027-01-12T17:01" });
+  await app.control("button", "Pet found").scrollIntoViewIfNeeded();
+  await app.wait(MINUTE);
+  await app.page.waitForTimeout(1000);
+  const { y } = await app.control("heading", "1–3 hours").boundingBox();
+  expect(y).toBeGreaterThan(56);
+});
+
+test("a long unbroken reference wraps inside its card", async () => {
+  const app = await startSearch();
+  await logCall(app, "Police", { "Reference number": "8".repeat(50) });
+  await app.tap(/^Police/);
+  const { x, width } = await app.page.getByText(/^Reference 8/).boundingBox();
+  expect(x + width).toBeLessThan(390);
 });
 
 test("a real input method composes across a minute tick", async () => {

@@ -249,6 +249,8 @@ test("the editor holds the script and the questions", async () => {
   const app = await startSearch({ species: "Dog" });
   await openNewCall(app, "Police");
   await app.type("Notes", "On hold");
+  await app.tap("Find the number");
+  await app.expectText(/警察署 会計課/);
   await app.tap("Ask them");
   await app.expectText("What is my report number (受理番号)?");
   await app.tap("Phone script");

@@ -104,3 +104,14 @@ test("a photo picked while the screen was destroyed still arrives", async () => 
   await app.expectControl("button", "Change photo");
   expect(storedPhotos()).toEqual(["PHOTO-1"]);
 });
+
+test("an unreadable photo and an empty contact are pointed out at once", async () => {
+  const app = await openPoster();
+  await choosePhoto(app, "PHOTO-1");
+  fireEvent(screen.getByLabelText("The poster’s photo"), "error");
+  await app.expectText(/^This photo cannot be shown/);
+  await app.expectText(/^Contact is empty/);
+  await choosePhoto(app, "PHOTO-2");
+  await app.type("Contact", "090-0123-4567");
+  await app.expectNoText(/^This photo cannot be shown|^Contact is empty/);
+});

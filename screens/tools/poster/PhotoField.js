@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from "react";
+import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { Image, StyleSheet } from "react-native";
 import { Button } from "../../../components/Button";
 import { Field } from "../../../components/Field";
@@ -6,8 +6,12 @@ import { showToast } from "../../../components/Toasts";
 import { Wrap } from "../../../components/Wrap";
 import { pickPhoto, resumePickPhoto } from "../../../device/photos";
 
+const UNREADABLE = { message: "This photo cannot be shown. Choose another." };
+
 export function PhotoField({ form, uri }) {
   const { photo, isPicking } = form.values;
+  const [unreadableUri, setUnreadableUri] = useState(null);
+  const markUnreadable = useCallback(() => setUnreadableUri(uri), [uri]);
 
   async function take(picking) {
     const name = await picking.catch(() =>
@@ -29,13 +33,18 @@ export function PhotoField({ form, uri }) {
   }, []);
 
   return (
-    <Field icon="photo" label="Photo">
+    <Field
+      icon="photo"
+      label="Photo"
+      error={uri === unreadableUri ? UNREADABLE : undefined}
+    >
       {uri && (
         <Image
           accessible
           aria-label="The poster’s photo"
           source={{ uri }}
           resizeMode="contain"
+          onError={markUnreadable}
           style={styles.photo}
         />
       )}

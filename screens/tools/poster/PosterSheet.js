@@ -76,7 +76,8 @@ export function PosterSheet({
         )}
         {fitted("description", styles.body)}
       </View>
-      <View style={[styles.band, padding]}>
+      {/* Left white when empty, so that a number can be written by hand. */}
+      <View style={[sections.contact.trim() && styles.band, padding]}>
         {fitted("contact", styles.loud)}
       </View>
     </View>
