@@ -33,7 +33,7 @@ function NextStage() {
   );
 }
 
-/** Says when the stage turns, and scrolls back to the view it returns a ref for. */
+/** When the stage turns, says so and scrolls to the view given the result. */
 function useStageChange(stage) {
   const reveal = use(RevealContext);
   const top = useRef(null);
@@ -51,13 +51,13 @@ function useStageChange(stage) {
 }
 
 function Timeline({ current }) {
-  const [picked, setShown] = useState(current);
+  const [picked, setPicked] = useState(current);
   // The strip answers the tap, and the list follows.
   const shown = useDeferredValue(picked);
   const isPreview = shown !== current;
   return (
     <>
-      <StageStrip current={current} shown={picked} onShow={setShown} />
+      <StageStrip current={current} shown={picked} onShow={setPicked} />
       <ContactedCard />
       {isPreview && (
         <>
@@ -67,7 +67,7 @@ function Timeline({ current }) {
           <Button
             icon="undo"
             label="Back to the current stage"
-            onPress={() => setShown(current)}
+            onPress={() => setPicked(current)}
           />
         </>
       )}
