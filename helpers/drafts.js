@@ -1,7 +1,13 @@
 import { formatMoment } from "./days";
-import { checkText, countCharacters } from "./text";
-import { gatherChecks } from "./forms";
-import { animalWord, asSentence, describe, placeOf } from "./script";
+import { countCharacters } from "./text";
+import { checkTexts, gatherChecks } from "./forms";
+import {
+  animalWord,
+  asSentence,
+  describe,
+  looksSentences,
+  placeOf,
+} from "./script";
 import { joinParts } from "./wording";
 
 const HEADLINE = { limit: 100 };
@@ -24,14 +30,7 @@ export function templateOf(kind, pet, missingAt) {
   const place = placeOf(pet);
   const where = place && asSentence(`Last seen near ${place}`);
   const looks = joinParts(
-    [
-      describe([["breed", pet.breed]]),
-      describe([
-        ["coat", pet.coatColour],
-        ["size", pet.size],
-      ]),
-      describe([["marks", pet.marks]]),
-    ],
+    [describe([["breed", pet.breed]]), ...looksSentences(pet)],
     " ",
   );
   const contact = pet.ownerContact;
@@ -52,10 +51,11 @@ export function withEdits(template, edits) {
 /** Checks the edited sections; the rest keep following the profile. */
 export function checkEdits(template, edits) {
   const edited = Object.keys(template).filter((name) => name in edits);
+  const rules = Object.fromEntries(
+    edited.map((name) => [name, ruleOfSection(name)]),
+  );
   return gatherChecks({
-    ...Object.fromEntries(
-      edited.map((name) => [name, checkText(edits[name], ruleOfSection(name))]),
-    ),
+    ...checkTexts(edits, rules),
     ...(edits.photo && { photo: { value: edits.photo } }),
   });
 }

@@ -33,6 +33,18 @@ export function describe(pairs, placeholder = "") {
   return text && capitalise(asSentence(text));
 }
 
+/** How the pet looks, as the script, the post and the poster all say it. */
+export function looksSentences(pet, placeholder) {
+  const coatAndSize = [
+    ["coat", pet.coatColour],
+    ["size", pet.size],
+  ];
+  return [
+    describe(coatAndSize, placeholder),
+    describe([["marks", pet.marks]], placeholder),
+  ];
+}
+
 /**
  * The phone script's sentences. An empty field reads as `placeholder`, or
  * without one is left out.
@@ -40,18 +52,11 @@ export function describe(pairs, placeholder = "") {
 export function scriptSentences(pet, missingAt, placeholder = "") {
   const place = placeOf(pet) || placeholder;
   const opening = `My ${animalWord(pet.species)} went missing around ${formatMoment(missingAt)}`;
-  const details = [
-    [["name", pet.name]],
-    [
-      ["coat", pet.coatColour],
-      ["size", pet.size],
-    ],
-    [["marks", pet.marks]],
-    [["contact", pet.ownerContact]],
-  ];
   return [
     asSentence(joinParts([opening, place], " near ")),
-    ...details.map((pairs) => describe(pairs, placeholder)),
+    describe([["name", pet.name]], placeholder),
+    ...looksSentences(pet, placeholder),
+    describe([["contact", pet.ownerContact]], placeholder),
   ].filter(Boolean);
 }
 
