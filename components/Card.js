@@ -2,10 +2,10 @@ import { View } from "react-native";
 import { RADIUS } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
 
-export function Card({ isFlush, style, ...props }) {
+export function Card({ isFlush, children }) {
   const styles = useStyles();
   return (
-    <View style={[styles.card, !isFlush && styles.padded, style]} {...props} />
+    <View style={[styles.card, !isFlush && styles.padded]}>{children}</View>
   );
 }
 

@@ -25,7 +25,7 @@ export function MenuRow({
       <Text kind="title" ink="onSurfaceVariant" style={styles.label}>
         {label}
       </Text>
-      {endIcon && <Icon name={endIcon} />}
+      <Icon name={endIcon} />
     </Touch>
   );
 }

@@ -20,14 +20,13 @@ const photograph = (page, name) =>
   page.screenshot({ path: path.join(ALL, `${name}.png`) });
 
 async function takeScreenshots() {
-  const locale = "en-GB";
   await Promise.all([
     ...["light", "dark"].map((colorScheme) =>
-      tour({ locale, colorScheme }, (name, page) =>
+      tour({ colorScheme }, (name, page) =>
         photograph(page, `${colorScheme}-${name}`),
       ),
     ),
-    tour({ locale, viewport: { width: 320, height: 640 } }, (name, page) =>
+    tour({ viewport: { width: 320, height: 640 } }, (name, page) =>
       withLargeText(page, () => photograph(page, `large-${name}`)),
     ),
   ]);

@@ -71,7 +71,6 @@ export async function openDatabaseAsync(name) {
   return {
     execAsync: call("exec"),
     runAsync: call("run"),
-    getAllAsync: call("all"),
     getFirstAsync: call("get"),
     isInTransactionAsync: async () => connection.inTransaction,
   };

@@ -16,7 +16,7 @@ export function FittedText({ text, height, largest, style, onFit }) {
       return setFit({ fontSize: fontSize * step });
     }
     setFit({ fontSize, top: (height - layout.height) / 2 });
-    onFit?.();
+    onFit();
   }
 
   return (
