@@ -1,10 +1,10 @@
 // What an owner does, written once. The journeys run through these steps under
 // both phone presets and, with the other driver mapped in, in Chromium.
 //
-// A driver acts with tap, doubleTap, longPress, type and pick; moves time with
-// wait, leave and returnAt; relaunches with restart and kill; can goOffline; and checks with
-// expectText, expectNoText, expectControl, expectValue, namesOf, clipboard and
-// storedBytes. Controls are found by role and accessible name.
+// A driver acts with tap, doubleTap, longPress, type, pick and goOffline; moves
+// time with wait, leave and returnAt; relaunches with restart and kill; and
+// checks with expectText, expectNoText, expectControl, expectValue, namesOf,
+// clipboard and storedBytes. Controls are found by role and accessible name.
 import { openApp } from "./phone/openApp";
 
 export const MINUTE = 60_000;
@@ -30,6 +30,11 @@ export async function startSearch({ since, species, name, ...options } = {}) {
 }
 
 export const openTab = (app, name) => app.tap(name, "tab");
+
+export async function openTool(app, name) {
+  await openTab(app, "Tools");
+  await app.tap(name);
+}
 
 export async function fillIn(app, texts) {
   for (const [label, text] of Object.entries(texts))
@@ -78,8 +83,7 @@ export async function setTestStore(app, choice) {
 /** A started search with the unlock bought, back on Now. */
 export async function startUnlocked(options) {
   const app = await startSearch(options);
-  await openTab(app, "Tools");
-  await app.tap("Post template, locked");
+  await openTool(app, "Post template, locked");
   await app.tap("Buy");
   await app.expectControl("button", "Copy all");
   await app.tap("Back");

@@ -7,6 +7,7 @@ import {
   MINUTE,
   openNewCall,
   openTab,
+  openTool,
   startSearch,
   startUnlocked,
 } from "../owner";
@@ -122,8 +123,7 @@ describe("the poster", () => {
 
   async function openPoster({ hasPhoto }) {
     const app = await startUnlocked({ browser: { deviceScaleFactor: 3 } });
-    await openTab(app, "Tools");
-    await app.tap("Poster template");
+    await openTool(app, "Poster template");
     if (hasPhoto) {
       const chooser = app.page.waitForEvent("filechooser");
       await app.tap("Choose photo");

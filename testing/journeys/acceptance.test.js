@@ -4,6 +4,7 @@ import {
   install,
   logCall,
   openTab,
+  openTool,
   saveProfile,
   setTestStore,
   startSearch,
@@ -80,8 +81,7 @@ test("7. a long press copies the script without its empty marks", async () => {
     "Coat colour": "grey",
     "Your contact details": "090-0123-4567",
   });
-  await openTab(app, "Tools");
-  await app.tap("Phone script");
+  await openTool(app, "Phone script");
   await app.expectText(/Marks: \(not entered\)\./);
   await app.longPress(/^My cat went missing/);
   await app.expectText("Copied");
@@ -108,8 +108,7 @@ test("8. a locked tool opens Unlock, and Contacts still works", async () => {
 
 test("9. a purchase removes the locks, also after a restart offline", async () => {
   const app = await startSearch();
-  await openTab(app, "Tools");
-  await app.tap("Post template, locked");
+  await openTool(app, "Post template, locked");
   await app.tap("Buy");
   await app.expectValue("Headline", "Lost pet");
   await app.tap("Back");
@@ -126,8 +125,7 @@ test("10. Delete records only keeps the draft", async () => {
   await app.tap(/^Check indoors/, "checkbox");
   await logCall(app, "Police", { Notes: "PRIVATE-NOTE" });
   await app.tap(/^Police/);
-  await openTab(app, "Tools");
-  await app.tap("Post template");
+  await openTool(app, "Post template");
   await app.type("Headline", "KEPT-HEADLINE");
   await app.tap("Save draft");
   await openTab(app, "Settings");
@@ -145,8 +143,7 @@ test("10. Delete records only keeps the draft", async () => {
   await app.restart();
   await expectTicked(app, /^Check indoors/, false);
   await app.expectText("Mochi has been missing for");
-  await openTab(app, "Tools");
-  await app.tap("Post template");
+  await openTool(app, "Post template");
   await app.expectValue("Headline", "KEPT-HEADLINE");
 });
 
@@ -170,8 +167,7 @@ test("12. a case, a contact and the script all work offline", async () => {
   await app.tap("Save");
   await logCall(app, "Police");
   await app.expectText("Contacted: 1/4 offices");
-  await openTab(app, "Tools");
-  await app.tap("Phone script");
+  await openTool(app, "Phone script");
   await app.expectNoText(/unavailable|network|offline|error/i);
   await app.tap("Copy");
   await app.expectText("Copied");

@@ -5,6 +5,7 @@ import {
   logCall,
   MINUTE,
   openTab,
+  openTool,
   startSearch,
 } from "../owner";
 
@@ -158,8 +159,7 @@ test("Pet found stops the clock and the reminders, and can be undone", async () 
 
 test("a screen that needs a case is reached through Setup", async () => {
   const app = await install();
-  await openTab(app, "Tools");
-  await app.tap("Phone script");
+  await openTool(app, "Phone script");
   await app.tap("Save");
   await app.expectText(/^My pet went missing around 18:00/);
   await app.tap("Back");

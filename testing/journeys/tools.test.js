@@ -4,16 +4,12 @@ import {
   install,
   logCall,
   openTab,
+  openTool,
   saveProfile,
   setTestStore,
   startSearch,
   startUnlocked,
 } from "../owner";
-
-async function openTool(app, name) {
-  await openTab(app, "Tools");
-  await app.tap(name);
-}
 
 test("the guide needs no case, and shows the safety notice", async () => {
   const app = await install();
@@ -79,8 +75,7 @@ describe("the post", () => {
     await app.type("Where", "w".repeat(501));
     await app.tap("Save draft");
     await app.expectText("Too long by 1 character. The limit is 500.");
-    await openTab(app, "Tools");
-    await app.tap("Keep editing");
+    await openTool(app, "Keep editing");
     await app.wait(500);
     await app.kill();
     await app.expectValue("Where", "w".repeat(501));

@@ -1,5 +1,5 @@
 import path from "node:path";
-import { expectTicked, expectValues, install, openTab } from "../owner";
+import { expectTicked, expectValues, install, openTool } from "../owner";
 
 test("report 13: what release 1.0 stored is all on screen", async () => {
   const databaseFile = path.join(__dirname, "../fixtures/format-1.db");
@@ -26,8 +26,7 @@ test("report 13: what release 1.0 stored is all on screen", async () => {
   });
   await app.tap("Back");
 
-  await openTab(app, "Tools");
-  await app.tap("Post template");
+  await openTool(app, "Post template");
   await expectValues(app, {
     Headline: "Have you seen Mochi?",
     Where: "Last seen near 北公園.",

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { Image, PixelRatio } from "react-native";
 import { FittedText } from "../../screens/tools/poster/FittedText";
 import { PosterSheet } from "../../screens/tools/poster/PosterSheet";
-import { openTab, startUnlocked } from "../owner";
+import { openTab, openTool, startUnlocked } from "../owner";
 import { imagePicker, pickedPhoto } from "./photos";
 import { disk } from "./sqlite";
 import { system } from "./system";
@@ -11,8 +11,7 @@ const storedPhotos = () => disk.contents().match(/PHOTO-\d/g) ?? [];
 
 async function openPoster() {
   const app = await startUnlocked();
-  await openTab(app, "Tools");
-  await app.tap("Poster template");
+  await openTool(app, "Poster template");
   return app;
 }
 

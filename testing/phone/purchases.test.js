@@ -1,6 +1,6 @@
 import { Platform } from "react-native";
 import { createStoreBilling } from "../../device/billing/storeBilling";
-import { install, openTab } from "../owner";
+import { install, openTab, openTool } from "../owner";
 import { fakeBridge } from "./bridge";
 import { disk } from "./sqlite";
 
@@ -87,8 +87,7 @@ test("a store that never answers holds up neither launch nor Cancel", async () =
   const { app, bridge } = await installWithStore();
   bridge.getPurchases = bridge.purchase = jest.fn(() => new Promise(() => {}));
   await app.restart();
-  await openTab(app, "Tools");
-  await app.tap("Post template, locked");
+  await openTool(app, "Post template, locked");
   bridge.purchase.mockClear();
   await app.doubleTap("Buy");
   await app.expectControl("button", "Buy", { busy: true });
@@ -100,8 +99,7 @@ test("a store that never answers holds up neither launch nor Cancel", async () =
 test("a build with no store module says so, and has no test store", async () => {
   const billing = createStoreBilling(null, Platform.OS);
   const app = await install({ services: { billing } });
-  await openTab(app, "Tools");
-  await app.tap("Poster template, locked");
+  await openTool(app, "Poster template, locked");
   await app.expectText("Store unavailable, try later");
   await openTab(app, "Settings");
   await app.expectNoText("Test store");
