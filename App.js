@@ -1,6 +1,7 @@
+import { ThemeProvider } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
-import { useColorScheme } from "react-native";
+import { StyleSheet, useColorScheme, View } from "react-native";
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -8,43 +9,42 @@ import {
 import { Provider, useSelector } from "react-redux";
 import { ConfirmProvider } from "./components/Confirm";
 import { ErrorBoundary } from "./components/ErrorBoundary";
-import { FaultPage } from "./components/FaultPage";
 import { useIconFont } from "./components/Icon";
-import { Later } from "./components/Later";
 import { Toasts } from "./components/Toasts";
-import { hideSplash, restartApp } from "./device/app";
+import { hideSplash } from "./device/app";
+import { useApprovalNotice } from "./lifecycle/useApprovalNotice";
+import { useForeground } from "./lifecycle/useForeground";
+import { useLaunchChecks } from "./lifecycle/useLaunchChecks";
 import { RootNavigator } from "./navigation/RootNavigator";
+import { selectLanguage } from "./redux/locale";
 import { selectStorage } from "./redux/storage";
-import { useLaunchChecks } from "./redux/useLaunchChecks";
-import { useLifecycle } from "./redux/useLifecycle";
-import { darkTheme, lightTheme, ThemeContext } from "./theme/themes";
+import { StorageFault } from "./screens/StorageFault";
+import { darkTheme, lightTheme } from "./theme/themes";
 
 function Background() {
-  useLifecycle();
+  useForeground();
   useLaunchChecks();
-  return <Toasts />;
+  useApprovalNotice();
+  return null;
 }
 
 function OpenApp({ generation }) {
   return (
     <>
       <ErrorBoundary>
+        {/* A reopened form might be what failed, so go to Now instead. */}
         {(hasFailed) => (
-          <ConfirmProvider>
-            {/* A reopened form might be what failed, so go to Now instead. */}
-            <RootNavigator key={generation} reopensForms={!hasFailed} />
-          </ConfirmProvider>
+          <RootNavigator key={generation} reopensForms={!hasFailed} />
         )}
       </ErrorBoundary>
-      <Later>
-        <Background />
-      </Later>
+      <Background />
     </>
   );
 }
 
 function Launch() {
   const { isOpen, fault, generation } = useSelector(selectStorage);
+  const language = useSelector(selectLanguage);
   const isReady = useIconFont() && (isOpen || fault !== null);
 
   useEffect(() => {
@@ -52,9 +52,17 @@ function Launch() {
   }, [isReady]);
 
   if (!isReady) return null;
-  if (isOpen) return <OpenApp generation={generation} />;
   return (
-    <FaultPage fault={fault} action="Try again" onPress={() => restartApp()} />
+    <View lang={language} style={styles.app}>
+      <ConfirmProvider language={language}>
+        {isOpen ? (
+          <OpenApp generation={generation} />
+        ) : (
+          <StorageFault cause={fault} />
+        )}
+      </ConfirmProvider>
+      <Toasts />
+    </View>
   );
 }
 
@@ -62,12 +70,14 @@ export function App({ store }) {
   const theme = useColorScheme() === "dark" ? darkTheme : lightTheme;
   return (
     <Provider store={store}>
-      <ThemeContext value={theme}>
+      <ThemeProvider value={theme}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar style="auto" />
           <Launch />
         </SafeAreaProvider>
-      </ThemeContext>
+      </ThemeProvider>
     </Provider>
   );
 }
+
+const styles = StyleSheet.create({ app: { flex: 1 } });

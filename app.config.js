@@ -1,11 +1,14 @@
+const languages = require("./content/languages");
 const { version } = require("./package.json");
 
-// A publisher sets these three; see docs/releasing.md.
+// A publisher sets these four; see docs/releasing.md.
 const APP_ID = "com.example.lostpetsearch";
 const BUILD_NUMBER = 1;
 // When the app became a free download, such as "2027-02-01T00:00:00+09:00".
 // While it is unset, nobody is a legacy buyer.
 const FREE_SINCE = undefined;
+// Where PRIVACY.md is published. About links to it once this is set.
+const PRIVACY_URL = undefined;
 
 // Without an offset, each phone would read the time in its own zone.
 const isInstant = (text) =>
@@ -15,17 +18,33 @@ if (FREE_SINCE && !isInstant(FREE_SINCE)) {
 }
 
 const BRAND = "#E8243C";
-const photosPermission =
-  "Lost Pet Search uses only the photo that you choose for your poster. It stays on this phone.";
+const supportedLocales = Object.keys(languages);
+const wordingIn = (language) => languages[language]().app;
+const { name, photosPermission, savePhotosPermission } = wordingIn("en");
+
+function nativeStrings(language) {
+  const wording = wordingIn(language);
+  return {
+    ios: {
+      CFBundleDisplayName: wording.name,
+      NSPhotoLibraryUsageDescription: wording.photosPermission,
+      NSPhotoLibraryAddUsageDescription: wording.savePhotosPermission,
+    },
+    android: { app_name: wording.name },
+  };
+}
 
 module.exports = {
-  name: "Lost Pet Search",
+  name,
   slug: "lost-pet-search",
   version,
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  extra: { freeSince: FREE_SINCE },
+  extra: { freeSince: FREE_SINCE, privacyUrl: PRIVACY_URL },
+  locales: Object.fromEntries(
+    supportedLocales.map((language) => [language, nativeStrings(language)]),
+  ),
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: String(BUILD_NUMBER),
@@ -53,6 +72,10 @@ module.exports = {
   web: { favicon: "./assets/favicon.png" },
   plugins: [
     "./plugins/withNoAndroidBackup",
+    "./plugins/withLastingActivity",
+    // Built with Xcode 27, an app without scenes stops at launch on iOS 27.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    ["expo-localization", { supportedLocales }],
     [
       "expo-image-picker",
       {
@@ -65,8 +88,7 @@ module.exports = {
       "expo-media-library",
       {
         photosPermission,
-        savePhotosPermission:
-          "Lost Pet Search saves your poster to your photos, so that you can print or share it.",
+        savePhotosPermission,
         granularPermissions: [],
       },
     ],

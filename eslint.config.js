@@ -1,12 +1,14 @@
 const { defineConfig, globalIgnores } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
 const globals = require("globals");
+const { WORDING_RULES } = require("./scripts/wordingRules");
 
 // Imports run one way.
 const OPEN_TO_ALL = ["helpers", "content", "assets", "node_modules"];
 const MAY_IMPORT = {
   navigation: ["screens", "components", "redux", "theme"],
   screens: ["components", "redux", "device", "theme"],
+  lifecycle: ["components", "redux", "device"],
   components: ["theme"],
   redux: ["database", "device"],
   device: ["modules"],
@@ -30,7 +32,7 @@ module.exports = defineConfig([
   {
     rules: {
       eqeqeq: ["error", "smart"],
-      "no-shadow": ["error", { builtinGlobals: false }],
+      "no-shadow": "error",
       "prefer-const": "error",
       "import/no-cycle": ["error", { ignoreExternal: true }],
     },
@@ -43,7 +45,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["App.js", "{components,navigation,screens}/**"],
+    files: ["App.js", "{components,lifecycle,navigation,screens}/**"],
     rules: {
       "no-restricted-syntax": [
         "error",
@@ -51,6 +53,7 @@ module.exports = defineConfig([
           selector: "Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]",
           message: "Colours belong in theme/.",
         },
+        ...WORDING_RULES,
       ],
     },
   },

@@ -1,6 +1,7 @@
+import { useTheme } from "@react-navigation/native";
 import { ActivityIndicator } from "react-native";
 import { RADIUS, TARGET } from "../theme/metrics";
-import { themedStyles, useTheme } from "../theme/themes";
+import { themedStyles } from "../theme/themes";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
@@ -10,9 +11,10 @@ const INKS = {
   tonal: "onPrimaryContainer",
   outlined: "primary",
   plain: "primary",
+  quiet: "onSurface",
 };
 
-/** `look` is filled, tonal, outlined or plain. */
+/** `look` is filled, tonal, outlined, plain or quiet. */
 export function Button({
   label,
   icon,
@@ -33,7 +35,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[ink]} />}
       {!isBusy && icon && <Icon name={icon} size={20} ink={ink} />}
-      <Text kind="strong" ink={ink} style={styles.label}>
+      <Text variant="strong" ink={ink} style={styles.label}>
         {label}
       </Text>
     </Touch>
@@ -71,6 +73,5 @@ const useStyles = themedStyles((colors) => ({
   filled: { backgroundColor: colors.primary },
   tonal: { backgroundColor: colors.primaryContainer },
   outlined: { borderWidth: 1, borderColor: colors.outline },
-  plain: {},
   label: { flexShrink: 1, textAlign: "center" },
 }));

@@ -2,23 +2,26 @@ import { View } from "react-native";
 import { RADIUS } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
 
-export function Card({ isFlush, children }) {
+/** `tone` is plain, or urgent for the amber of something that cannot wait. */
+export function Card({ isFlush, tone = "plain", children }) {
   const styles = useStyles();
   return (
-    <View style={[styles.card, !isFlush && styles.padded]}>{children}</View>
+    <View style={[styles.card, styles[tone], !isFlush && styles.padded]}>
+      {children}
+    </View>
   );
 }
 
-/** A card whose strip repeats its words: none, contacted or due. */
-export function StatusCard({ isContacted, isDue, children }) {
+/** A card whose strip repeats its words: none, contacted or waiting. */
+export function StatusCard({ isContacted, isWaiting, children }) {
   const styles = useStyles();
   return (
-    <View style={[styles.card, styles.row]}>
+    <View style={[styles.card, styles.plain, styles.row]}>
       <View
         style={[
           styles.strip,
           isContacted && styles.contacted,
-          isDue && styles.due,
+          isWaiting && styles.waiting,
         ]}
       />
       {children}
@@ -27,7 +30,9 @@ export function StatusCard({ isContacted, isDue, children }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { borderRadius: RADIUS, backgroundColor: colors.surface },
+  card: { borderRadius: RADIUS },
+  plain: { backgroundColor: colors.surface },
+  urgent: { backgroundColor: colors.tertiaryContainer },
   padded: { padding: 14, gap: 8 },
   row: { flexDirection: "row", alignItems: "center" },
   strip: {
@@ -37,6 +42,6 @@ const useStyles = themedStyles((colors) => ({
     borderBottomLeftRadius: RADIUS,
     backgroundColor: colors.outlineVariant,
   },
-  contacted: { backgroundColor: colors.primary },
-  due: { backgroundColor: colors.tertiary },
+  contacted: { backgroundColor: colors.contacted },
+  waiting: { backgroundColor: colors.waiting },
 }));

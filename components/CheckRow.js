@@ -1,24 +1,32 @@
 import { StyleSheet, View } from "react-native";
+import { t } from "../helpers/language";
 import { joinParts } from "../helpers/wording";
 import { GAP } from "../theme/metrics";
 import { Icon } from "./Icon";
 import { Detail, Text } from "./Text";
 import { Touch } from "./Touch";
 
-/** A checkbox the size of its text. Without `onChange` it is read-only. */
-export function CheckRow({ text, how, note, isDone, onChange }) {
-  const label = joinParts([text, note, how], ". ");
+/**
+ * A checkbox the size of its text, or one line if `isBrief`. Without `onChange`
+ * it is read-only.
+ */
+export function CheckRow({ text, how, note, isDone, isBrief, onChange }) {
+  const explanation = !isBrief && how;
   const words = (
     <View style={styles.words}>
-      <Text kind="strong" ink={isDone ? "onSurfaceFaint" : "onSurface"}>
+      <Text
+        variant={isBrief ? "body" : "strong"}
+        ink={isDone ? "onSurfaceFaint" : "onSurface"}
+        numberOfLines={isBrief ? 1 : undefined}
+      >
         {text}
       </Text>
       {note && (
-        <Text kind="caption" ink="tertiary">
+        <Text variant="caption" ink={isBrief ? "onSurfaceFaint" : "tertiary"}>
           {note}
         </Text>
       )}
-      {how && <Detail>{how}</Detail>}
+      {explanation && <Detail>{explanation}</Detail>}
     </View>
   );
 
@@ -27,22 +35,22 @@ export function CheckRow({ text, how, note, isDone, onChange }) {
       <View accessible style={styles.row}>
         <Icon name={isDone ? "check" : "remove"} size={28} ink="outline" />
         {words}
-        {isDone && <Detail>Done</Detail>}
+        {isDone && <Detail>{t("now.taskDone")}</Detail>}
       </View>
     );
   }
   return (
     <Touch
       role="checkbox"
-      aria-label={label}
+      aria-label={joinParts([text, note, explanation], t("grammar.stop"))}
       aria-checked={isDone}
       onPress={() => onChange(!isDone)}
-      style={styles.row}
+      style={[styles.row, isBrief && styles.brief]}
     >
       <Icon
         name={isDone ? "check-box" : "check-box-outline-blank"}
         size={28}
-        ink="primary"
+        ink={isBrief ? "outline" : "primary"}
       />
       {words}
     </Touch>
@@ -51,5 +59,6 @@ export function CheckRow({ text, how, note, isDone, onChange }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: GAP, padding: GAP },
-  words: { flex: 1, gap: 2, paddingTop: 3 },
+  brief: { alignItems: "center", paddingVertical: 4 },
+  words: { flex: 1, gap: 2, paddingVertical: 2 },
 });

@@ -3,7 +3,13 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
 
-export function Chip({ label, isSelected = false, style, ...props }) {
+export function Chip({
+  label,
+  isSelected = false,
+  icon = isSelected && "check",
+  style,
+  ...props
+}) {
   const styles = useStyles();
   const ink = isSelected ? "onPrimaryContainer" : "onSurface";
   return (
@@ -12,7 +18,7 @@ export function Chip({ label, isSelected = false, style, ...props }) {
       style={[styles.chip, isSelected && styles.selected, style]}
       {...props}
     >
-      {isSelected && <Icon name="check" size={18} ink={ink} />}
+      {icon && <Icon name={icon} size={18} ink={ink} />}
       <Text ink={ink} style={styles.label}>
         {label}
       </Text>

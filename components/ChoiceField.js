@@ -2,8 +2,18 @@ import { Chip } from "./Chip";
 import { Field } from "./Field";
 import { Wrap } from "./Wrap";
 
-/** One of `options`, an object of labels by value. */
-export function Choices({ label, options, value, onChange, minWidth }) {
+/**
+ * One of `options`, an object of labels by value. If it `isOptional`, a second
+ * tap on the chosen one clears it.
+ */
+export function Choices({
+  label,
+  options,
+  value,
+  onChange,
+  isOptional,
+  minWidth,
+}) {
   return (
     <Wrap role="radiogroup" collapsable={false} aria-label={label}>
       {Object.entries(options).map(([option, optionLabel]) => (
@@ -14,16 +24,18 @@ export function Choices({ label, options, value, onChange, minWidth }) {
           isSelected={option === value}
           label={optionLabel}
           style={{ flexGrow: 1, ...(minWidth && { minWidth }) }}
-          onPress={() => onChange(option)}
+          onPress={() =>
+            onChange(isOptional && option === value ? null : option)
+          }
         />
       ))}
     </Wrap>
   );
 }
 
-export function ChoiceField({ icon, ...choices }) {
+export function ChoiceField({ icon, error, ...choices }) {
   return (
-    <Field icon={icon} label={choices.label}>
+    <Field {...{ icon, error }} label={choices.label}>
       <Choices {...choices} />
     </Field>
   );

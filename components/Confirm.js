@@ -1,51 +1,43 @@
-import {
-  createContext,
-  use,
-  useCallback,
-  useDeferredValue,
-  useState,
-} from "react";
+import { createContext, use, useCallback, useEffect, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { Later } from "./Later";
 import { QuestionDialog } from "./QuestionDialog";
 
 const ConfirmContext = createContext(null);
 
-/** Gives `confirm({ title, text, yes, no })`, which resolves to the answer. */
+/**
+ * Gives `confirm({ title, text, yes, other, cancel, extra })`. It resolves to
+ * true for `yes`, false for the `other` answer, and null if it is dismissed.
+ */
 export const useConfirm = () => use(ConfirmContext);
 
-// A module loads when its element is made, so that has to wait for Later too.
-const LateDialog = (props) => <QuestionDialog {...props} />;
-
-export function ConfirmProvider({ children }) {
-  const [open, setOpen] = useState(null);
-  // Restyling the whole page can follow the dialog.
-  const isCovered = useDeferredValue(open !== null);
+export function ConfirmProvider({ language, children }) {
+  const [asked, setAsked] = useState(null);
 
   const confirm = useCallback((question) => {
     Keyboard.dismiss();
-    return new Promise((resolve) => setOpen({ question, resolve }));
+    return new Promise((resolve) => setAsked({ question, resolve }));
   }, []);
 
-  function answer(isYes) {
-    setOpen(null);
-    open.resolve(isYes);
+  // The screen that asked is drawn afresh in a new language.
+  useEffect(() => () => setAsked(null), [language]);
+
+  function answer(result) {
+    setAsked(null);
+    asked.resolve(result);
   }
 
   return (
     <ConfirmContext value={confirm}>
       {/* Paper keeps only VoiceOver out of the page behind its dialog. */}
       <View
-        aria-hidden={isCovered}
-        inert={isCovered}
+        aria-hidden={asked !== null}
+        inert={asked !== null}
         collapsable={false}
         style={styles.page}
       >
         {children}
       </View>
-      <Later>
-        <LateDialog question={open?.question} onAnswer={answer} />
-      </Later>
+      {asked && <QuestionDialog {...asked.question} onAnswer={answer} />}
     </ConfirmContext>
   );
 }

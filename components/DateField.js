@@ -1,10 +1,12 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
+import { useTheme } from "@react-navigation/native";
 import { useState } from "react";
 import { Keyboard, Platform, StyleSheet } from "react-native";
-import { dayOf, formatDay, formatMoment, noonOf } from "../helpers/days";
-import { useTheme } from "../theme/themes";
+import { dayOf, noonOf } from "../helpers/days";
+import { t } from "../helpers/language";
+import { formatDay, formatMoment } from "../helpers/wording";
 import { Field, useFieldStyles } from "./Field";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -21,28 +23,31 @@ const MODES = {
 
 /**
  * `value` is a YYYY-MM-DD day in date mode and an ISO instant in datetime
- * mode. The picker has no upper limit, because Save explains a refusal.
+ * mode. While it is empty, the picker opens on `startAt`. The picker has no
+ * upper limit, because Save explains a refusal.
  */
-export function DateField({ mode, value, onChange, ...field }) {
+export function DateField({ mode, value, startAt, onChange, ...field }) {
   const fieldStyles = useFieldStyles();
   const { dark } = useTheme();
   const [isWheelOpen, setWheelOpen] = useState(false);
   const { toDate, toValue, format } = MODES[mode];
-  const pick = (_, date) => onChange(toValue(date));
+  const shown = value ? format(value) : t("date.none");
+  const date = toDate(value || startAt);
+  const pick = (_, picked) => onChange(toValue(picked));
 
   function open() {
     Keyboard.dismiss();
     if (Platform.OS === "ios") return setWheelOpen(!isWheelOpen);
     // Android has no datetime mode, and its component reopens on each redraw.
-    const askTime = (_, date) =>
+    const askTime = (_, picked) =>
       DateTimePickerAndroid.open({
         mode: "time",
-        value: date,
+        value: picked,
         onValueChange: pick,
       });
     DateTimePickerAndroid.open({
       mode: "date",
-      value: toDate(value),
+      value: date,
       onValueChange: mode === "date" ? pick : askTime,
     });
   }
@@ -51,7 +56,7 @@ export function DateField({ mode, value, onChange, ...field }) {
     <Field {...field}>
       <Touch
         aria-label={field.label}
-        aria-valuetext={format(value)}
+        aria-valuetext={shown}
         onPress={open}
         style={[
           fieldStyles.box,
@@ -59,7 +64,7 @@ export function DateField({ mode, value, onChange, ...field }) {
           field.error && fieldStyles.invalid,
         ]}
       >
-        <Text style={styles.value}>{format(value)}</Text>
+        <Text style={styles.value}>{shown}</Text>
         <Icon name={isWheelOpen ? "expand-less" : "expand-more"} />
       </Touch>
       {isWheelOpen && (
@@ -67,7 +72,8 @@ export function DateField({ mode, value, onChange, ...field }) {
           mode={mode}
           display="spinner"
           themeVariant={dark ? "dark" : "light"}
-          value={toDate(value)}
+          locale={t("date.pickerLocale")}
+          value={date}
           onValueChange={pick}
           style={styles.wheel}
         />

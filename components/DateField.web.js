@@ -1,7 +1,7 @@
-import { lightFormat } from "date-fns/lightFormat";
+import { useTheme } from "@react-navigation/native";
+import { formatISO } from "date-fns/formatISO";
 import { StyleSheet } from "react-native";
 import { unstable_createElement as createElement } from "react-native-web";
-import { useTheme } from "../theme/themes";
 import { Field, useFieldStyles } from "./Field";
 
 // An unfinished or cleared input gives "". The maximum only keeps years to
@@ -11,7 +11,7 @@ const MODES = {
   datetime: {
     type: "datetime-local",
     max: "9999-12-31T23:59",
-    toText: (instant) => lightFormat(new Date(instant), "yyyy-MM-dd'T'HH:mm"),
+    toText: (instant) => formatISO(instant).slice(0, 16),
     toValue: (text) => new Date(text).toJSON() ?? "",
   },
 };

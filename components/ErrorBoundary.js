@@ -1,5 +1,5 @@
 import { Component } from "react";
-import faults from "../content/faults.json";
+import { t } from "../helpers/language";
 import { FaultPage } from "./FaultPage";
 
 /** `children` is called with whether a rendering error has happened before. */
@@ -14,8 +14,8 @@ export class ErrorBoundary extends Component {
     if (!this.state.isFailing) return this.props.children(this.state.hasFailed);
     return (
       <FaultPage
-        fault={faults.render}
-        action="Back to Now"
+        cause="render"
+        action={t("faults.backToNow")}
         onPress={() => this.setState({ isFailing: false })}
       />
     );

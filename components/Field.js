@@ -8,7 +8,7 @@ import { RevealContext } from "./Page";
 import { Problem } from "./Problem";
 
 /**
- * A control under its icon and label. An `error` is `{ message, offer,
+ * A control under its icon and label. An `error` is `{ message, offers,
  * isFirst }`; the page scrolls to the first, and `onOffer` takes an offer up.
  */
 export function Field({ icon, label, error, onOffer, footer, children }) {
@@ -23,17 +23,18 @@ export function Field({ icon, label, error, onOffer, footer, children }) {
   return (
     <View ref={view} collapsable={false} style={styles.field}>
       {/* The control carries the label for screen readers. */}
-      <IconLine aria-hidden icon={icon} kind="body" ink="onSurface">
+      <IconLine aria-hidden icon={icon} variant="body" ink="onSurface">
         {label}
       </IconLine>
       {children}
       {error && <Problem message={error.message} />}
-      {error?.offer && (
+      {error?.offers?.map((offer) => (
         <Button
-          label={error.offer.label}
-          onPress={() => onOffer(error.offer.change)}
+          key={offer.label}
+          label={offer.label}
+          onPress={() => onOffer(offer.change)}
         />
-      )}
+      ))}
       {footer}
     </View>
   );

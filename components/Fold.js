@@ -10,6 +10,7 @@ export function Fold({ icon, label, children }) {
       <MenuRow
         icon={icon}
         label={label}
+        variant="body"
         endIcon={isOpen ? "expand-less" : "expand-more"}
         aria-expanded={isOpen}
         onPress={() => setOpen(!isOpen)}

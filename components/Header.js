@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { t } from "../helpers/language";
+import { PAGE_PADDING } from "../theme/metrics";
 import { IconButton } from "./Button";
 import { Text } from "./Text";
 
@@ -8,12 +10,14 @@ import { Text } from "./Text";
 export function Header({ title, isHeading = true, hasBack = true, action }) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  // An action with no Back opposite would push a centred title off centre.
+  const isLeading = Boolean(action) && !hasBack;
   return (
     <View style={[styles.header, { marginTop: top }]}>
-      <View style={styles.side}>
+      <View style={isLeading ? styles.margin : styles.side}>
         {hasBack && (
           <IconButton
-            label="Back"
+            label={t("common.back")}
             icon="arrow-back"
             series="back"
             onPress={() => navigation.goBack()}
@@ -21,14 +25,16 @@ export function Header({ title, isHeading = true, hasBack = true, action }) {
         )}
       </View>
       <Text
-        kind="title"
+        variant="title"
         role={isHeading ? "heading" : undefined}
         maxFontSizeMultiplier={1.5}
-        style={styles.title}
+        style={[styles.title, !isLeading && styles.centred]}
       >
         {title}
       </Text>
-      <View style={[styles.side, styles.end]}>{action}</View>
+      <View style={[styles.side, styles.end, isLeading && styles.wide]}>
+        {action}
+      </View>
     </View>
   );
 }
@@ -41,7 +47,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
     paddingVertical: 4,
   },
+  margin: { width: PAGE_PADDING - 8 },
   side: { minWidth: 72, maxWidth: "42%", alignItems: "flex-start" },
   end: { alignItems: "stretch" },
-  title: { flex: 1, textAlign: "center" },
+  wide: { maxWidth: "70%", marginRight: PAGE_PADDING - 8 },
+  title: { flex: 1 },
+  centred: { textAlign: "center" },
 });

@@ -1,8 +1,7 @@
 import MaterialIcons from "@expo/vector-icons/MaterialIcons";
+import { useTheme } from "@react-navigation/native";
 import { useFonts } from "expo-font";
 import { memo } from "react";
-import { StyleSheet, Text } from "react-native";
-import { useInks } from "./Text";
 
 export const loadIconFont = () => MaterialIcons.loadFont().catch(() => {});
 
@@ -12,36 +11,12 @@ export function useIconFont() {
   return isLoaded || error !== null;
 }
 
-/** Decoration only. One text node, as a screen draws dozens. */
-export const Icon = memo(function Glyph({
+/** Decoration only: the words beside it carry the meaning. */
+export const Icon = memo(function Icon({
   name,
   size = 24,
   ink = "onSurfaceVariant",
 }) {
-  const inks = useInks();
-  return (
-    <Text
-      aria-hidden
-      allowFontScaling={false}
-      style={[styles.glyph, styles[size], inks[ink]]}
-    >
-      {String.fromCodePoint(MaterialIcons.glyphMap[name])}
-    </Text>
-  );
-});
-
-const square = (size) => ({
-  fontSize: size,
-  lineHeight: size,
-  width: size,
-  height: size,
-});
-
-const styles = StyleSheet.create({
-  glyph: {
-    fontFamily: MaterialIcons.getFontFamily(),
-    includeFontPadding: false,
-    userSelect: "none",
-  },
-  ...Object.fromEntries([18, 20, 24, 28, 48].map((s) => [s, square(s)])),
+  const color = useTheme().colors[ink];
+  return <MaterialIcons aria-hidden {...{ name, size, color }} />;
 });

@@ -4,16 +4,17 @@ import { Text } from "./Text";
 
 export function IconLine({
   icon,
-  kind = "detail",
+  variant = "detail",
   ink = "onSurfaceVariant",
   selectable,
+  language,
   children,
   ...props
 }) {
   return (
     <View style={styles.line} {...props}>
       <Icon name={icon} size={20} ink={ink} />
-      <Text {...{ kind, ink, selectable }} style={styles.text}>
+      <Text {...{ variant, ink, selectable, language }} style={styles.text}>
         {children}
       </Text>
     </View>

@@ -1,3 +1,4 @@
+import { t } from "../helpers/language";
 import { GAP, RADIUS } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
 import { Icon } from "./Icon";
@@ -5,12 +6,13 @@ import { Text } from "./Text";
 import { Touch } from "./Touch";
 
 export const lockedLabel = (label, isLocked) =>
-  isLocked ? `${label}, locked` : label;
+  isLocked ? t("tools.locked", { label }) : label;
 
 export function MenuRow({
   icon,
   label,
   isLocked,
+  variant = "title",
   endIcon = isLocked ? "lock" : "chevron-right",
   ...props
 }) {
@@ -22,7 +24,7 @@ export function MenuRow({
       {...props}
     >
       <Icon name={icon} />
-      <Text kind="title" ink="onSurfaceVariant" style={styles.label}>
+      <Text variant={variant} ink="onSurfaceVariant" style={styles.label}>
         {label}
       </Text>
       <Icon name={endIcon} />
@@ -35,7 +37,8 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: GAP,
-    padding: 14,
+    paddingHorizontal: 14,
+    paddingVertical: GAP,
     borderRadius: RADIUS,
     backgroundColor: colors.surface,
   },

@@ -1,10 +1,10 @@
-import notices from "../content/notices.json";
+import { t } from "../helpers/language";
 import { IconLine } from "./IconLine";
 
 export function SafetyNotice() {
   return (
     <IconLine icon="warning" ink="primary">
-      {notices.safety}
+      {t("notices.safety")}
     </IconLine>
   );
 }
@@ -13,15 +13,15 @@ export function Notices() {
   return (
     <>
       <SafetyNotice />
-      <IconLine icon="info">{notices.noGuarantee}</IconLine>
+      <IconLine icon="info">{t("notices.noGuarantee")}</IconLine>
     </>
   );
 }
 
 export function AfterFoundNotice() {
   return (
-    <IconLine icon="healing" kind="body" ink="onSurface">
-      {notices.afterFound}
+    <IconLine icon="healing" variant="body" ink="onSurface">
+      {t("notices.afterFound")}
     </IconLine>
   );
 }

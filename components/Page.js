@@ -4,26 +4,24 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GAP, PAGE_PADDING } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
 import { Header } from "./Header";
-import { Later } from "./Later";
 
-/** Scrolls the page to one of its views. */
+/** Scrolls the page to one of its views, or without one to the top. */
 export const RevealContext = createContext(null);
 
 /**
  * A header over scrolling content that stays clear of the keyboard and the
  * system bars. `pinned` stays in view; a page with no controls `isReading`.
- * The header answers a tap at once, and content follows unless `isUrgent`.
  */
-export function Page({ pinned, isReading, isUrgent, children, ...header }) {
+export function Page({ pinned, isReading, children, ...header }) {
   const styles = usePageStyles();
   const { bottom } = useSafeAreaInsets();
   const scroller = useRef(null);
   const content = useRef(null);
 
   const reveal = useCallback((view) => {
-    view.measureLayout(content.current, (_, y) =>
-      scroller.current?.scrollTo({ y }),
-    );
+    const scrollTo = (_, y) => scroller.current?.scrollTo({ y });
+    if (view) view.measureLayout(content.current, scrollTo);
+    else scrollTo(0, 0);
   }, []);
 
   return (
@@ -45,9 +43,7 @@ export function Page({ pinned, isReading, isUrgent, children, ...header }) {
           collapsable={false}
           style={[styles.column, { paddingBottom: PAGE_PADDING + bottom }]}
         >
-          <RevealContext value={reveal}>
-            {isUrgent ? children : <Later>{children}</Later>}
-          </RevealContext>
+          <RevealContext value={reveal}>{children}</RevealContext>
         </View>
       </ScrollView>
     </KeyboardAvoidingView>

@@ -10,7 +10,7 @@ export function Problem({ message }) {
   }, [message]);
 
   return (
-    <IconLine accessible role="alert" icon="error" kind="strong" ink="error">
+    <IconLine accessible role="alert" icon="error" variant="strong" ink="error">
       {message}
     </IconLine>
   );

@@ -1,41 +1,61 @@
-import { ScrollView, StyleSheet, View } from "react-native";
-import { Dialog, ThemeProvider } from "react-native-paper";
-import { darkPaperTheme, lightPaperTheme } from "../theme/paper";
-import { useTheme } from "../theme/themes";
+import { useTheme } from "@react-navigation/native";
+import { ScrollView, View } from "react-native";
+import { Modal } from "react-native-paper";
+import { t } from "../helpers/language";
+import { themedStyles } from "../theme/themes";
 import { Button } from "./Button";
 import { Heading, Text } from "./Text";
 import { Wrap } from "./Wrap";
 
-function Question({ title, text, yes, no = "Cancel", onAnswer }) {
+// Paper's Modal and not its Dialog, which names the backdrop only in English.
+export function QuestionDialog({
+  title,
+  text,
+  yes,
+  other,
+  cancel = t("common.cancel"),
+  extra,
+  onAnswer,
+}) {
+  const styles = useStyles();
+  const dismiss = () => onAnswer(null);
+  const Actions = other ? View : Wrap;
   return (
     <View role="dialog" aria-modal aria-label={title} style={styles.overlay}>
-      <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
+      <Modal
+        visible
+        theme={useTheme()}
+        onDismiss={dismiss}
+        overlayAccessibilityLabel={t("common.close")}
+        contentContainerStyle={styles.dialog}
+      >
         <ScrollView contentContainerStyle={styles.content}>
-          <Heading>{title}</Heading>
+          <Heading variant="title" style={styles.title}>
+            {title}
+          </Heading>
           <Text>{text}</Text>
-          <Wrap style={styles.actions}>
-            <Button look="plain" label={no} onPress={() => onAnswer(false)} />
+          {extra}
+          <Actions style={styles.actions}>
+            <Button look="plain" label={cancel} onPress={dismiss} />
+            {other && <Button label={other} onPress={() => onAnswer(false)} />}
             <Button look="filled" label={yes} onPress={() => onAnswer(true)} />
-          </Wrap>
+          </Actions>
         </ScrollView>
-      </Dialog>
+      </Modal>
     </View>
   );
 }
 
-/** Mounted with no `question` too, so that Paper is loaded before the first. */
-export function QuestionDialog({ question, onAnswer }) {
-  return (
-    <ThemeProvider theme={useTheme().dark ? darkPaperTheme : lightPaperTheme}>
-      {question && <Question {...question} onAnswer={onAnswer} />}
-    </ThemeProvider>
-  );
-}
-
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   overlay: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 },
-  // Not maxHeight, which Paper gives to an inner view on iOS.
-  dialog: { flexShrink: 1 },
-  content: { gap: 16, paddingHorizontal: 24, paddingBottom: 20 },
-  actions: { justifyContent: "flex-end" },
-});
+  dialog: {
+    // Not maxHeight, which Paper gives to an inner view on iOS.
+    flexShrink: 1,
+    margin: 24,
+    borderRadius: 28,
+    backgroundColor: colors.dialog,
+  },
+  content: { gap: 16, padding: 24 },
+  title: { fontWeight: "600" },
+  actions: { justifyContent: "flex-end", gap: 8 },
+}));

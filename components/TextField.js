@@ -1,8 +1,8 @@
+import { useTheme } from "@react-navigation/native";
 import { StyleSheet, TextInput } from "react-native";
 import { cleanText, countCharacters } from "../helpers/text";
-import { useTheme } from "../theme/themes";
 import { Field, useFieldStyles } from "./Field";
-import { Detail } from "./Text";
+import { Detail, inLanguage } from "./Text";
 
 const COUNTER_FROM = 0.8;
 const LINE_HEIGHT = 21;
@@ -18,7 +18,8 @@ export function TextField({
   onOffer,
   footer,
   rule = {},
-  lines = 4,
+  lines = 3,
+  language,
   value,
   onChange,
   ...props
@@ -38,7 +39,7 @@ export function TextField({
         scrollEnabled={false}
         autoComplete="off"
         placeholderTextColor={colors.onSurfaceFaint}
-        style={[
+        {...inLanguage(language, [
           fieldStyles.box,
           fieldStyles.input,
           rule.multiline && [
@@ -46,7 +47,7 @@ export function TextField({
             { minHeight: (lines + 1) * LINE_HEIGHT },
           ],
           error && fieldStyles.invalid,
-        ]}
+        ])}
         {...props}
       />
       {length >= rule.limit * COUNTER_FROM && (

@@ -1,7 +1,7 @@
 import { AccessibilityInfo, Keyboard, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
-import { describeWriteFailure } from "../helpers/faults";
+import { writeFailureMessage } from "../helpers/faults";
 import { PAGE_PADDING, RADIUS } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
 import { Text } from "./Text";
@@ -20,7 +20,7 @@ export function showToast(message) {
 }
 
 export const showWriteFailure = (error) =>
-  showToast(describeWriteFailure(error));
+  showToast(writeFailureMessage(error));
 
 // The library's own toast cuts long text and ignores dark mode.
 function Message({ text }) {

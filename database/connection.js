@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from "expo-sqlite";
+import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 import { MIGRATIONS } from "./migrations";
 import { readEverything } from "./read";
 
@@ -17,8 +17,7 @@ async function inTransaction(db, change) {
   }
 }
 
-async function connect() {
-  const db = await openDatabaseAsync(FILE_NAME);
+async function prepare(db) {
   const [{ user_version: version }] = await Promise.all([
     db.getFirstAsync("PRAGMA user_version"),
     db.execAsync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON"),
@@ -27,31 +26,45 @@ async function connect() {
     throw new Error(`Format ${version} was written by a newer version`);
   }
   for (let next = version; next < MIGRATIONS.length; next++) {
-    await inTransaction(db, () =>
-      db.execAsync(`${MIGRATIONS[next]}; PRAGMA user_version = ${next + 1}`),
-    );
+    await inTransaction(db, async () => {
+      await MIGRATIONS[next](db);
+      await db.execAsync(`PRAGMA user_version = ${next + 1}`);
+    });
   }
   return db;
 }
 
-/**
- * Opens the one connection and starts reading it. `contents` is what was
- * stored at launch. `write` runs changes in order, each in a transaction.
- */
+/** Opens the one connection and starts reading it. */
 export function openDatabase() {
-  const connected = connect();
+  const opened = openDatabaseAsync(FILE_NAME);
+  const prepared = opened.then(prepare);
   let queue = Promise.resolve();
 
   function enqueue(job) {
-    const result = queue.then(() => connected).then(job);
+    const result = queue.then(() => prepared).then(job);
     queue = result.catch(() => {});
     return result;
   }
 
   return {
+    /** What was stored at launch. */
     contents: enqueue(readEverything),
-    write: (change) => enqueue((db) => inTransaction(db, change)),
+    /**
+     * Runs changes in order, each in a transaction. `onWritten` runs before the
+     * next one starts, so that each change builds on the state the last left.
+     */
+    write: (change, onWritten) =>
+      enqueue(async (db) => {
+        await inTransaction(db, change);
+        onWritten?.();
+      }),
     /** Rebuilds the file, leaving no copy of deleted text in its gaps. */
     compact: () => enqueue((db) => db.execAsync("VACUUM")),
+    /** Deletes a file that cannot be read. The app must then start again. */
+    async destroy() {
+      const db = await opened.catch(() => null);
+      await db?.closeAsync();
+      await deleteDatabaseAsync(FILE_NAME);
+    },
   };
 }

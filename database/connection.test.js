@@ -3,6 +3,7 @@ import path from "node:path";
 import { disk } from "../testing/phone/sqlite";
 import { openDatabase } from "./connection";
 import { MIGRATIONS } from "./migrations";
+import { putUnsavedForm, removeUnsavedForm } from "./write";
 
 const FORMATS = MIGRATIONS.map((_, index) => index + 1);
 
@@ -13,6 +14,7 @@ test.each(FORMATS)("a file in format %i opens whole", async (format) => {
   expect(await openDatabase().contents).toMatchObject(
     JSON.parse(fs.readFileSync(`${fixture}.json`)),
   );
+  expect(disk.query("PRAGMA foreign_key_check")).toEqual([]);
   expect(disk.query("PRAGMA user_version")).toEqual([
     { user_version: MIGRATIONS.length },
   ]);
@@ -31,4 +33,13 @@ test("writes run in order, and one that fails undoes only itself", async () => {
   expect(
     disk.query("SELECT formKey FROM unsavedForms ORDER BY addedOrder"),
   ).toEqual([{ formKey: "c" }, { formKey: "a" }]);
+});
+
+test("a deleted row leaves no text behind, with no VACUUM", async () => {
+  const database = openDatabase();
+  await database.write((db) =>
+    putUnsavedForm(db, "key", "PRIVATE ".repeat(900)),
+  );
+  await database.write((db) => removeUnsavedForm(db, "key"));
+  expect(disk.contents()).not.toContain("PRIVATE");
 });

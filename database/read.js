@@ -1,8 +1,12 @@
-const objectOf = (columns) =>
-  `json_object(${columns.split(/\s+/).map((name) => `'${name}', ${name}`)})`;
+import { readDraft, readForm } from "../helpers/storedForms";
+
+const columnsOf = (names) => names.split(/\s+/).map((n) => `'${n}', ${n}`);
+const objectOf = (names) => `json_object(${columnsOf(names)})`;
+const flag = (name) => `'${name}', json(iif(${name}, 'true', 'false'))`;
 
 // One row of JSON, because each query and each row costs a trip to native code.
 // Newer SQLite forgets that a subquery gave JSON, hence json() around each.
+// Drafts and forms come as text, so that a broken one cannot fail the query.
 const EVERYTHING = `SELECT json_object(
   'activeCase', json((
     SELECT ${objectOf("id missingAt status foundAt createdAt")} FROM cases)),
@@ -10,28 +14,46 @@ const EVERYTHING = `SELECT json_object(
     SELECT ${objectOf(`caseId name species breed coatColour size marks idInfo
       lostPlace ownerContact`)} FROM pets)),
   'taskTicks', json((
-    SELECT json_group_object(taskId, doneAt) FROM taskTicks WHERE done)),
+    SELECT json_group_object(taskId, ${objectOf("doneAt doneDay")})
+    FROM taskTicks WHERE done)),
   'checklistTicks', json((
     SELECT json_group_object(itemId, json('true'))
     FROM checklistTicks WHERE done)),
+  'offices', json((
+    SELECT json_group_array(${objectOf(`id caseId officeType name phone
+      referenceNo notes plannedOn nextDay`)} ORDER BY addedOrder)
+    FROM offices)),
   'contacts', json((
-    SELECT json_group_array(${objectOf(`id caseId officeType contactDate
-      officeName phone referenceNo notes outcome updatedAt`)}
-      ORDER BY addedOrder)
+    SELECT json_group_array(json_object(${columnsOf(`id caseId officeId
+      officeType contactDate orderDay officeName phone referenceNo notes outcome
+      nextDay updatedAt`)}, ${flag("isRuledOut")}) ORDER BY addedOrder)
     FROM contactRecords)),
   'drafts', json((
-    SELECT json_group_object(kind, json(sections)) FROM drafts)),
+    SELECT json_group_array(json_array(kind, CAST(sections AS TEXT)))
+    FROM drafts)),
   'unsavedForms', json((
-    SELECT json_group_object(formKey, json(form) ORDER BY addedOrder)
+    SELECT json_group_array(json_array(formKey, CAST(form AS TEXT))
+      ORDER BY addedOrder)
     FROM unsavedForms)),
+  'scriptLanguage', (SELECT scriptLanguage FROM preferences),
   'entitlement', json((
-    SELECT json_object('unlocked', json(iif(unlocked, 'true', 'false')),
-      'source', source, 'checkedAt', checkedAt)
+    SELECT json_object(${flag("unlocked")}, ${columnsOf("source checkedAt")})
     FROM entitlement))
 ) AS everything`;
 
-/** All that is stored, in the shape that the Redux slices hold it. */
+/** All that is stored, in the shape that the Redux slices take it. */
 export async function readEverything(db) {
-  const { everything } = await db.getFirstAsync(EVERYTHING);
-  return JSON.parse(everything);
+  const stored = JSON.parse((await db.getFirstAsync(EVERYTHING)).everything);
+  const hasCase = stored.activeCase !== null;
+  return {
+    ...stored,
+    drafts: Object.fromEntries(
+      stored.drafts.map(([type, json]) => [type, readDraft(type, json)]),
+    ),
+    unsavedForms: Object.fromEntries(
+      stored.unsavedForms
+        .map(([formKey, json]) => [formKey, readForm(json, hasCase)])
+        .filter(([, form]) => form),
+    ),
+  };
 }

@@ -8,33 +8,53 @@ function upsert(db, table, row) {
   );
 }
 
-export const insertCase = (db, { id, missingAt, status, createdAt }) =>
-  db.runAsync(
-    "INSERT INTO cases (id, missingAt, status, createdAt) VALUES (?, ?, ?, ?)",
-    [id, missingAt, status, createdAt],
-  );
-
-export const updateMissingAt = (db, missingAt) =>
-  db.runAsync("UPDATE cases SET missingAt = ?", [missingAt]);
-
-export const updateStatus = (db, { status, foundAt }) =>
-  db.runAsync("UPDATE cases SET status = ?, foundAt = ?", [status, foundAt]);
+export const putCase = (db, activeCase) => upsert(db, "cases", activeCase);
 
 export const putPet = (db, pet) => upsert(db, "pets", pet);
 
-export const putTaskTick = (db, caseId, taskId, doneAt) =>
-  upsert(db, "taskTicks", { caseId, taskId, done: doneAt !== null, doneAt });
+export const putTaskTick = (db, caseId, taskId, tick) =>
+  upsert(db, "taskTicks", {
+    caseId,
+    taskId,
+    done: Boolean(tick),
+    doneAt: tick?.doneAt ?? null,
+    doneDay: tick?.doneDay ?? null,
+  });
 
 export const putChecklistTick = (db, caseId, itemId, done) =>
   upsert(db, "checklistTicks", { caseId, itemId, done: Boolean(done) });
 
-export const putContact = (db, record) => upsert(db, "contactRecords", record);
+export const removeChecklistTicks = (db) =>
+  db.execAsync("DELETE FROM checklistTicks");
 
-export const removeContact = (db, id) =>
-  db.runAsync("DELETE FROM contactRecords WHERE id = ?", [id]);
+async function putChanged(db, table, before, after) {
+  const stored = new Set(before);
+  for (const row of after) if (!stored.has(row)) await upsert(db, table, row);
+}
 
-export const putDraft = (db, { sections, ...draft }) =>
-  upsert(db, "drafts", { ...draft, sections: JSON.stringify(sections) });
+async function removeMissing(db, table, before, after) {
+  const kept = new Set(after.map(({ id }) => id));
+  for (const { id } of before.filter((row) => !kept.has(row.id))) {
+    await db.runAsync(`DELETE FROM ${table} WHERE id = ?`, [id]);
+  }
+}
+
+/** Stores the difference between two logs. A call's office must outlast it. */
+export async function putLog(db, before, after) {
+  await putChanged(db, "offices", before.offices, after.offices);
+  await putChanged(db, "contactRecords", before.calls, after.calls);
+  await removeMissing(db, "contactRecords", before.calls, after.calls);
+  await removeMissing(db, "offices", before.offices, after.offices);
+}
+
+export const putDraft = (db, { draftType, sections, ...draft }) =>
+  upsert(db, "drafts", {
+    ...draft,
+    kind: draftType,
+    sections: JSON.stringify(sections),
+  });
+
+export const removeDrafts = (db) => db.execAsync("DELETE FROM drafts");
 
 export const putUnsavedForm = (db, formKey, form) =>
   upsert(db, "unsavedForms", { formKey, form: JSON.stringify(form) });
@@ -42,12 +62,23 @@ export const putUnsavedForm = (db, formKey, form) =>
 export const removeUnsavedForm = (db, formKey) =>
   db.runAsync("DELETE FROM unsavedForms WHERE formKey = ?", [formKey]);
 
+/** This also takes the rows that could not be read. */
+export const removeUnsavedFormsExcept = (db, formKeys) =>
+  db.runAsync(
+    "DELETE FROM unsavedForms WHERE formKey NOT IN (SELECT value FROM json_each(?))",
+    [JSON.stringify(formKeys)],
+  );
+
+export const putScriptLanguage = (db, scriptLanguage) =>
+  upsert(db, "preferences", { id: 1, scriptLanguage });
+
 export const putEntitlement = (db, entitlement) =>
   upsert(db, "entitlement", { id: 1, ...entitlement });
 
 export const removeRecords = (db) =>
   db.execAsync(`
     DELETE FROM contactRecords;
+    DELETE FROM offices;
     DELETE FROM taskTicks;
     DELETE FROM checklistTicks;
   `);
@@ -56,6 +87,7 @@ export async function removeAllButEntitlement(db) {
   await removeRecords(db);
   await db.execAsync(`
     DELETE FROM drafts;
+    DELETE FROM preferences;
     DELETE FROM pets;
     DELETE FROM cases;
   `);

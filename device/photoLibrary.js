@@ -1,8 +1,13 @@
 import { Asset, requestPermissionsAsync } from "expo-media-library";
+import { Platform } from "react-native";
 import { captureRef, releaseCapture } from "react-native-view-shot";
+
+const ANDROID_11 = 30;
 
 /** Asks only to add photos, never to read them. */
 export async function maySaveImages() {
+  // Saving needs nothing there, though the library would ask on 11 and 12.
+  if (Platform.OS === "android" && Platform.Version >= ANDROID_11) return true;
   const { granted } = await requestPermissionsAsync(true);
   return granted;
 }

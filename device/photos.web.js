@@ -18,7 +18,7 @@ export async function pickPhoto() {
   return name;
 }
 
-export const resumePickPhoto = async () => null;
+export const needsRestart = () => false;
 
 export async function photoUri(name) {
   const handle = await (await photoFolder()).getFileHandle(name);

@@ -1,12 +1,10 @@
-// A "day" is a local calendar day written YYYY-MM-DD. Intl is avoided: its
-// output follows the phone's calendar, which may count years by Japanese era.
+// A "day" is a local calendar day written YYYY-MM-DD, so days sort as text.
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { format } from "date-fns/format";
-import { lightFormat } from "date-fns/lightFormat";
+import { formatISO } from "date-fns/formatISO";
 
 export function dayOf(instant) {
-  return lightFormat(instant, "yyyy-MM-dd");
+  return formatISO(instant, { representation: "date" });
 }
 
 /** Noon, because a clock change can skip midnight. */
@@ -23,10 +21,4 @@ export function daysSince(day, today) {
   return differenceInCalendarDays(noonOf(today), noonOf(day));
 }
 
-export function formatDay(day) {
-  return format(noonOf(day), "EEE d MMM yyyy");
-}
-
-export function formatMoment(instant) {
-  return format(new Date(instant), "HH:mm 'on' EEE d MMM yyyy");
-}
+export const earlierDay = (a, b) => (a < b ? a : b);

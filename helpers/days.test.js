@@ -1,13 +1,19 @@
 import * as fc from "fast-check";
 import cases from "../testing/cases/days.json";
-import { checkContact, newContactValues } from "./contactForm";
-import { dayOf, daysSince, formatDay, formatMoment, shiftDay } from "./days";
+import { checkContact, NEW_CONTACT } from "./contactForm";
+import { dayOf, daysSince, shiftDay } from "./days";
+import { setAppLanguage } from "./language";
+import { formatDay, formatDuration, formatMoment } from "./wording";
 
 test.each(cases)("$zone: $why", ({ zone, now, contactDate, days }) => {
   global.setProcessTimeZone(zone);
   const today = dayOf(Date.parse(now));
   expect(daysSince(contactDate, today)).toBe(days);
-  const { errors } = checkContact(newContactValues(contactDate), today);
+  const { errors } = checkContact(
+    { ...NEW_CONTACT, contactDate },
+    NEW_CONTACT,
+    { officeType: "police", today },
+  );
   expect(errors.contactDate?.message).toBe(
     days < 0 ? "Date cannot be in the future" : undefined,
   );
@@ -30,4 +36,11 @@ test("in every zone, days are counted as on a wall calendar", () => {
 test("dates are written in local time with the month as a word", () => {
   expect(formatDay("2027-01-09")).toBe("Sat 9 Jan 2027");
   expect(formatMoment("2027-01-11T23:05:00Z")).toBe("08:05 on Tue 12 Jan 2027");
+});
+
+test("Japanese dates and durations read naturally", () => {
+  setAppLanguage("ja");
+  expect(formatDay("2027-01-09")).toBe("2027年1月9日(土)");
+  expect(formatMoment("2027-01-12T12:40:00Z")).toBe("1月12日(火) 21:40");
+  expect(formatDuration(150)).toBe("2時間30分");
 });

@@ -1,81 +1,100 @@
-import { formatMoment } from "./days";
-import { countCharacters } from "./text";
+// A draft holds only the sections that the owner edited, each beside its basis:
+// the facts that it was written from. `source` is `{ draftType, facts, words }`.
 import { checkTexts, gatherChecks } from "./forms";
-import {
-  animalWord,
-  asSentence,
-  describe,
-  looksSentences,
-  placeOf,
-} from "./script";
-import { joinParts } from "./wording";
+import { HEADLINE_LIMIT, SECTIONS, sentencesOf, templateOf } from "./templates";
+import { cleanText, countCharacters } from "./text";
+import { joinLines, joinParts } from "./wording";
 
-const HEADLINE = { limit: 100 };
-const SECTION = { limit: 500, multiline: true };
+const SECTION_LIMIT = 500;
 
-export const ruleOfSection = (name) =>
-  name === "headline" ? HEADLINE : SECTION;
+export const basisKey = (name) => `${name}Basis`;
 
-const NO_CHASING = "Please do not chase. Note the time and place, and tell us.";
+export const factsUsed = (draftType, name) =>
+  SECTIONS[draftType][name].flatMap((part) => part.uses);
 
-/**
- * The sections of a post or a poster, filled from the profile. The collar and
- * microchip text is left out: it is how the owner proves a claim.
- */
-export function templateOf(kind, pet, missingAt) {
-  const lost = `Lost ${animalWord(pet.species)}`;
-  const named = joinParts([lost, pet.name], ": ");
-  const headline = countCharacters(named) <= HEADLINE.limit ? named : lost;
-  const when = `Missing since ${formatMoment(missingAt)}.`;
-  const place = placeOf(pet);
-  const where = place && asSentence(`Last seen near ${place}`);
-  const looks = joinParts(
-    [describe([["breed", pet.breed]]), ...looksSentences(pet)],
-    " ",
+export const basisOf = ({ draftType, facts }, name) =>
+  JSON.stringify(facts, factsUsed(draftType, name));
+
+const template = ({ draftType, facts, words }) =>
+  templateOf(draftType, facts, words);
+
+const mapSections = (sections, valueOf) =>
+  Object.fromEntries(
+    Object.entries(sections).map(([name, text]) => [name, valueOf(name, text)]),
   );
-  const contact = pet.ownerContact;
-  const lines = (...parts) => joinParts(parts, "\n");
-
-  return kind === "post"
-    ? { headline, when, where, description: lines(looks, NO_CHASING), contact }
-    : { headline, description: lines(when, where, looks, NO_CHASING), contact };
-}
 
 /** The template with the owner's edits over it. */
-export function withEdits(template, edits) {
-  return Object.fromEntries(
-    Object.entries(template).map(([name, text]) => [name, edits[name] ?? text]),
-  );
+export const withEdits = (source, edits) =>
+  mapSections(template(source), (name, text) => edits[name] ?? text);
+
+/** Text that the app filled in or accepted before is never too long. */
+export function sectionRules(source, saved) {
+  return mapSections(template(source), (name, text) => {
+    if (name === "headline") return { limit: HEADLINE_LIMIT };
+    const lengths = [text, saved[name] ?? ""].map(countCharacters);
+    return { limit: Math.max(SECTION_LIMIT, ...lengths), multiline: true };
+  });
 }
 
-/** Checks the edited sections; the rest keep following the profile. */
-export function checkEdits(template, edits) {
-  const edited = Object.keys(template).filter((name) => name in edits);
-  const rules = Object.fromEntries(
-    edited.map((name) => [name, ruleOfSection(name)]),
-  );
-  return gatherChecks({
-    ...checkTexts(edits, rules),
-    ...(edits.photo && { photo: { value: edits.photo } }),
-  });
+/** The change for typing `text`. The template's own text is no edit. */
+export function editSection(source, edits, name, text) {
+  if (text === template(source)[name]) {
+    return { [name]: null, [basisKey(name)]: null };
+  }
+  const basis = edits[name] == null && basisOf(source, name);
+  return { [name]: text, ...(basis && { [basisKey(name)]: basis }) };
+}
+
+/** Edited sections whose facts have changed in the profile since. */
+export function staleSections(source, edits) {
+  return Object.entries(template(source))
+    .filter(
+      ([name, text]) => ![undefined, "", text].includes(edits[name]?.trim()),
+    )
+    .map(([name]) => name)
+    .filter((name) => edits[basisKey(name)] !== basisOf(source, name));
+}
+
+function sentencesAt({ draftType, facts, words }, name, basis) {
+  try {
+    const then = { ...facts, ...JSON.parse(basis) };
+    return sentencesOf(SECTIONS[draftType][name], then, words);
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * A stale section with its changed sentences swapped and the rest left as the
+ * owner wrote it; null if one of them is no longer there to swap.
+ */
+export function withNewFacts(source, edits, name) {
+  const before = sentencesAt(source, name, edits[basisKey(name)]);
+  if (!before) return null;
+  let text = edits[name];
+  for (const [index, now] of sentencesAt(source, name, "{}").entries()) {
+    const old = before[index];
+    if (old === now) continue;
+    if (!text.includes(old)) return null;
+    text = old ? text.split(old).join(now) : joinLines([text.trimEnd(), now]);
+  }
+  return text;
+}
+
+/** Checks the edited sections. Space at the ends of one is no edit. */
+export function checkEdits(source, edits, saved) {
+  const rules = sectionRules(source, saved);
+  const checks = edits.photo ? { photo: { value: edits.photo } } : {};
+  for (const [name, text] of Object.entries(template(source))) {
+    if (cleanText(edits[name] ?? text, rules[name]) === text) continue;
+    Object.assign(checks, checkTexts(edits, { [name]: rules[name] }), {
+      [basisKey(name)]: { value: edits[basisKey(name)] ?? "" },
+    });
+  }
+  return gatherChecks(checks);
 }
 
 export function draftText(sections) {
   const texts = Object.values(sections).map((text) => text.trim());
   return joinParts(texts, "\n\n");
-}
-
-const MOST_POSTER_LINES = 8;
-
-// Word joiners and no-break spaces keep a phone number on one line.
-const keepWhole = (number) =>
-  number.replace(/-/g, "-\u2060").replace(/ /g, "\u00a0");
-
-/** Runs many short lines together, as they would shrink past reading. */
-export function posterText(text) {
-  const lines = text
-    .split("\n")
-    .map((line) => line.trim().replace(/\d[\d\-() ]{6,17}\d/g, keepWhole))
-    .filter(Boolean);
-  return lines.join(lines.length > MOST_POSTER_LINES ? " · " : "\n");
 }

@@ -1,36 +1,133 @@
-import { checkEdits, posterText, templateOf } from "./drafts";
+import {
+  checkEdits,
+  editSection,
+  staleSections,
+  withEdits,
+  withNewFacts,
+} from "./drafts";
+import { wordsIn } from "./language";
 import { EMPTY_PET } from "./petForm";
+import { posterText } from "./posterText";
 
-const missingAt = "2027-01-12T09:20:00Z";
+const sourceOf = (facts, draftType = "poster", language = "en") => ({
+  draftType,
+  words: wordsIn(language),
+  facts: { ...EMPTY_PET, missingAt: "2027-01-12T09:20:00Z", ...facts },
+});
+const templateOf = (...source) => withEdits(sourceOf(...source), {});
 
-test.each(["post", "poster"])("a %s never holds the microchip text", (kind) => {
-  const pet = { ...EMPTY_PET, idInfo: "SECRET", marks: "Bent tail" };
-  const text = JSON.stringify(templateOf(kind, pet, missingAt));
+test.each(["post", "poster"])("a %s never holds the microchip text", (type) => {
+  const pet = { idInfo: "SECRET", marks: "Bent tail" };
+  const edit = editSection(sourceOf(pet, type), {}, "description", "x");
+  const text = JSON.stringify([templateOf(pet, type), edit]);
   expect(text).toContain("Marks: Bent tail.");
   expect(text).not.toContain("SECRET");
 });
 
 test("a name too long for the headline is left out, not cut", () => {
-  const pet = { ...EMPTY_PET, name: "n".repeat(200) };
-  expect(templateOf("post", pet, missingAt).headline).toBe("Lost pet");
+  expect(templateOf({ name: "n".repeat(200) }).headline).toBe("Lost pet");
 });
 
-test("only edited sections and the photo are stored", () => {
-  const template = templateOf("poster", EMPTY_PET, missingAt);
-  const edits = { contact: " 110 ", photo: "a.jpg", isPicking: true };
-  expect(checkEdits(template, edits)).toEqual({
-    clean: { contact: "110", photo: "a.jpg" },
+test("the Japanese poster reads well with facts missing", () => {
+  const pet = {
+    species: "cat",
+    name: "もち",
+    lostPlace: "駅の近く",
+    marks: "短い尾。",
+  };
+  expect(templateOf(pet, "poster", "ja")).toEqual({
+    headline: "迷子の猫「もち」を探しています",
+    description:
+      "1月12日(火) 18:20ごろから行方がわかりません。\n最後に見た場所は駅の近くです。\n特徴：短い尾。\n見かけても追いかけず、時刻と場所をお知らせください。",
+    contact: "",
+  });
+});
+
+test("only real edits and the photo are stored", () => {
+  const source = sourceOf({ ownerContact: "110" });
+  const edits = {
+    headline: " Help ",
+    headlineBasis: "b",
+    contact: " 110\n",
+    photo: "a.jpg",
+  };
+  expect(checkEdits(source, edits, {})).toEqual({
+    clean: { headline: "Help", headlineBasis: "b", photo: "a.jpg" },
     errors: {},
   });
 });
 
-test("a poster keeps a few lines and runs many together", () => {
-  expect(posterText("a\n\n\n b\n")).toBe("a\nb");
-  expect(posterText("a\n".repeat(9))).toBe(Array(9).fill("a").join(" · "));
+test.each([
+  ["headline", 100],
+  ["contact", 500],
+])("the %s holds %i characters", (name, limit) => {
+  const errorAt = (length) =>
+    checkEdits(sourceOf({}), { [name]: "x".repeat(length) }, {}).errors[name];
+  expect(errorAt(limit)).toBeUndefined();
+  expect(errorAt(limit + 1).message).toMatch(`The limit is ${limit}.`);
 });
 
-test("a poster cannot break a phone number across lines", () => {
-  expect(posterText("Ring 090-0123 4567 or e-mail")).toBe(
-    "Ring 090-\u20600123\u00a04567 or e-mail",
+test("a filled-in section over the limit can be shortened, but not lengthened", () => {
+  const long = "x".repeat(200);
+  const pet = { lostPlace: long, coatColour: long, marks: long };
+  const { description } = templateOf(pet);
+  const errorsOf = (text) =>
+    checkEdits(sourceOf(pet), { description: text }, {}).errors;
+  expect(errorsOf(description.slice(1))).toEqual({});
+  expect(errorsOf(`${description}x`)).toHaveProperty("description");
+});
+
+describe("an edited section", () => {
+  const pet = { lostPlace: "Kita Park", marks: "Bent tail, scar" };
+  const text = templateOf(pet).description.replace(", scar", "");
+  const edits = editSection(sourceOf(pet), {}, "description", text);
+  const after = (change, ...rest) => sourceOf({ ...pet, ...change }, ...rest);
+
+  test("is stale only once a fact that it uses has changed", () => {
+    expect(
+      staleSections(after({ name: "Kuro" }, "poster", "ja"), edits),
+    ).toEqual([]);
+    expect(staleSections(after({ size: "small" }), edits)).toEqual([
+      "description",
+    ]);
+  });
+
+  test("takes new facts without giving away the mark that was held back", () => {
+    const source = after({
+      lostPlace: "$& Station",
+      missingAt: "2027-01-11T00:00:00Z",
+      breed: "Shiba",
+    });
+    expect(withNewFacts(source, edits, "description")).toBe(
+      "Missing since 09:00 on Mon 11 Jan 2027.\nLast seen near $& Station.\nMarks: Bent tail.\nPlease do not chase. Note the time and place, and tell us.\nBreed: Shiba.",
+    );
+  });
+
+  test("cannot be merged where the owner rewrote what changed", () => {
+    expect(
+      withNewFacts(after({ marks: "Shy" }), edits, "description"),
+    ).toBeNull();
+  });
+});
+
+test("a poster keeps a few lines and runs many together", () => {
+  expect(posterText("a\n\n\n b\n", "JP")).toBe("a\nb");
+  expect(posterText("a\n".repeat(9), "JP")).toBe(
+    Array(9).fill("a").join(" · "),
   );
+});
+
+// Here ~ is a word joiner and _ a no-break space.
+test.each([
+  ["Ring 090-0123 4567 or e-mail", "Ring 090-~0123_4567 or e-mail"],
+  ["センター０９０－０１２３－４５６７まで", "センター090-~0123-~4567まで"],
+  ["090-0123-4567 03-0123-4567", "090-~0123-~4567 03-~0123-~4567"],
+  ["090 0123 4567 03 0123 4567", "090_0123_4567 03_0123_4567"],
+  ["03(0123)4567", "03~(0123)~4567"],
+])("a poster breaks %s only between numbers", (typed, shown) => {
+  expect(
+    posterText(typed, "JP")
+      .replace(/\u2060/g, "~")
+      .replace(/\u00a0/g, "_"),
+  ).toBe(shown);
 });

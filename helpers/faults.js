@@ -1,4 +1,4 @@
-import faults from "../content/faults.json";
+import { t } from "./language";
 
 // SQLite and the browser give no codes through expo-sqlite, only messages.
 const SIGNS = {
@@ -7,14 +7,11 @@ const SIGNS = {
   newer: /newer version/,
 };
 
-function faultKind(error) {
-  return Object.keys(SIGNS).find((kind) => SIGNS[kind].test(error?.message));
+export function causeOf(error) {
+  const isCause = (cause) => SIGNS[cause].test(error?.message);
+  return Object.keys(SIGNS).find(isCause) ?? "unreadable";
 }
 
-export function describeOpenFailure(error) {
-  return faults.open[faultKind(error) ?? "unreadable"];
-}
-
-export function describeWriteFailure(error) {
-  return faultKind(error) === "full" ? faults.write.full : faults.write.other;
+export function writeFailureMessage(error) {
+  return t(causeOf(error) === "full" ? "write.full" : "write.other");
 }

@@ -1,3 +1,4 @@
+import { t } from "./language";
 import { checkText } from "./text";
 
 /** The check of each text field in `rules`, by field name. */
@@ -12,7 +13,7 @@ export function checkTexts(values, rules) {
 
 /**
  * Gathers `{ value }` or `{ error }` for each field into `{ clean, errors }`.
- * An error is `{ message, offer }`; an offer is a one-tap `{ label, change }`.
+ * An error is `{ message, offers }`; an offer is a one-tap `{ label, change }`.
  */
 export function gatherChecks(checks) {
   const clean = {};
@@ -24,11 +25,22 @@ export function gatherChecks(checks) {
   return { clean, errors };
 }
 
+export const refusal = (key, offers) => ({
+  error: { message: t(key), offers },
+});
+
 // A year before this is a slip, such as "27" or a Japanese era year.
 const EARLIEST_YEAR = 2000;
 
-export function checkYear(date) {
+export function checkYear(date, value) {
   return date.getFullYear() >= EARLIEST_YEAR
-    ? null
-    : { message: `Check the year. It must be ${EARLIEST_YEAR} or later.` };
+    ? { value }
+    : refusal("form.earlyYear");
 }
+
+export const pickEntries = (object, isKept) =>
+  Object.fromEntries(Object.entries(object).filter((e) => isKept(...e)));
+
+/** The values that differ from `before`. Null and absent are the same. */
+export const changesFrom = (before, values) =>
+  pickEntries(values, (name, v) => (v ?? null) !== (before[name] ?? null));

@@ -1,12 +1,18 @@
 import * as fc from "fast-check";
-import { checkContact, newContactValues } from "./contactForm";
+import { checkContact, NEW_CONTACT } from "./contactForm";
 import { checkMissingAt } from "./petForm";
-import { checkText, cleanText } from "./text";
+import { checkText, cleanText, isOversized } from "./text";
 
 const today = "2027-01-12";
-const contactErrors = (change, savedDay) =>
-  checkContact({ ...newContactValues(today), ...change }, today, savedDay)
-    .errors;
+const context = { officeType: "health", today, inJapan: true, region: "JP" };
+const checked = (change, saved) =>
+  checkContact(
+    { ...NEW_CONTACT, ...change },
+    { ...NEW_CONTACT, ...saved },
+    context,
+  );
+const contactErrors = (change, contactDate) =>
+  checked(change, { contactDate }).errors;
 
 test.each([
   ["officeName", 100],
@@ -49,9 +55,32 @@ test.each([
 
 test("yesterday is offered only for a later time today", () => {
   const now = Date.parse("2027-01-12T00:15+09:00");
-  const offerFor = (time) => checkMissingAt(time, now).error.offer?.change;
+  const offerFor = (time) =>
+    checkMissingAt(time, { now }).error.offers[0]?.change;
   expect(offerFor("2027-01-12T23:30+09:00")).toEqual({
     missingAt: "2027-01-11T14:30:00.000Z",
   });
   expect(offerFor("2027-01-13T00:10+09:00")).toBeUndefined();
+});
+
+test.each([
+  [{ nextDay: "2027-01-11" }, "This date cannot be before the call."],
+  [
+    { nextDay: "2207-01-14" },
+    "Check the year. This date is more than a year away.",
+  ],
+  [{ nextDay: today }, undefined],
+  [{ nextDay: "2027-01-11", outcome: "finished" }, undefined],
+])("the next date in %j gives %s", (change, message) => {
+  expect(contactErrors(change).nextDay?.message).toBe(message);
+});
+
+test("a match logged late is to be seen today, not on the day of the call", () => {
+  const { clean } = checked({ outcome: "match", contactDate: "2027-01-10" });
+  expect(clean.nextDay).toBe(today);
+});
+
+test("a field holds 20,000 code points before Save, and no more", () => {
+  const texts = ["🐈".repeat(20_000), "a".repeat(20_001), "a".repeat(1e7)];
+  expect(texts.map(isOversized)).toEqual([false, true, true]);
 });

@@ -1,6 +1,10 @@
 import { addDays } from "date-fns/addDays";
 import { dayOf } from "./days";
-import { checkTexts, checkYear, gatherChecks } from "./forms";
+import { checkTexts, checkYear, gatherChecks, refusal } from "./forms";
+import { t } from "./language";
+
+export const SPECIES = ["dog", "cat", "other"];
+export const SIZES = ["small", "medium", "large"];
 
 const PET_TEXT = { limit: 200 };
 
@@ -22,30 +26,31 @@ export const EMPTY_PET = {
 };
 
 // 23:30 picked at 00:15 means last night.
-function yesterdayOffer(picked, now) {
-  if (dayOf(picked) !== dayOf(now)) return undefined;
-  return {
-    label: "Use this time yesterday",
-    change: { missingAt: addDays(picked, -1).toISOString() },
-  };
+function yesterdayOffers(picked, now) {
+  if (dayOf(picked) !== dayOf(now)) return [];
+  const missingAt = addDays(picked, -1).toISOString();
+  return [{ label: t("pet.useYesterday"), change: { missingAt } }];
 }
 
-export function checkMissingAt(missingAt, now, savedMissingAt) {
-  if (!missingAt) return { error: { message: "Enter a date and a time." } };
-  const picked = new Date(missingAt);
+/** `foundAt` is given while the pet is found, and the time must precede it. */
+export function checkMissingAt(missingAt, { now, savedMissingAt, foundAt }) {
+  if (!missingAt) return refusal("pet.noTime");
   // A clock set back must not block editing the rest of the profile.
-  if (picked > now && missingAt !== savedMissingAt) {
-    const offer = yesterdayOffer(picked, now);
-    return { error: { message: "Time cannot be in the future", offer } };
+  if (missingAt === savedMissingAt) return { value: missingAt };
+  const picked = new Date(missingAt);
+  if (picked > now) {
+    return refusal("pet.futureTime", yesterdayOffers(picked, now));
   }
-  const error = checkYear(picked);
-  return error ? { error } : { value: missingAt };
+  if (foundAt && picked > new Date(foundAt)) {
+    return { error: { message: t("pet.afterFound"), isAfterFound: true } };
+  }
+  return checkYear(picked, missingAt);
 }
 
 /** Checks Setup and the Pet profile, which edit the same values. */
-export function checkPetForm(values, now, savedMissingAt) {
+export function checkPetForm(values, times) {
   return gatherChecks({
-    missingAt: checkMissingAt(values.missingAt, now, savedMissingAt),
+    missingAt: checkMissingAt(values.missingAt, times),
     species: { value: values.species },
     size: { value: values.size },
     ...checkTexts(values, PET_RULES),

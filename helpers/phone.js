@@ -1,98 +1,113 @@
+// `region` is the country whose numbers need no country code, such as "JP".
+import {
+  findPhoneNumbersInText,
+  parsePhoneNumberFromString,
+} from "libphonenumber-js/min";
+import { t } from "./language";
+import { digitsOf, hasDigit, tidyPhone, withoutFaxes } from "./phoneText";
 import { checkText } from "./text";
 
-const PHONE_LIMIT = 20;
-const DIGITS_IN_AN_OFFER = 8;
-const DIGITS_IN_A_WHOLE_NUMBER = 10;
-
-// Not NFKC, which would also turn a footnote mark such as ① into a digit.
-const FULL_WIDTH = /[０-９＋（）]/g;
-const FULL_WIDTH_OFFSET = 0xfee0;
-// Dashes, long-vowel marks and box-drawing lines. A wave dash means "to".
-const DASHES = /(?![〜〰⁓])[\p{Dash}ーｰ⁃˗➖─━┄┅┈┉╌╍═╴╶╸╺╼╾]/gu;
-const INVISIBLE = /(?!\s)[\p{Default_Ignorable_Code_Point}\p{Cc}]|\uFEFF/gu;
+const PHONE_RULE = { limit: 20 };
 const FORBIDDEN = /[^0-9+\-() ]/u;
+const SERVICE_CODE = /^\d{3,4}$/;
+// Past this, a paste is a page and not a line with a number on it.
+const LONGEST_SEARCHED = 2000;
 
-// Opening hours are often copied with a number and must not lengthen it.
-const TIME_OF_DAY = /(^|[^\d-])\d{1,2}(?:[:：]\d\d(?!\d)|時|h\b| ?[ap]m\b)/gi;
-const NUMBER_LIKE = /[+(\d][\d+\-() ]*/g;
+const isInternational = (phone) => /^\D*\+/.test(phone);
 
-function tidy(typed) {
-  return typed
-    .replace(INVISIBLE, "")
-    .replace(FULL_WIDTH, (character) =>
-      String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET),
-    )
-    .replace(DASHES, "-")
-    .replace(/\s+/g, " ")
-    .trim();
+function parse(phone, region) {
+  const plus = isInternational(phone) ? "+" : "";
+  return parsePhoneNumberFromString(plus + digitsOf(phone), region);
 }
 
-const digitsOf = (text) => text.replace(/\D/g, "");
-
-const isWhole = (text) => digitsOf(text).length >= DIGITS_IN_A_WHOLE_NUMBER;
-
-const trimToNumber = (text) => /[+(\d](?:.*\d)?/.exec(text)?.[0] ?? "";
-
-// In "03-0123-4567 (2nd floor)" the bracket belongs to what follows.
-const splitAtOpenBracket = (text) => text.split(/\((?![^()]*\))/);
-
-/** The one phone number inside other text, or null if there is doubt. */
-function numberWithin(typed) {
-  // A line break ends a whole number, but not one that was merely wrapped.
-  const lines = typed.split(/[\r\n]+/).map(tidy);
-  const candidates =
-    lines
-      .map((line) => (isWhole(line) ? `${line};` : line))
-      .join(" ")
-      .replace(TIME_OF_DAY, "$1;")
-      .replace(/(\d)[.．・･·](?=\d)/g, "$1-")
-      .match(NUMBER_LIKE) ?? [];
-  const numbers = candidates
-    .map(trimToNumber)
-    .flatMap(splitAtOpenBracket)
-    .map(trimToNumber)
-    .filter((number) => digitsOf(number).length >= DIGITS_IN_AN_OFFER);
-  const isClear = numbers.length === 1 && numbers[0].length <= PHONE_LIMIT;
-  return isClear ? numbers[0] : null;
+/** Whether this can be dialled as it stands, area code and all. */
+function isWhole(phone, region) {
+  const number = parse(phone, region);
+  if (!number?.isValid()) return false;
+  // The small metadata takes a Japanese landline plus one digit for a mobile.
+  if (number.country === "JP" && /\D\d\)?$/.test(phone)) return false;
+  return (
+    isInternational(phone) ||
+    digitsOf(phone).endsWith(digitsOf(number.formatNational()))
+  );
 }
 
-/**
- * Gives `{ value }` to store, or `{ error: { message, number } }` where
- * `number` is a usable number found inside the refused text.
- */
-export function checkPhone(typed) {
-  const phone = tidy(typed);
-  const forbidden = FORBIDDEN.exec(phone)?.[0];
-  if (forbidden) {
-    const message = `A phone number cannot hold “${forbidden}”. Use digits, +, -, spaces and ( ).`;
-    return { error: { message, number: numberWithin(typed) } };
-  }
-  const checked = checkText(phone, { limit: PHONE_LIMIT });
-  if (!checked.value) return checked;
-  if (!hasDigit(phone)) {
-    return { error: { message: "A phone number needs at least one digit." } };
-  }
-  // "03-0123-4567 (234)" holds only allowed characters, but would misdial.
-  const number = numberWithin(typed);
-  if (number && isWhole(number) && digitsOf(number) !== digitsOf(phone)) {
-    const message = `The digits beside ${number} would be dialled too. An extension belongs in Notes.`;
-    return { error: { message, number } };
-  }
-  return checked;
+// The library reads on through spaces and brackets, and gives up on a number
+// that has more digits after it. So each whole number is closed off first.
+function closeOffNumbers(run, region) {
+  const end = [...run.slice(0, 2 * PHONE_RULE.limit).matchAll(/\d\b/g)]
+    .map(({ index }) => index + 1)
+    .findLast((length) => isWhole(run.slice(0, length), region));
+  if (!end || !hasDigit(run.slice(end))) return run;
+  return `${run.slice(0, end)}|${closeOffNumbers(run.slice(end + 1), region)}`;
 }
 
-export function hasDigit(typed) {
-  return /[0-9０-９]/.test(typed);
+/** Each whole number in tidied text, as `{ phone, start, end }`. */
+export function findNumbers(text, region) {
+  // Words are blanked, as the library skips a number that touches a letter.
+  const bare = text
+    .replace(/(?<=\d)[.．・･·](?=\d)/g, "-")
+    .replace(/[^\d+\-() ]/g, "|")
+    .replace(/[^|]+/g, (run) => closeOffNumbers(run, region));
+  return findPhoneNumbersInText(bare, region)
+    .map(({ startsAt, endsAt }) => {
+      const found = bare.slice(startsAt, endsAt);
+      // The library takes in a bracket that closes after other words.
+      const start = startsAt + /^(\((?!.*\)) *)?/.exec(found)[0].length;
+      return { phone: bare.slice(start, endsAt), start, end: endsAt };
+    })
+    .filter(({ phone }) => isWhole(phone, region));
+}
+
+/** Equal for one line however it is written, from abroad or at home. */
+export function lineOf(phone, region) {
+  return parse(phone, region)?.number ?? digitsOf(phone);
 }
 
 /** What to dial for a stored number: its digits, after any leading plus. */
 export function diallable(phone) {
-  if (!/^\D*\+/.test(phone)) return digitsOf(phone);
-  const digits = digitsOf(phone.replace(/^(\D*\d{1,3}[ )-]*)\( ?0 ?\)/, "$1"));
-  return `+${digits.replace(/^(81|44)0/, "$1")}`;
+  if (!isInternational(phone)) return digitsOf(phone);
+  const plain = phone.replace(/^(\D*\d{1,3}[ )-]*)\( ?0 ?\)/, "$1");
+  return parse(plain)?.number ?? `+${digitsOf(plain)}`;
 }
 
-/** Equal for one line however it is written, from abroad or at home. */
-export function phoneIdentity(phone) {
-  return diallable(phone).replace(/^\+(81|44)/, "0");
+// Abroad, length alone decides: the small metadata lacks some real ranges.
+function isDoubtful(phone, region) {
+  if (SERVICE_CODE.test(phone) || isWhole(phone, region)) return false;
+  const number = parse(phone, region);
+  return !number?.isPossible() || number.countryCallingCode === "81";
+}
+
+function offersOf(numbers, region) {
+  const byLine = new Map();
+  for (const { phone } of numbers) {
+    const fits = phone.length <= PHONE_RULE.limit;
+    byLine.set(lineOf(phone, region), fits ? phone : diallable(phone));
+  }
+  return [...byLine.values()];
+}
+
+/**
+ * Gives `{ value, isDoubtful }` to store, or `{ error: { message, numbers } }`
+ * with the whole numbers that the refused text holds.
+ */
+export function checkPhone(typed, region) {
+  const phone = tidyPhone(typed);
+  if (!phone) return { value: "", isDoubtful: false };
+  const found =
+    phone.length > LONGEST_SEARCHED ? [] : findNumbers(phone, region);
+  const refuse = (message) => ({
+    error: { message, numbers: offersOf(withoutFaxes(phone, found), region) },
+  });
+
+  const character = FORBIDDEN.exec(phone)?.[0];
+  if (character) return refuse(t("phone.forbidden", { character }));
+  if (!hasDigit(phone)) return refuse(t("phone.noDigit"));
+  const [first] = found;
+  if (first && digitsOf(first.phone) !== digitsOf(phone)) {
+    return refuse(t("phone.extraDigits", { phone: first.phone }));
+  }
+  const { error } = checkText(phone, PHONE_RULE);
+  if (error) return refuse(error.message);
+  return { value: phone, isDoubtful: isDoubtful(phone, region) };
 }

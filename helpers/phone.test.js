@@ -1,27 +1,28 @@
 import * as fc from "fast-check";
 import cases from "../testing/cases/phones.json";
-import { checkPhone, diallable, phoneIdentity } from "./phone";
+import { checkPhone, diallable, lineOf } from "./phone";
 
-const MESSAGES = {
-  characters: /^A phone number cannot hold “.+”/,
-  "too-long": /^Too long by \d+ characters?\. The limit is 20\.$/,
-  "no-digits": /needs at least one digit/,
-};
+const check = (typed) => checkPhone(typed, "JP");
 
-test.each(cases.filter(({ error }) => !error))(
+test.each(cases.filter(({ offers }) => !offers))(
   "accepts: $why",
-  ({ typed, stored, dial }) => {
-    expect(checkPhone(typed)).toEqual({ value: stored });
+  ({ typed, region = "JP", stored, dial, hint = false }) => {
+    expect(checkPhone(typed, region)).toEqual({
+      value: stored,
+      isDoubtful: hint,
+    });
     expect(diallable(stored)).toBe(dial?.replace("tel:", "") ?? "");
   },
 );
 
-test.each(cases.filter(({ error }) => error))(
+test.each(cases.filter(({ offers }) => offers))(
   "refuses: $why",
-  ({ typed, error, offer }) => {
-    const checked = checkPhone(typed);
-    expect(checked.error.message).toMatch(MESSAGES[error]);
-    expect(checked.error.number).toBe(offer);
+  ({ typed, region = "JP", offers }) => {
+    const { message, numbers } = checkPhone(typed, region).error;
+    expect(message).toMatch(
+      /cannot hold “.+”|digits beside|at least one digit/,
+    );
+    expect(numbers.map(diallable)).toEqual(offers);
   },
 );
 
@@ -29,9 +30,7 @@ test.each([
   ["TEL 03-0123-4567 8:30〜17:15", "03-0123-4567"],
   ["03-0123-4567（平日9時～17時）", "03-0123-4567"],
   ["03-0123-4567 24時間", "03-0123-4567"],
-  ["020 7946 0123 9am to 5pm", "020 7946 0123"],
   ["03-0123-4567 (2nd floor)", "03-0123-4567"],
-  ["(202) 555-0123 (2nd floor)", "(202) 555-0123"],
   ["保健所（03-0123-4567 代表）", "03-0123-4567"],
   ["保健所（03-0123-4567）", "03-0123-4567"],
   ["(TEL)03-0123-4567", "03-0123-4567"],
@@ -44,24 +43,45 @@ test.each([
   ["03-0123-4567\n9-17", "03-0123-4567"],
   ["TEL 03-0123-4567\n9-17", "03-0123-4567"],
   ["TEL 03-\n0123-4567", "03- 0123-4567"],
-  ["TEL 03-0123-4567 03-0123-4568", null],
-])("in %s the number is %s", (typed, number) => {
-  expect(checkPhone(typed).error.number).toBe(number);
+  ["TEL 03-0123-4567 03-0123-4568", "03-0123-4567, 03-0123-4568"],
+  ["03 0123 4567 03 0123 4568", "03 0123 4567, 03 0123 4568"],
+  ["03 0123 4567 3456", "03 0123 4567"],
+  ["06-0123-4567 1", "06-0123-4567"],
+  ["052-012-3456・7", "052-012-3456"],
+  ["03-0123-4567-8", "03-0123-4567"],
+  ["(03)0123-4567(直通)", "(03)0123-4567"],
+  ["電話0120-000-000（フリーダイヤル）", "0120-000-000"],
+  ["TEL 03-0123-456 9時から", ""],
+  ["ページ番号123456789", ""],
+  ["ＦＡＸ：03-0123-4568 ＴＥＬ：03-0123-4567", "03-0123-4567"],
+  ["Fax.03-0123-4568／Tel.03-0123-4567", "03-0123-4567"],
+  ["電話番号：03-0123-4567 ファクシミリ：03-0123-4568", "03-0123-4567"],
+  ["電話 03-0123-4567 ﾌｧｯｸｽ 03-0123-4568", "03-0123-4567"],
+  ["03-0123-4567（電話）03-0123-4568（FAX）", "03-0123-4567"],
+  ["03-0123-4568（FAX） 03-0123-4567", "03-0123-4567"],
+  ["(TEL)03-0123-4567 (FAX)03-0123-4568", "03-0123-4567"],
+  ["電話：03-0123-4567（FAX：03-0123-4568）", "03-0123-4567"],
+  ["電話：03-0123-4567（FAX）03-0123-4568", "03-0123-4567"],
+  ["電話・FAX 03-0123-4567", "03-0123-4567"],
+  ["03-0123-4567（FAX兼用）", "03-0123-4567"],
+  ["電話 03-0123-4567 FAX 03-0123-4568・03-0123-4569", "03-0123-4567"],
+])("in %s the numbers are %s", (typed, numbers) => {
+  expect(check(typed).error.numbers.join(", ")).toBe(numbers);
 });
 
 test.each(["+44 20 7946 (0123)", "(03-0123-4567)", "03-0123-\n4567"])(
   "%j is one number, brackets or line break and all",
   (typed) => {
-    expect(checkPhone(typed)).toEqual({ value: typed.replace("\n", " ") });
+    expect(check(typed).value).toBe(typed.replace("\n", " "));
   },
 );
 
 test("the refused character is named whole", () => {
-  expect(checkPhone("📞03-0123-4567").error.message).toContain("“📞”");
+  expect(check("📞03-0123-4567").error.message).toContain("“📞”");
 });
 
 test("a number is the same office from abroad and at home", () => {
-  expect(phoneIdentity("+81 (0)3-0123-4567")).toBe(phoneIdentity("0301234567"));
+  expect(lineOf("+81 (0)3-0123-4567", "JP")).toBe(lineOf("0301234567", "JP"));
 });
 
 test("width, dash style and hidden marks never change the number", () => {
@@ -79,7 +99,7 @@ test("width, dash style and hidden marks never change the number", () => {
     }));
   fc.assert(
     fc.property(fc.array(disguised, { maxLength: 10 }), (parts) => {
-      const { value } = checkPhone(parts.map((part) => part.typed).join(""));
+      const { value } = check(parts.map((part) => part.typed).join(""));
       expect(diallable(value)).toBe(parts.map((part) => part.digit).join(""));
     }),
   );
@@ -89,11 +109,26 @@ test("whatever is stored or offered is accepted again unchanged", () => {
   const unit = fc.constantFrom(..."0123456789012345-() +.:x内ー９\n");
   fc.assert(
     fc.property(fc.string({ unit, maxLength: 26, size: "max" }), (typed) => {
-      const { value, error } = checkPhone(typed);
-      const number = value ?? error.number ?? "";
-      expect(number).toMatch(/^[\d+\-() ]{0,20}$/);
-      expect(checkPhone(number)).toEqual({ value: number });
+      const { value, error } = check(typed);
+      for (const number of error?.numbers ?? [value]) {
+        expect(number).toMatch(/^[\d+\-() ]{0,20}$/);
+        expect(check(number).value).toBe(number);
+      }
     }),
     { numRuns: 2000 },
+  );
+});
+
+test("digits beside a whole number are never glued to it", () => {
+  const digits = (length) => fc.stringMatching(new RegExp(`^\\d{${length}}$`));
+  const number = fc
+    .tuple(fc.constantFrom("03-", "06-", "090-", "050-"), digits(4), digits(4))
+    .map(([area, middle, end]) => `${area}${middle}-${end}`);
+  const link = fc.constantFrom(" ", "・", "\n", " (", "/", "〜", " 内線", ",");
+  fc.assert(
+    fc.property(number, link, fc.nat(9999), (whole, between, extra) => {
+      expect(check(whole + between + extra).error.numbers).toEqual([whole]);
+    }),
+    { numRuns: 1000 },
   );
 });

@@ -1,4 +1,5 @@
 import stages from "../content/stages.json";
+import { t } from "./language";
 
 export const MINUTE_MS = 60_000;
 
@@ -19,10 +20,18 @@ export function minutesToNextStage(minutes) {
   return endHour === null ? null : endHour * 60 - minutes;
 }
 
-export function stagePosition(index, currentIndex) {
-  if (index === currentIndex) return "current";
-  return index < currentIndex ? "earlier" : "upcoming";
+export function stagePosition(stage, current) {
+  if (stage === current) return "current";
+  return stage.index < current.index ? "earlier" : "upcoming";
 }
+
+export const stageTitle = ({ index }) => t(`stages.${index}.title`);
+
+/** "3–6 hours, upcoming". */
+export const stageLabel = (stage, current) =>
+  t(`now.position.${stagePosition(stage, current)}`, {
+    stage: stageTitle(stage),
+  });
 
 /**
  * Time until something on screen can change: the case's own minute turns the

@@ -17,14 +17,16 @@ test.each(accepted)("$zone: $why", ({ zone, missingAt, now, ...expected }) => {
   const minutes = elapsedMinutes(missingAt, Date.parse(now));
   expect(minutes).toBe(expected.minutes);
   expect(stageAt(minutes).index).toBe(expected.stage);
-  expect(checkMissingAt(missingAt, Date.parse(now)).value).toBe(missingAt);
+  expect(checkMissingAt(missingAt, { now: Date.parse(now) }).value).toBe(
+    missingAt,
+  );
 });
 
 test.each(refused)("$zone refuses: $why", ({ zone, missingAt, now }) => {
   global.setProcessTimeZone(zone);
-  expect(checkMissingAt(missingAt, Date.parse(now)).error.message).toBe(
-    "Time cannot be in the future",
-  );
+  expect(
+    checkMissingAt(missingAt, { now: Date.parse(now) }).error.message,
+  ).toBe("Time cannot be in the future");
 });
 
 test("a clock set back before the loss reads 0 min", () => {

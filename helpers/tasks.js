@@ -1,13 +1,24 @@
+// A task's `id` is its job, and has one tick across stages and species.
+import stages from "../content/stages.json";
 import { dayOf, shiftDay } from "./days";
+import { t } from "./language";
 
 // A search that runs past midnight still belongs to the evening before.
 const DAILY_RESET_HOUR = 4;
+const DAYS_UNTIL_OPEN = { daily: 1, weekly: 7 };
+// No two zones are further apart, so a later tick came from a wrong clock.
+const MOST_DAYS_TRAVELLED = 2;
 
 /** A stage's tasks for one pet. An unset species gets the neutral versions. */
 export function tasksFor(stage, species) {
   return stage.tasks.filter(
-    (task) => !task.species || task.species === (species ?? "other"),
+    ({ versions }) => versions?.includes(species ?? "other") ?? true,
   );
+}
+
+export function taskWording({ id, wording = id, versions }, species) {
+  const key = `tasks.${wording}${versions ? `.${species ?? "other"}` : ""}`;
+  return { text: t(`${key}.text`), how: t(`${key}.how`) };
 }
 
 /** The day whose 04:00 most recently passed. */
@@ -17,7 +28,38 @@ export function searchDayOf(instant) {
   return date.getHours() < DAILY_RESET_HOUR ? shiftDay(day, -1) : day;
 }
 
-export function isTaskDone(task, doneAt, searchDay) {
-  if (!doneAt) return false;
-  return !task.daily || searchDayOf(doneAt) >= searchDay;
+/** Its day is fixed now, so that a change of zone cannot move it. */
+export const tickAt = (now) => ({
+  doneAt: new Date(now).toISOString(),
+  doneDay: searchDayOf(now),
+});
+
+export const reopeningDay = ({ repeats }, tick) =>
+  shiftDay(tick.doneDay, DAYS_UNTIL_OPEN[repeats]);
+
+export function isTicked(task, tick, searchDay) {
+  if (!tick || !task.repeats) return Boolean(tick);
+  return (
+    searchDay < reopeningDay(task, tick) &&
+    tick.doneDay <= shiftDay(searchDay, MOST_DAYS_TRAVELLED)
+  );
+}
+
+/** A report that was ticked by hand is not done until a call gets through. */
+export const isAwaitingCall = (task, reachedKinds) =>
+  Boolean(task.needsCall) &&
+  !task.offices.every((officeType) => reachedKinds[officeType]);
+
+/**
+ * How the tick of the task for one kind of office follows a change in which
+ * kinds are reached: `{ id, isDone }`, or null if it stays.
+ */
+export function tickFollowingLog(officeType, reachedBefore, reachedAfter) {
+  const { id, offices } = stages
+    .at(-1)
+    .tasks.find((task) => task.offices?.includes(officeType));
+  const [wasDone, isDone] = [reachedBefore, reachedAfter].map((reached) =>
+    offices.every((type) => reached[type]),
+  );
+  return wasDone === isDone ? null : { id, isDone };
 }

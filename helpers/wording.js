@@ -1,35 +1,47 @@
-export function countOf(count, noun) {
-  return `${count} ${noun}${count === 1 ? "" : "s"}`;
-}
+import { noonOf } from "./days";
+import { t } from "./language";
 
 /** Joins the parts that are present. */
-export function joinParts(parts, separator = ", ") {
+export function joinParts(parts, separator = t("grammar.comma")) {
   return parts.filter(Boolean).join(separator);
 }
 
-export function capitalise(text) {
-  return text.charAt(0).toUpperCase() + text.slice(1);
+export const joinLines = (parts) => joinParts(parts, "\n");
+
+const twoDigits = (number) => String(number).padStart(2, "0");
+
+// Not Intl, whose output follows the phone's calendar and may count by era.
+function formatDate(style, date, words) {
+  return words(`date.${style}`, {
+    year: date.getFullYear(),
+    month: words(`date.months.${date.getMonth()}`),
+    day: date.getDate(),
+    weekday: words(`date.weekdays.${date.getDay()}`),
+    time: `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`,
+  });
 }
+
+export const formatDay = (day) => formatDate("day", noonOf(day), t);
+
+/** Without the year, for a day that is close at hand. */
+export const formatNearDay = (day) => formatDate("nearDay", noonOf(day), t);
+
+export const formatMoment = (instant, words = t) =>
+  formatDate("moment", new Date(instant), words);
 
 /** "35 min", "2 h 30 min", "3 days 4 h". */
 export function formatDuration(totalMinutes) {
   const minutes = totalMinutes % 60;
   const hours = Math.floor(totalMinutes / 60) % 24;
-  const days = Math.floor(totalMinutes / (60 * 24));
-  if (days)
-    return joinParts([countOf(days, "day"), hours && `${hours} h`], " ");
-  if (hours) return joinParts([`${hours} h`, minutes && `${minutes} min`], " ");
-  return `${minutes} min`;
+  const count = Math.floor(totalMinutes / (60 * 24));
+  if (count) {
+    return t(hours ? "duration.daysHours" : "duration.days", { count, hours });
+  }
+  if (!hours) return t("duration.minutes", { minutes });
+  const key = minutes ? "duration.hoursMinutes" : "duration.hours";
+  return t(key, { hours, minutes });
 }
 
-export function formatDaysAgo(days) {
-  return days <= 0 ? "today" : `${countOf(days, "day")} ago`;
-}
-
-export function formatDueCount(count) {
-  return count > 0 ? `${count} to call again` : "";
-}
-
-export function formatContacted(kindCount) {
-  return `Contacted: ${kindCount}/4 offices`;
+export function formatDaysAgo(count) {
+  return count <= 0 ? t("date.today") : t("date.daysAgo", { count });
 }

@@ -1,8 +1,8 @@
-import { NavigationContainer } from "@react-navigation/native";
+import { NavigationContainer, useTheme } from "@react-navigation/native";
 import { useState } from "react";
 import { useStore } from "react-redux";
+import { t } from "../helpers/language";
 import { selectUnsavedForms } from "../redux/unsavedForms";
-import { useTheme } from "../theme/themes";
 import { Stack } from "./Stack";
 import { Tabs } from "./Tabs";
 
@@ -13,11 +13,14 @@ const screens = {
   ContactEditor: () => require("../screens/ContactEditor").ContactEditor,
 };
 
-const documentTitle = { formatter: () => "Lost Pet Search" };
+const documentTitle = { formatter: () => t("app.name") };
 
 /** The navigation state that has every unsaved form open again. */
 function stateReopening(forms) {
-  const routes = forms.map(({ screen, params }) => ({ name: screen, params }));
+  const routes = Object.entries(forms).map(([formKey, { screen, params }]) => ({
+    name: screen,
+    params: { ...params, formKey },
+  }));
   const editors = routes.filter(({ name }) => name in screens);
   const tools = routes.filter(({ name }) => !(name in screens));
   const toolsTab = {
@@ -32,9 +35,7 @@ export function RootNavigator({ reopensForms }) {
   const theme = useTheme();
   const store = useStore();
   const [initialState] = useState(() =>
-    stateReopening(
-      reopensForms ? Object.values(selectUnsavedForms(store.getState())) : [],
-    ),
+    stateReopening(reopensForms ? selectUnsavedForms(store.getState()) : {}),
   );
   return (
     <NavigationContainer {...{ theme, initialState, documentTitle }}>

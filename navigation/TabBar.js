@@ -1,14 +1,17 @@
 import { memo } from "react";
 import { Platform, View } from "react-native";
+import { useSelector } from "react-redux";
 import { Icon } from "../components/Icon";
 import { Text } from "../components/Text";
 import { Touch } from "../components/Touch";
+import { t } from "../helpers/language";
+import { selectLanguage } from "../redux/locale";
 import { themedStyles } from "../theme/themes";
 
 // VoiceOver says "tab, 1 of 4" only inside a "tabbar".
 const BAR_ROLE = Platform.OS === "ios" ? "tabbar" : "tablist";
 
-const TabFace = memo(function Face({ title, icon, isActive }) {
+const TabFace = memo(function TabFace({ title, icon, isActive }) {
   const styles = useStyles();
   const ink = isActive ? "onPrimaryContainer" : "onSurface";
   return (
@@ -17,7 +20,7 @@ const TabFace = memo(function Face({ title, icon, isActive }) {
         <Icon name={icon} ink={ink} />
       </View>
       <Text
-        kind="caption"
+        variant="caption"
         ink={ink}
         maxFontSizeMultiplier={2}
         style={isActive && styles.activeLabel}
@@ -31,25 +34,29 @@ const TabFace = memo(function Face({ title, icon, isActive }) {
 /** The stock bar has a fixed height, which clips large text. */
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
+  const language = useSelector(selectLanguage);
 
   function open(route, isActive) {
-    navigation.emit({
+    // A stack listens for this, to go back to its root on a second tap.
+    const { defaultPrevented } = navigation.emit({
       type: "tabPress",
       target: route.key,
       canPreventDefault: true,
     });
-    if (!isActive) navigation.navigate(route.name);
+    if (!isActive && !defaultPrevented) navigation.navigate(route.name);
   }
 
   return (
     <View
+      key={language}
       accessibilityRole={BAR_ROLE}
       // Flattened, the bar would not contain its tabs for a screen reader.
       collapsable={false}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
       {state.routes.map((route, index) => {
-        const { title, icon } = descriptors[route.key].options;
+        const { icon } = descriptors[route.key].options;
+        const title = t(`tabs.${route.name}`);
         const isActive = index === state.index;
         return (
           <Touch
@@ -70,7 +77,13 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 
 const useStyles = themedStyles((colors) => ({
   bar: { flexDirection: "row", backgroundColor: colors.tabBar },
-  tab: { flexGrow: 1, alignItems: "center", gap: 2, paddingVertical: 8 },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: "center",
+    gap: 2,
+    paddingVertical: 8,
+  },
   pill: {
     paddingHorizontal: 16,
     paddingVertical: 3,

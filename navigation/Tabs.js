@@ -1,5 +1,4 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { Later } from "../components/Later";
 import { TabBar } from "./TabBar";
 import { ContactsTab } from "./tabs/ContactsTab";
 import { NowTab } from "./tabs/NowTab";
@@ -8,9 +7,6 @@ import { ToolsTab } from "./tabs/ToolsTab";
 
 const { Navigator, Screen } = createBottomTabNavigator();
 
-// On a tab's first visit the bar answers the tap, and its stack follows.
-const later = ({ children }) => <Later>{children}</Later>;
-
 export function Tabs() {
   return (
     <Navigator
@@ -18,28 +14,21 @@ export function Tabs() {
       // A tab always opens on its overview, except Tools with its drafts.
       screenOptions={{ headerShown: false, popToTopOnBlur: true }}
     >
-      <Screen
-        name="NowTab"
-        component={NowTab}
-        options={{ title: "Now", icon: "schedule" }}
-      />
+      <Screen name="NowTab" component={NowTab} options={{ icon: "schedule" }} />
       <Screen
         name="ContactsTab"
         component={ContactsTab}
-        layout={later}
-        options={{ title: "Contacts", icon: "call" }}
+        options={{ icon: "call" }}
       />
       <Screen
         name="ToolsTab"
         component={ToolsTab}
-        layout={later}
-        options={{ title: "Tools", icon: "widgets", popToTopOnBlur: false }}
+        options={{ icon: "widgets", popToTopOnBlur: false }}
       />
       <Screen
         name="SettingsTab"
         component={SettingsTab}
-        layout={later}
-        options={{ title: "Settings", icon: "settings" }}
+        options={{ icon: "settings" }}
       />
     </Navigator>
   );

@@ -1,107 +1,97 @@
+// The stored log. What follows from it is in followUp.js.
 import { createSelector, createSlice, isAnyOf } from "@reduxjs/toolkit";
-import officeKinds from "../content/offices.json";
-import { putContact, removeContact } from "../database/write";
-import { currentInstant } from "../device/clock";
+import { putLog } from "../database/write";
+import { currentInstant, currentTime } from "../device/clock";
 import { newId } from "../device/ids";
-import { daysSince } from "../helpers/days";
-import { withFollowUp } from "../helpers/followUp";
-import { groupByOffice } from "../helpers/offices";
-import { selectToday } from "./clock";
-import { everythingDeleted, recordsDeleted, storageOpened } from "./events";
-import { selectCaseId, selectIsFound } from "./search";
+import { EMPTY_LOG, forEachKind, gotThrough } from "../helpers/callLog";
+import { dayOf } from "../helpers/days";
+import {
+  withEntry,
+  withMatchRuledOut,
+  withoutEntry,
+} from "../helpers/logChanges";
+import { tickFollowingLog } from "../helpers/tasks";
+import { commit } from "./commit";
+import {
+  everythingDeleted,
+  recordsDeleted,
+  searchRestarted,
+  storageOpened,
+} from "./events";
+import { selectCaseId } from "./search";
+import { taskTicks } from "./ticks";
 import { settleForm } from "./unsavedForms";
 
-export const OFFICE_TYPES = Object.keys(officeKinds);
+// Frozen here, so that Immer does not walk every call to do it.
+const byKind = ({ offices, contacts = [] }) =>
+  forEachKind((type) => {
+    const ofKind = (rows) => rows.filter((row) => row.officeType === type);
+    return Object.freeze({ offices: ofKind(offices), calls: ofKind(contacts) });
+  });
 
-const forEachKind = (valueOf) =>
-  Object.fromEntries(OFFICE_TYPES.map((type) => [type, valueOf(type)]));
-
-// Each kind's records in the order they were added.
-const byKind = (records) =>
-  forEachKind((type) => records.filter((each) => each.officeType === type));
+const emptyLogs = () => forEachKind(() => EMPTY_LOG);
 
 const { reducer, actions } = createSlice({
   name: "contacts",
-  initialState: byKind([]),
+  initialState: emptyLogs,
   reducers: {
-    kindChanged(state, { payload: { officeType, records } }) {
-      state[officeType] = records;
+    changed(state, { payload: { officeType, log } }) {
+      state[officeType] = Object.freeze(log);
     },
   },
   extraReducers: (builder) =>
     builder
-      .addCase(storageOpened, (_, { payload }) => byKind(payload.contacts))
-      .addMatcher(isAnyOf(recordsDeleted, everythingDeleted), () => byKind([])),
+      .addMatcher(isAnyOf(storageOpened, searchRestarted), (_, { payload }) =>
+        byKind(payload),
+      )
+      .addMatcher(isAnyOf(recordsDeleted, everythingDeleted), emptyLogs),
 });
 
 export const contactsReducer = reducer;
 
-const selectRecords = (state, officeType) => state.contacts[officeType];
+export const selectLogs = (state) => state.contacts;
+export const selectLog = (state, officeType) => state.contacts[officeType];
 
-export const selectContact = (state, officeType, id) =>
-  selectRecords(state, officeType).find((record) => record.id === id);
+const reachedKinds = (logs) =>
+  forEachKind((type) => logs[type].calls.some(gotThrough));
 
-const kindSelectors = forEachKind((officeType) =>
-  createSelector(
-    createSelector((state) => selectRecords(state, officeType), groupByOffice),
-    selectToday,
-    selectIsFound,
-    (groups, today, isFound) => {
-      const offices = withFollowUp(groups, { today, isFound });
-      const latestDay = offices[0]?.calls[0].contactDate;
-      return {
-        offices,
-        latestDay,
-        daysAgo: latestDay && daysSince(latestDay, today),
-        callCount: offices.reduce((sum, { calls }) => sum + calls.length, 0),
-        dueCount: offices.filter((office) => office.isDue).length,
-      };
-    },
-  ),
-);
-
-/** One kind's offices with their calls and follow-up, and its totals. */
-export const selectKind = (state, officeType) =>
-  kindSelectors[officeType](state);
+export const selectReachedKinds = createSelector(selectLogs, reachedKinds);
 
 export const selectContactedCount = (state) =>
-  OFFICE_TYPES.filter((type) => selectRecords(state, type).length > 0).length;
+  Object.values(state.contacts).filter(({ calls }) => calls.length > 0).length;
 
-export const selectDueCount = (state) =>
-  OFFICE_TYPES.reduce((sum, type) => sum + selectKind(state, type).dueCount, 0);
-
-const changeRecords = (officeType, change) => (dispatch, getState) => {
-  const records = change(selectRecords(getState(), officeType));
-  dispatch(actions.kindChanged({ officeType, records }));
+/** Stores `change(log, state)`, with the task's tick if that follows it. */
+const logChange = (officeType, change) => async (db, state) => {
+  const before = selectLog(state, officeType);
+  const log = change(before, state);
+  await putLog(db, before, log);
+  const tick = tickFollowingLog(
+    officeType,
+    selectReachedKinds(state),
+    reachedKinds({ ...selectLogs(state), [officeType]: log }),
+  );
+  const ticked = tick ? [await taskTicks.write(db, state, tick)] : [];
+  return [actions.changed({ officeType, log }), ...ticked];
 };
 
-/** Without an `id` the call is a new record. An edit keeps its place. */
-export const saveContact =
-  (formKey, { id, ...fields }) =>
-  async (dispatch, getState) => {
-    const record = {
-      ...fields,
-      id: id ?? newId(),
-      caseId: selectCaseId(getState()),
-      updatedAt: currentInstant(),
-    };
-    await dispatch(settleForm(formKey, (db) => putContact(db, record)));
-    dispatch(
-      changeRecords(record.officeType, (records) =>
-        id
-          ? records.map((each) => (each.id === id ? record : each))
-          : [...records, record],
+/** Saves a call or a plan. `place` is `{ officeId, isConfirmed }`. */
+export const saveEntry = (formKey, entry, place) =>
+  settleForm(
+    formKey,
+    logChange(entry.officeType, (log, state) =>
+      withEntry(
+        log,
+        { ...entry, caseId: selectCaseId(state), updatedAt: currentInstant() },
+        { ...place, newId: newId(), today: dayOf(currentTime()) },
       ),
-    );
-  };
+    ),
+  );
 
-export const deleteContact =
-  (formKey, { id, officeType }) =>
-  async (dispatch) => {
-    await dispatch(settleForm(formKey, (db) => removeContact(db, id)));
-    dispatch(
-      changeRecords(officeType, (records) =>
-        records.filter((record) => record.id !== id),
-      ),
-    );
-  };
+export const deleteEntry = (formKey, { id, officeType }) =>
+  settleForm(
+    formKey,
+    logChange(officeType, (log) => withoutEntry(log, id)),
+  );
+
+export const ruleOutMatch = ({ id, officeType }) =>
+  commit(logChange(officeType, (log) => withMatchRuledOut(log, id)));

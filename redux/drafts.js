@@ -1,39 +1,45 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, isAnyOf } from "@reduxjs/toolkit";
 import { putDraft } from "../database/write";
 import { currentInstant } from "../device/clock";
 import { removePhotosExcept } from "../device/photos";
-import { everythingDeleted, storageOpened } from "./events";
+import { everythingDeleted, searchRestarted, storageOpened } from "./events";
 import { selectCaseId } from "./search";
 import { selectUnsavedForms, settleForm } from "./unsavedForms";
 
-// By kind, only the sections that the owner edited, and the poster's photo.
+// The post and the poster: what the owner edited, and the poster's photo.
 const { reducer, actions } = createSlice({
   name: "drafts",
   initialState: {},
   reducers: {
-    saved(state, { payload: { kind, sections } }) {
-      state[kind] = sections;
+    saved(state, { payload: { draftType, sections } }) {
+      state[draftType] = sections;
     },
   },
   extraReducers: (builder) =>
     builder
       .addCase(storageOpened, (_, { payload }) => payload.drafts)
-      .addCase(everythingDeleted, () => ({})),
+      .addMatcher(isAnyOf(everythingDeleted, searchRestarted), () => ({})),
 });
 
 export const draftsReducer = reducer;
 
 const NO_EDITS = {};
 
-export const selectDraft = (state, kind) => state.drafts[kind] ?? NO_EDITS;
+export const selectDraft = (state, draftType) =>
+  state.drafts[draftType] ?? NO_EDITS;
 
-export const saveDraft =
-  (formKey, kind, sections) => async (dispatch, getState) => {
-    const caseId = selectCaseId(getState());
-    const draft = { caseId, kind, sections, updatedAt: currentInstant() };
-    await dispatch(settleForm(formKey, (db) => putDraft(db, draft)));
-    dispatch(actions.saved(draft));
-  };
+/** Stores a draft inside a `commit`. */
+export async function writeDraft(db, state, draftType, sections) {
+  const caseId = selectCaseId(state);
+  const draft = { caseId, draftType, sections, updatedAt: currentInstant() };
+  await putDraft(db, draft);
+  return [actions.saved(draft)];
+}
+
+export const saveDraft = (formKey, draftType, sections) =>
+  settleForm(formKey, (db, state) =>
+    writeDraft(db, state, draftType, sections),
+  );
 
 /** Removes photos that were replaced or discarded. A miss is tried again. */
 export const removeUnusedPhotos = () => (_, getState) => {

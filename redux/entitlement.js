@@ -2,6 +2,7 @@ import { createSlice } from "@reduxjs/toolkit";
 import { putEntitlement } from "../database/write";
 import { currentInstant } from "../device/clock";
 import { isLegacyBuyer, LOCKED, withGrant } from "../helpers/entitlement";
+import { commit } from "./commit";
 import { storageOpened } from "./events";
 
 const { reducer, actions } = createSlice({
@@ -17,21 +18,27 @@ const { reducer, actions } = createSlice({
 
 export const entitlementReducer = reducer;
 
+// Not stored: a store sends nothing when it declines, so it could never clear.
+const approval = createSlice({
+  name: "approval",
+  initialState: false,
+  reducers: { awaited: () => true },
+});
+
+export const approvalReducer = approval.reducer;
+
+export const selectWasPending = (state) => state.approval;
 export const selectEntitlement = (state) => state.entitlement;
 export const selectIsUnlocked = (state) => state.entitlement.unlocked;
 
 // Only grants are ever written, so a stale "not owned" cannot lock anything.
-const grant =
-  (source) =>
-  async (dispatch, getState, { database }) => {
-    let entitlement;
-    await database.write((db) => {
-      const cached = selectEntitlement(getState());
-      entitlement = withGrant(cached, source, currentInstant());
-      return putEntitlement(db, entitlement);
-    });
-    dispatch(actions.granted(entitlement));
-  };
+const grant = (source) =>
+  commit(async (db, state) => {
+    const cached = selectEntitlement(state);
+    const entitlement = withGrant(cached, source, currentInstant());
+    await putEntitlement(db, entitlement);
+    return [actions.granted(entitlement)];
+  });
 
 const UNAVAILABLE = "unavailable";
 const orUnavailable = (call) => call.catch(() => UNAVAILABLE);
@@ -53,6 +60,7 @@ export const buyUnlock =
   async (dispatch, _, { billing }) => {
     const outcome = await orUnavailable(billing.buy());
     if (outcome === "purchased") await dispatch(grant("purchase"));
+    if (outcome === "pending") dispatch(approval.actions.awaited());
     return outcome;
   };
 
@@ -67,12 +75,15 @@ export const checkPurchases =
   };
 
 const checkLegacy =
-  () =>
+  ({ isFromTap = false } = {}) =>
   async (dispatch, getState, { billing, freeSince }) => {
     // Asking can bring up a sign-in prompt, so ask only when it could matter.
-    if (selectEntitlement(getState()).source === "legacy") return "none";
-    if (!freeSince) return "none";
-    const original = await orUnavailable(billing.getOriginalPurchase());
+    const { unlocked, source } = selectEntitlement(getState());
+    const isSettled = isFromTap ? source === "legacy" : unlocked;
+    if (isSettled || !freeSince) return "none";
+    const original = await orUnavailable(
+      billing.getOriginalPurchase({ isFromTap: isFromTap && !unlocked }),
+    );
     if (original === UNAVAILABLE) return UNAVAILABLE;
     if (!isLegacyBuyer(original, freeSince)) return "none";
     await dispatch(grant("legacy"));
@@ -80,10 +91,10 @@ const checkLegacy =
   };
 
 /** The full check, made at launch and on Restore. */
-export const checkStore = (options) => async (dispatch, getState) => {
+export const checkEntitlement = (options) => async (dispatch, getState) => {
   const outcomes = [
     await dispatch(checkPurchases(options)),
-    await dispatch(checkLegacy()),
+    await dispatch(checkLegacy(options)),
   ];
   if (outcomes.includes("purchased")) return "purchased";
   if (outcomes.includes(UNAVAILABLE)) return UNAVAILABLE;

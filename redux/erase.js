@@ -1,33 +1,83 @@
-import { removeAllButEntitlement, removeRecords } from "../database/write";
+import {
+  putLog,
+  removeAllButEntitlement,
+  removeDrafts,
+  removeRecords,
+  removeUnsavedFormsExcept,
+} from "../database/write";
+import { currentTime } from "../device/clock";
 import { removeAllPhotos } from "../device/photos";
-import { everythingDeleted, recordsDeleted } from "./events";
+import { asPlan, EMPTY_LOG, isIdentified } from "../helpers/callLog";
+import { dayOf } from "../helpers/days";
+import { isCallForm } from "../helpers/storedForms";
+import { selectLogs } from "./contacts";
+import { removeUnusedPhotos, selectDraft, writeDraft } from "./drafts";
+import { everythingDeleted, recordsDeleted, searchRestarted } from "./events";
+import { writeSearch } from "./search";
 import { selectUnsavedForms, settleForms } from "./unsavedForms";
 
+/** Commits `change` and drops the unsaved forms, leaving no readable text. */
 const erase =
-  ({ remove, isFormErased, event }) =>
+  (change, isFormKept = () => false) =>
   async (dispatch, getState, { database }) => {
     const forms = selectUnsavedForms(getState());
-    const formKeys = Object.keys(forms).filter((k) => isFormErased(forms[k]));
-    await dispatch(settleForms(formKeys, remove));
-    dispatch(event());
+    const kept = Object.keys(forms).filter((key) => isFormKept(forms[key]));
+    const erased = Object.keys(forms).filter((key) => !kept.includes(key));
+    await dispatch(
+      settleForms(erased, async (db, state) => {
+        await removeUnsavedFormsExcept(db, kept);
+        return change(db, state);
+      }),
+    );
     // secure_delete has zeroed the rows already, so a full disk may skip this.
     await database.compact().catch(() => {});
   };
 
 export const deleteRecords = () =>
-  erase({
-    remove: removeRecords,
-    isFormErased: ({ screen }) => screen === "ContactEditor",
-    event: recordsDeleted,
-  });
+  erase(
+    async (db) => {
+      await removeRecords(db);
+      return [recordsDeleted()];
+    },
+    (form) => !isCallForm(form),
+  );
 
 export const deleteEverything = () => async (dispatch) => {
   await dispatch(
-    erase({
-      remove: removeAllButEntitlement,
-      isFormErased: () => true,
-      event: everythingDeleted,
+    erase(async (db) => {
+      await removeAllButEntitlement(db);
+      return [everythingDeleted()];
     }),
   );
   await removeAllPhotos();
 };
+
+const restartSearch = (form) => async (db, state) => {
+  const today = dayOf(currentTime());
+  const offices = Object.values(selectLogs(state))
+    .flatMap((log) => log.offices.filter(isIdentified))
+    .map((office) => asPlan(office, today));
+  const { photo } = selectDraft(state, "poster");
+  await removeRecords(db);
+  await removeDrafts(db);
+  await putLog(db, EMPTY_LOG, { ...EMPTY_LOG, offices });
+  return [
+    searchRestarted({ offices }),
+    ...(await writeSearch(db, state, form, true)),
+    ...(photo ? await writeDraft(db, state, "poster", { photo }) : []),
+  ];
+};
+
+/** "Missing again": keeps only the pet, its photo and the offices to ring. */
+export const startNewSearch = (form) => async (dispatch) => {
+  await dispatch(erase(restartSearch(form)));
+  await dispatch(removeUnusedPhotos());
+};
+
+/** For a file that cannot be opened. The app must then start again. */
+export const eraseDamagedFile =
+  () =>
+  async (_, __, { database }) => {
+    await database.destroy();
+    await removeAllPhotos();
+  };

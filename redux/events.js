@@ -4,3 +4,5 @@ import { createAction } from "@reduxjs/toolkit";
 export const storageOpened = createAction("storage/opened");
 export const recordsDeleted = createAction("storage/recordsDeleted");
 export const everythingDeleted = createAction("storage/everythingDeleted");
+export const searchResumed = createAction("search/resumed");
+export const searchRestarted = createAction("search/restarted");

@@ -1,16 +1,12 @@
 import { createSlice } from "@reduxjs/toolkit";
-import {
-  insertCase,
-  putPet,
-  updateMissingAt,
-  updateStatus,
-} from "../database/write";
+import { putCase, putPet, removeChecklistTicks } from "../database/write";
 import { currentInstant } from "../device/clock";
 import { newId } from "../device/ids";
 import { EMPTY_PET } from "../helpers/petForm";
 import { elapsedMinutes, stageAt } from "../helpers/stages";
 import { refreshClock, selectNow } from "./clock";
-import { everythingDeleted, storageOpened } from "./events";
+import { commit } from "./commit";
+import { everythingDeleted, searchResumed, storageOpened } from "./events";
 import { settleForm } from "./unsavedForms";
 
 const initialState = { activeCase: null, pet: null };
@@ -18,12 +14,7 @@ const initialState = { activeCase: null, pet: null };
 const { reducer, actions } = createSlice({
   name: "search",
   initialState,
-  reducers: {
-    saved(state, { payload: { caseChange, pet = state.pet } }) {
-      state.activeCase = { ...state.activeCase, ...caseChange };
-      state.pet = pet;
-    },
-  },
+  reducers: { saved: (state, { payload }) => ({ ...state, ...payload }) },
   extraReducers: (builder) =>
     builder
       .addCase(storageOpened, (_, { payload: { activeCase, pet } }) => ({
@@ -35,12 +26,12 @@ const { reducer, actions } = createSlice({
 
 export const searchReducer = reducer;
 
-export const selectCaseId = (state) => state.search.activeCase?.id;
-export const selectHasCase = (state) => state.search.activeCase !== null;
-export const selectMissingAt = (state) => state.search.activeCase?.missingAt;
-export const selectFoundAt = (state) => state.search.activeCase?.foundAt;
-export const selectIsFound = (state) =>
-  state.search.activeCase?.status === "found";
+const selectCase = (state) => state.search.activeCase;
+export const selectCaseId = (state) => selectCase(state)?.id;
+export const selectHasCase = (state) => selectCase(state) !== null;
+export const selectMissingAt = (state) => selectCase(state)?.missingAt;
+export const selectFoundAt = (state) => selectCase(state)?.foundAt;
+export const selectIsFound = (state) => selectCase(state)?.status === "found";
 export const selectPet = (state) => state.search.pet ?? EMPTY_PET;
 
 /** Stops counting when the pet is found. */
@@ -54,40 +45,45 @@ export function selectElapsedMinutes(state) {
 
 export const selectStage = (state) => stageAt(selectElapsedMinutes(state));
 
+const SEARCHING = { status: "searching", foundAt: null };
+
+/** Stores the pet form inside a `commit`. `isFresh` starts the case over. */
+export async function writeSearch(db, state, form, isFresh) {
+  const { missingAt, ...details } = form;
+  const activeCase = {
+    ...(selectCase(state) ?? { id: newId() }),
+    ...(isFresh && { ...SEARCHING, createdAt: currentInstant() }),
+    missingAt,
+  };
+  const pet = { ...details, caseId: activeCase.id };
+  await putCase(db, activeCase);
+  await putPet(db, pet);
+  // A clock up to a minute old would put "1 h ago" in the wrong stage.
+  return [refreshClock(), actions.saved({ activeCase, pet })];
+}
+
 /** Saves the missing time and the pet, starting the case if there is none. */
-export const saveSearch =
-  (formKey, { missingAt, ...details }) =>
-  async (dispatch, getState) => {
-    const newCase = selectHasCase(getState())
-      ? null
-      : {
-          id: newId(),
-          missingAt,
-          status: "searching",
-          foundAt: null,
-          createdAt: currentInstant(),
-        };
-    const pet = { ...details, caseId: newCase?.id ?? selectCaseId(getState()) };
+export const saveSearch = (formKey, form) =>
+  settleForm(formKey, (db, state) =>
+    writeSearch(db, state, form, !selectHasCase(state)),
+  );
 
-    await dispatch(
-      settleForm(formKey, async (db) => {
-        await (newCase
-          ? insertCase(db, newCase)
-          : updateMissingAt(db, missingAt));
-        await putPet(db, pet);
-      }),
-    );
-    // A clock up to a minute old would put "1 h ago" in the wrong stage.
-    dispatch(refreshClock());
-    dispatch(actions.saved({ caseChange: newCase ?? { missingAt }, pet }));
-  };
+async function writeStatus(db, state, status) {
+  const activeCase = { ...selectCase(state), ...status };
+  await putCase(db, activeCase);
+  return actions.saved({ activeCase });
+}
 
-export const setFound =
-  (isFound) =>
-  async (dispatch, _, { database }) => {
-    const caseChange = isFound
-      ? { status: "found", foundAt: currentInstant() }
-      : { status: "searching", foundAt: null };
-    await database.write((db) => updateStatus(db, caseChange));
-    dispatch(actions.saved({ caseChange }));
-  };
+export const markFound = () =>
+  commit(async (db, state) => [
+    await writeStatus(db, state, {
+      status: "found",
+      foundAt: currentInstant(),
+    }),
+  ]);
+
+export const resumeSearch = () =>
+  commit(async (db, state) => {
+    await removeChecklistTicks(db);
+    return [await writeStatus(db, state, SEARCHING), searchResumed()];
+  });

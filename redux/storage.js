@@ -1,7 +1,7 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, isAnyOf } from "@reduxjs/toolkit";
 import { currentTime } from "../device/clock";
-import { describeOpenFailure } from "../helpers/faults";
-import { everythingDeleted, storageOpened } from "./events";
+import { causeOf } from "../helpers/faults";
+import { everythingDeleted, searchRestarted, storageOpened } from "./events";
 
 const { reducer, actions } = createSlice({
   name: "storage",
@@ -17,7 +17,7 @@ const { reducer, actions } = createSlice({
       .addCase(storageOpened, (state) => {
         state.isOpen = true;
       })
-      .addCase(everythingDeleted, (state) => {
+      .addMatcher(isAnyOf(everythingDeleted, searchRestarted), (state) => {
         state.generation += 1;
       }),
 });
@@ -32,5 +32,5 @@ export const loadStorage =
     database.contents.then(
       (contents) =>
         dispatch(storageOpened({ ...contents, now: currentTime() })),
-      (error) => dispatch(actions.failed(describeOpenFailure(error))),
+      (error) => dispatch(actions.failed(causeOf(error))),
     );

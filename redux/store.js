@@ -2,7 +2,8 @@ import { configureStore } from "@reduxjs/toolkit";
 import { clockReducer } from "./clock";
 import { contactsReducer } from "./contacts";
 import { draftsReducer } from "./drafts";
-import { entitlementReducer } from "./entitlement";
+import { approvalReducer, entitlementReducer } from "./entitlement";
+import { localeReducer, refreshLocale } from "./locale";
 import { searchReducer } from "./search";
 import { loadStorage, storageReducer } from "./storage";
 import { checklistTicks, taskTicks } from "./ticks";
@@ -14,12 +15,14 @@ export function createAppStore(services) {
     reducer: {
       storage: storageReducer,
       clock: clockReducer,
+      locale: localeReducer,
       search: searchReducer,
       taskTicks: taskTicks.reducer,
       checklistTicks: checklistTicks.reducer,
       contacts: contactsReducer,
       drafts: draftsReducer,
       entitlement: entitlementReducer,
+      approval: approvalReducer,
       unsavedForms: unsavedFormsReducer,
     },
     middleware: (defaults) =>
@@ -31,6 +34,7 @@ export function createAppStore(services) {
       }),
     devTools: __DEV__,
   });
+  store.dispatch(refreshLocale());
   store.dispatch(loadStorage());
   return store;
 }

@@ -1,14 +1,15 @@
 import * as fc from "fast-check";
+import { randomUUID } from "node:crypto";
 import { openDatabase } from "../database/connection";
 import { createStandInBilling } from "../device/billing/standIn";
-import { newContactValues } from "../helpers/contactForm";
 import { EMPTY_PET } from "../helpers/petForm";
 import { disk } from "../testing/phone/sqlite";
-import { deleteContact, saveContact } from "./contacts";
+import { deleteEntry, ruleOutMatch, saveEntry } from "./contacts";
 import { saveDraft } from "./drafts";
 import { buyUnlock } from "./entitlement";
-import { deleteEverything, deleteRecords } from "./erase";
-import { saveSearch, selectHasCase, setFound } from "./search";
+import { deleteEverything, deleteRecords, startNewSearch } from "./erase";
+import { chooseScriptLanguage } from "./locale";
+import { markFound, resumeSearch, saveSearch, selectHasCase } from "./search";
 import { createAppStore } from "./store";
 import { checklistTicks, taskTicks } from "./ticks";
 import { flushForms, keepForm, settleForm } from "./unsavedForms";
@@ -28,32 +29,57 @@ const stored = (store) => {
 
 const pickFrom = (list, number) => list[number % list.length];
 const recordAt = (state, n) =>
-  pickFrom(Object.values(state.contacts).flat(), n);
-const form = (text) => ({ screen: "ContactEditor", values: { notes: text } });
+  pickFrom(
+    Object.values(state.contacts).flatMap(({ calls }) => calls),
+    n,
+  );
+const form = (notes) => ({
+  screen: "ContactEditor",
+  params: { officeType: "police" },
+  values: { notes },
+});
 
-const startCase = (text) =>
-  saveSearch("form", {
-    ...EMPTY_PET,
-    name: text,
-    missingAt: "2027-01-01T00:00:00.000Z",
-  });
+const PET_FORM = { ...EMPTY_PET, missingAt: "2027-01-01T00:00:00.000Z" };
+const CALL = {
+  officeName: "Kita",
+  phone: "",
+  referenceNo: "7",
+  contactDate: "2027-01-01",
+  nextDay: null,
+};
+
+const startCase = (name) => saveSearch("form", { ...PET_FORM, name });
 
 // Each gives a thunk from some text, a number and the state on screen.
 const EDITS = {
   search: startCase,
-  found: (_, n) => setFound(n % 2 === 0),
-  tick: (_, n) => taskTicks.set(`task${n % 2}`, n % 3 > 0),
+  found: (_, n) => (n % 2 ? markFound() : resumeSearch()),
+  tick: (_, n) => taskTicks.set(pickFrom(["police", "vets"], n), n % 3 > 0),
   check: (_, n) => checklistTicks.set(`item${n % 2}`, n % 3 > 0),
-  add: (notes, n) =>
-    saveContact("form", {
-      ...newContactValues("2027-01-12"),
-      officeType: pickFrom(["health", "police"], n),
-      notes,
-    }),
-  edit: (notes, n, state) =>
-    recordAt(state, n) && saveContact("form", { ...recordAt(state, n), notes }),
+  add: (notes, n, state) => {
+    const officeType = pickFrom(["health", "police"], n);
+    const outcome = pickFrom(
+      ["spoke", "noAnswer", "match", "notCalled"],
+      n >> 1,
+    );
+    const office = state.contacts[officeType].offices[n % 3];
+    return saveEntry(
+      "form",
+      { ...CALL, id: randomUUID(), officeType, outcome, notes },
+      { officeId: outcome === "notCalled" ? null : office?.id },
+    );
+  },
+  edit: (notes, n, state) => {
+    const call = recordAt(state, n);
+    const place = { officeId: n % 2 ? call?.officeId : null };
+    return call && saveEntry("form", { ...call, notes }, place);
+  },
+  ruleOut: (_, n, state) =>
+    recordAt(state, n) && ruleOutMatch(recordAt(state, n)),
   remove: (_, n, state) =>
-    recordAt(state, n) && deleteContact("form", recordAt(state, n)),
+    recordAt(state, n) && deleteEntry("form", recordAt(state, n)),
+  again: (name) => startNewSearch({ ...PET_FORM, name }),
+  language: (_, n) => chooseScriptLanguage(pickFrom(["en", "ja"], n)),
   draft: (headline) => saveDraft("form", "post", { headline }),
   type: (text) => keepForm("form", form(text), () => {}),
   discard: () => settleForm("form"),
@@ -75,7 +101,15 @@ const step = fc.record({
   edit: editOf(Object.keys(EDITS)),
   alongside: fc.array(editOf(overlapping), { maxLength: 3 }),
   failing: fc.option(
-    fc.constantFrom(/COMMIT/, /BEGIN/, /INSERT/, /DELETE/, /pets/, /Ticks/),
+    fc.constantFrom(
+      /COMMIT/,
+      /BEGIN/,
+      /INSERT/,
+      /DELETE/,
+      /pets/,
+      /Ticks/,
+      /offices/,
+    ),
     { freq: 2 },
   ),
   restarts: fc.boolean(),

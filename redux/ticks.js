@@ -1,14 +1,21 @@
 import { createSelector, createSlice, isAnyOf, nanoid } from "@reduxjs/toolkit";
 import { putChecklistTick, putTaskTick } from "../database/write";
-import { currentInstant } from "../device/clock";
-import { everythingDeleted, recordsDeleted, storageOpened } from "./events";
+import { currentTime } from "../device/clock";
+import { tickAt } from "../helpers/tasks";
+import {
+  everythingDeleted,
+  recordsDeleted,
+  searchRestarted,
+  searchResumed,
+  storageOpened,
+} from "./events";
 import { selectCaseId } from "./search";
 
 /**
  * Ticks by id. One shows at once, as `pending` over `saved`, so a failed write
  * falls back to what the database holds however the taps overlapped.
  */
-function createTicks({ name, markDone, put }) {
+function createTicks({ name, markDone, put, clearedBy }) {
   const { reducer, actions } = createSlice({
     name,
     initialState: { saved: {}, pending: {} },
@@ -28,7 +35,7 @@ function createTicks({ name, markDone, put }) {
         .addCase(storageOpened, (state, { payload }) => {
           state.saved = payload[name];
         })
-        .addMatcher(isAnyOf(recordsDeleted, everythingDeleted), (state) => {
+        .addMatcher(isAnyOf(...clearedBy), (state) => {
           state.saved = {};
         }),
   });
@@ -58,17 +65,28 @@ function createTicks({ name, markDone, put }) {
       }
     };
 
-  return { reducer, selectMarks, set };
+  /** Sets a tick inside a `commit`, and resolves to the action for it. */
+  async function write(db, state, { id, isDone }) {
+    const mark = isDone ? markDone() : null;
+    await put(db, selectCaseId(state), id, mark);
+    return actions.settled({ id, mark, token: null, isSaved: true });
+  }
+
+  return { reducer, selectMarks, set, write };
 }
+
+const ERASURES = [recordsDeleted, everythingDeleted, searchRestarted];
 
 export const taskTicks = createTicks({
   name: "taskTicks",
-  markDone: currentInstant,
+  markDone: () => tickAt(currentTime()),
+  clearedBy: ERASURES,
   put: putTaskTick,
 });
 
 export const checklistTicks = createTicks({
   name: "checklistTicks",
   markDone: () => true,
+  clearedBy: [...ERASURES, searchResumed],
   put: putChecklistTick,
 });

@@ -3,6 +3,7 @@
 // `{ screen, params, values }`, and is no record until it is saved.
 import { createSlice } from "@reduxjs/toolkit";
 import { putUnsavedForm, removeUnsavedForm } from "../database/write";
+import { commit } from "./commit";
 import { storageOpened } from "./events";
 
 const WRITE_DELAY_MS = 300;
@@ -54,28 +55,32 @@ export const flushForms =
       }),
     );
 
-/** Clears forms in the same transaction as `change`, which replaces them. */
+/** Clears forms in the same `commit` as `change`, which replaces them. */
 export const settleForms =
   (formKeys, change) =>
-  async (dispatch, getState, { database, pendingForms }) => {
+  async (dispatch, getState, { pendingForms }) => {
     const before = selectUnsavedForms(getState());
     const cancelled = [...pendingForms].filter(([k]) => formKeys.includes(k));
     formKeys.forEach((formKey) => cancelPending(pendingForms, formKey));
     // A form typed in again meanwhile has a newer write on its way.
     const isUntouched = (formKey) =>
       selectUnsavedForms(getState())[formKey] === before[formKey];
+    const settleUntouched = () =>
+      dispatch(actions.settled(formKeys.filter(isUntouched)));
     try {
-      await database.write(async (db) => {
-        await change?.(db);
-        for (const formKey of formKeys) await removeUnsavedForm(db, formKey);
-      });
+      await dispatch(
+        commit(async (db, state) => {
+          const changes = (await change?.(db, state)) ?? [];
+          for (const formKey of formKeys) await removeUnsavedForm(db, formKey);
+          return [settleUntouched, ...changes];
+        }),
+      );
     } catch (error) {
       for (const [formKey, { form, onFailure }] of cancelled) {
         if (isUntouched(formKey)) dispatch(keepForm(formKey, form, onFailure));
       }
       throw error;
     }
-    dispatch(actions.settled(formKeys.filter(isUntouched)));
   };
 
 export const settleForm = (formKey, change) => settleForms([formKey], change);

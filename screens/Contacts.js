@@ -1,77 +1,79 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
+import { Badge } from "../components/Badge";
 import { IconButton } from "../components/Button";
 import { StatusCard } from "../components/Card";
-import { DueBadge } from "../components/DueBadge";
 import { IconLine } from "../components/IconLine";
 import { Page } from "../components/Page";
 import { Heading, Text } from "../components/Text";
 import { Touch } from "../components/Touch";
-import notices from "../content/notices.json";
 import officeKinds from "../content/offices.json";
-import { formatDay } from "../helpers/days";
-import {
-  countOf,
-  formatContacted,
-  formatDaysAgo,
-  formatDueCount,
-  joinParts,
-} from "../helpers/wording";
-import {
-  OFFICE_TYPES,
-  selectContactedCount,
-  selectKind,
-} from "../redux/contacts";
+import { OFFICE_TYPES } from "../helpers/callLog";
+import { daysSince } from "../helpers/days";
+import { t } from "../helpers/language";
+import { kindTitle, waitingLine } from "../helpers/logWording";
+import { formatDay, formatDaysAgo, joinParts } from "../helpers/wording";
+import { selectToday } from "../redux/clock";
+import { selectContactedCount } from "../redux/contacts";
+import { selectKind } from "../redux/followUp";
 import { GAP } from "../theme/metrics";
-import { useOpenWithCase } from "./useOpenWithCase";
+import { CopyLogButton } from "./shared/CopyLogButton";
+import { useOpenWithCase } from "./shared/useOpenWithCase";
 
-function KindRow({ officeType }) {
+const KindRow = memo(function KindRow({ officeType }) {
   const navigation = useNavigation();
   const openWithCase = useOpenWithCase();
-  const { callCount, latestDay, daysAgo, dueCount } = useSelector((state) =>
-    selectKind(state, officeType),
-  );
-  const { title, icon } = officeKinds[officeType];
-  const count = callCount ? countOf(callCount, "record") : "Not contacted yet";
+  const today = useSelector(selectToday);
+  const kind = useSelector((state) => selectKind(state, officeType));
+  const { callCount: count, latestDay } = kind;
+  const title = kindTitle(officeType);
+  const records = t(count ? "contacts.records" : "contacts.none", { count });
   const latest =
-    latestDay && joinParts([formatDaysAgo(daysAgo), formatDay(latestDay)]);
+    latestDay &&
+    joinParts([
+      formatDaysAgo(daysSince(latestDay, today)),
+      formatDay(latestDay),
+    ]);
+  const waiting = waitingLine(kind);
 
   return (
-    <StatusCard isContacted={callCount > 0} isDue={dueCount > 0}>
+    <StatusCard isContacted={count > 0} isWaiting={waiting !== ""}>
       <Touch
-        aria-label={joinParts([title, count, latest, formatDueCount(dueCount)])}
-        onPress={() => navigation.navigate("OfficeKind", { officeType })}
+        aria-label={joinParts([title, records, latest, waiting])}
+        onPress={() => navigation.navigate("KindList", { officeType })}
         style={styles.words}
       >
-        <Text kind="title">{title}</Text>
-        <IconLine icon={icon}>{count}</IconLine>
+        <Text variant="title">{title}</Text>
+        <IconLine icon={officeKinds[officeType].icon}>{records}</IconLine>
         {latest && <IconLine icon="event">{latest}</IconLine>}
-        <DueBadge count={dueCount} />
+        <Badge label={waiting} />
       </Touch>
       <IconButton
         look="tonal"
         icon="add"
-        label={`Add contact, ${title}`}
+        label={t("contacts.add", { kind: title })}
         onPress={() => openWithCase("ContactEditor", { officeType })}
         style={styles.add}
       />
     </StatusCard>
   );
-}
+});
 
 export function Contacts() {
   const count = useSelector(selectContactedCount);
   return (
-    <Page title="Contacts" hasBack={false}>
-      <Heading>{formatContacted(count)}</Heading>
+    <Page title={t("tabs.ContactsTab")} hasBack={false}>
+      <Heading>{t("contacts.contacted", { count })}</Heading>
       <IconLine icon="info" ink="primary">
-        Report to each one. They may not share reports, or ring you back.
+        {t("contacts.reportToEach")}
       </IconLine>
       {OFFICE_TYPES.map((officeType) => (
         <KindRow key={officeType} officeType={officeType} />
       ))}
-      <IconLine icon="phone-callback">{notices.followUp}</IconLine>
+      <CopyLogButton />
+      <IconLine icon="phone-callback">{t("notices.followUp")}</IconLine>
     </Page>
   );
 }

@@ -1,7 +1,8 @@
 import { Button } from "../components/Button";
 import { ChoiceField } from "../components/ChoiceField";
 import { Detail } from "../components/Text";
-import choices from "../content/choices.json";
+import { labelsOf, t } from "../helpers/language";
+import { SIZES } from "../helpers/petForm";
 import { FormPage } from "./forms/FormPage";
 import {
   MissingSinceField,
@@ -13,52 +14,44 @@ import { usePetForm } from "./forms/usePetForm";
 export function PetProfile() {
   const { form, save } = usePetForm();
   return (
-    <FormPage title="Pet profile" form={form} onSave={save}>
-      <Detail>These details fill your phone script. Skip any you like.</Detail>
+    <FormPage title={t("pet.title")} form={form} onSave={save}>
+      <Detail>{t("pet.intro")}</Detail>
       <MissingSinceField form={form} />
       <PetTextField
         form={form}
         name="lostPlace"
         icon="place"
-        label="Lost place"
-        placeholder="A park, station or street"
+        placeholder={t("pet.hints.lostPlace")}
       />
       <SpeciesAndNameFields form={form} />
-      <PetTextField form={form} name="breed" icon="category" label="Breed" />
-      <PetTextField
-        form={form}
-        name="coatColour"
-        icon="palette"
-        label="Coat colour"
-      />
+      <PetTextField form={form} name="breed" icon="category" />
+      <PetTextField form={form} name="coatColour" icon="palette" />
       <ChoiceField
         icon="straighten"
-        label="Size"
-        options={choices.size}
+        isOptional
+        label={t("pet.fields.size")}
+        options={labelsOf("size", SIZES)}
         {...form.field("size")}
       />
       <PetTextField
         form={form}
         name="marks"
         icon="star"
-        label="Distinguishing marks"
-        placeholder="Sex, age, ears, tail, patches"
+        placeholder={t("pet.hints.marks")}
       />
       <PetTextField
         form={form}
         name="idInfo"
         icon="memory"
-        label="Collar or microchip"
         autoCorrect={false}
       />
       <PetTextField
         form={form}
         name="ownerContact"
         icon="person"
-        label="Your contact details"
-        placeholder="Who to ring, and the number"
+        placeholder={t("pet.hints.ownerContact")}
       />
-      <Button look="filled" label="Done" onPress={save} />
+      <Button look="filled" label={t("common.done")} onPress={save} />
     </FormPage>
   );
 }

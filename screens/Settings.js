@@ -5,9 +5,10 @@ import { MenuRow } from "../components/MenuRow";
 import { Page } from "../components/Page";
 import { Heading } from "../components/Text";
 import { showToast } from "../components/Toasts";
+import { t } from "../helpers/language";
 import { selectEntitlement } from "../redux/entitlement";
 import { deleteEverything, deleteRecords } from "../redux/erase";
-import { useRestore } from "./useStoreRequest";
+import { useRestore } from "./unlock/useBillingRequest";
 
 // Constant in a phone's release build, which so leaves the section out.
 const TestStore =
@@ -15,65 +16,51 @@ const TestStore =
     ? require("./settings/TestStore").TestStore
     : null;
 
-const STATUS = {
-  none: "You are using the free features.",
-  purchase: "All features are unlocked by your purchase.",
-  legacy: "All features are unlocked because you bought the paid app.",
-};
-
-const DELETES = [
-  {
-    icon: "delete-sweep",
-    label: "Delete records only",
-    text: "Every logged call, and every tick on the tasks and the found checklist, will be gone for good. The missing time, pet profile and drafts stay.",
-    erase: deleteRecords,
-    done: "Records deleted",
-  },
-  {
-    icon: "delete-forever",
-    label: "Delete everything",
-    text: "The search, pet profile, calls, ticks, drafts and poster photo will be gone for good. Only your unlock stays.",
-    erase: deleteEverything,
-    done: "Everything deleted",
-  },
-];
-
-function DeleteRow({ icon, label, text, erase, done }) {
+function DeleteRow({ icon, scope, erase }) {
   const dispatch = useDispatch();
   const confirm = useConfirm();
+  const line = (name) => t(`settings.${scope}.${name}`);
   async function askAndErase() {
-    if (!(await confirm({ title: `${label}?`, text, yes: "Delete" }))) return;
+    const isConfirmed = await confirm({
+      title: line("title"),
+      text: line("text"),
+      yes: t("common.delete"),
+    });
+    if (!isConfirmed) return;
     await dispatch(erase()).then(
-      () => showToast(done),
-      () => showToast("Deleting did not finish. Please try again."),
+      () => showToast(line("done")),
+      () => showToast(t("settings.notDeleted")),
     );
   }
-  return <MenuRow {...{ icon, label }} onPress={askAndErase} />;
+  return <MenuRow icon={icon} label={line("label")} onPress={askAndErase} />;
 }
 
 export function Settings({ navigation }) {
   const { unlocked, source } = useSelector(selectEntitlement);
   const restore = useRestore();
   return (
-    <Page title="Settings" hasBack={false}>
-      <Heading>Your data</Heading>
-      {DELETES.map((item) => (
-        <DeleteRow key={item.label} {...item} />
-      ))}
-      <Heading>This app</Heading>
+    <Page title={t("tabs.SettingsTab")} hasBack={false}>
+      <Heading>{t("settings.yourData")}</Heading>
+      <DeleteRow icon="delete-sweep" scope="records" erase={deleteRecords} />
+      <DeleteRow
+        icon="delete-forever"
+        scope="everything"
+        erase={deleteEverything}
+      />
+      <Heading>{t("settings.thisApp")}</Heading>
       <IconLine icon={unlocked ? "lock-open" : "lock"}>
-        {STATUS[source]}
+        {t(`settings.status.${source}`)}
       </IconLine>
       <MenuRow
         icon="restore"
-        label="Restore purchases"
+        label={t("billing.restore")}
         endIcon={restore.isBusy ? "hourglass-top" : undefined}
         aria-busy={restore.isBusy}
         onPress={restore.run}
       />
       <MenuRow
         icon="info"
-        label="About"
+        label={t("about.title")}
         onPress={() => navigation.navigate("About")}
       />
       {TestStore && <TestStore />}

@@ -4,17 +4,13 @@ import { Choices } from "../components/ChoiceField";
 import { Notices } from "../components/Notices";
 import { Detail } from "../components/Text";
 import { currentTime } from "../device/clock";
+import { labelsOf, t } from "../helpers/language";
 import { MINUTE_MS } from "../helpers/stages";
 import { FormPage } from "./forms/FormPage";
 import { MissingSinceField, SpeciesAndNameFields } from "./forms/PetFields";
 import { usePetForm } from "./forms/usePetForm";
 
-const MINUTES_AGO = {
-  0: "Just now",
-  30: "30 min ago",
-  60: "1 h ago",
-  180: "3 h ago",
-};
+const MINUTES_AGO = [0, 30, 60, 180];
 
 function QuickTimes({ form }) {
   const [picked, setPicked] = useState({});
@@ -28,8 +24,8 @@ function QuickTimes({ form }) {
 
   return (
     <Choices
-      label="How long ago"
-      options={MINUTES_AGO}
+      label={t("setup.howLongAgo")}
+      options={labelsOf("setup.ago", MINUTES_AGO)}
       value={picked[form.values.missingAt]}
       onChange={pick}
       minWidth="40%"
@@ -38,17 +34,18 @@ function QuickTimes({ form }) {
 }
 
 export function Setup() {
-  const { form, save } = usePetForm();
+  const { form, save, isRestarting } = usePetForm();
   return (
-    <FormPage title="Setup" form={form} onSave={save}>
-      <Detail>
-        When did you notice that your pet was missing? A rough time is enough,
-        and the rest can wait.
-      </Detail>
+    <FormPage
+      title={t(isRestarting ? "setup.newTitle" : "setup.title")}
+      form={form}
+      onSave={save}
+    >
+      <Detail>{t(isRestarting ? "setup.newIntro" : "setup.intro")}</Detail>
       <MissingSinceField form={form} footer={<QuickTimes form={form} />} />
       <SpeciesAndNameFields form={form} />
       <Notices />
-      <Button look="filled" label="Continue" onPress={save} />
+      <Button look="filled" label={t("setup.continue")} onPress={save} />
     </FormPage>
   );
 }

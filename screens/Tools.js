@@ -4,45 +4,46 @@ import { MenuRow } from "../components/MenuRow";
 import { Page } from "../components/Page";
 import { Tile } from "../components/Tile";
 import { Wrap } from "../components/Wrap";
+import { t } from "../helpers/language";
 import { selectIsUnlocked } from "../redux/entitlement";
 import { GAP } from "../theme/metrics";
-import { useOpenWithCase } from "./useOpenWithCase";
+import { useOpenWithCase } from "./shared/useOpenWithCase";
 
 export function Tools({ navigation }) {
   const isLocked = !useSelector(selectIsUnlocked);
-  const openTool = useOpenWithCase("ToolsTab");
-  const openEditor = useOpenWithCase();
+  const openWithCase = useOpenWithCase();
   // A locked screen shows Unlock, which needs no case.
   const paid = (screen) => ({
     isLocked,
-    onPress: () => (isLocked ? navigation.navigate(screen) : openTool(screen)),
+    onPress: () =>
+      isLocked ? navigation.navigate(screen) : openWithCase(screen),
   });
 
   return (
-    <Page title="Tools" hasBack={false}>
+    <Page title={t("tabs.ToolsTab")} hasBack={false}>
       <Wrap style={styles.tiles}>
         <Tile
           icon="directions-walk"
-          label="First-steps guide"
+          label={t("tools.guide")}
           onPress={() => navigation.navigate("Guide")}
         />
         <Tile
           icon="record-voice-over"
-          label="Phone script"
-          onPress={() => openTool("PhoneScript")}
+          label={t("tools.script")}
+          onPress={() => openWithCase("PhoneScript")}
         />
-        <Tile icon="forum" label="Post template" {...paid("Post")} />
-        <Tile icon="portrait" label="Poster template" {...paid("Poster")} />
+        <Tile icon="forum" label={t("tools.post")} {...paid("Post")} />
+        <Tile icon="portrait" label={t("tools.poster")} {...paid("Poster")} />
       </Wrap>
       <MenuRow
         icon="checklist"
-        label="Found checklist"
+        label={t("tools.checklist")}
         {...paid("FoundChecklist")}
       />
       <MenuRow
         icon="pets"
-        label="Pet profile"
-        onPress={() => openEditor("PetProfile")}
+        label={t("pet.title")}
+        onPress={() => openWithCase("PetProfile")}
       />
     </Page>
   );

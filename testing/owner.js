@@ -2,8 +2,9 @@
 // both phone presets and, with the other driver mapped in, in Chromium.
 //
 // A driver acts with tap, doubleTap, longPress, type, pick and goOffline; moves
-// time with wait, leave and returnAt; relaunches with restart and kill; and
-// checks with expectText, expectNoText, expectControl, expectValue, namesOf,
+// time with wait, leave and returnAt; relaunches with restart (in a new zone
+// if given) and kill; changes language with setLocale; and checks with
+// expectText, expectNoText, expectControl, expectValue, expectDay, namesOf,
 // clipboard and storedBytes. Controls are found by role and accessible name.
 import { openApp } from "./phone/openApp";
 
@@ -52,13 +53,24 @@ export async function openNewCall(app, kind) {
   await app.tap(`Add contact, ${kind}`);
 }
 
-/** Logs a call from the Contacts tab. Other keys are field labels. */
-export async function logCall(app, kind, { date, outcome, ...texts } = {}) {
+/** Logs a call from the Contacts tab. `dates` and other keys are by label. */
+export async function logCall(
+  app,
+  kind,
+  { date, outcome, dates = {}, ...texts } = {},
+) {
   await openNewCall(app, kind);
   if (date) await app.pick("Contact date", date);
   await fillIn(app, texts);
   if (outcome) await app.tap(outcome, "radio");
+  for (const [label, day] of Object.entries(dates)) await app.pick(label, day);
   await app.tap("Save");
+}
+
+/** Puts the phone away, and takes it out at a time in Tokyo. */
+export async function comeBack(app, local) {
+  await app.leave();
+  await app.returnAt(`${local}+09:00`);
 }
 
 export async function saveProfile(app, texts) {

@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 export const PAGE_PADDING = 20;
 export const GAP = 12;
 export const RADIUS = 10;
@@ -12,3 +14,7 @@ export const TYPE = {
   detail: { fontSize: 14, lineHeight: 20 },
   caption: { fontSize: 12, lineHeight: 16 },
 };
+
+// On an iPhone set to another language, kanji would take their Chinese forms.
+// Android has no font that an app can name for this.
+export const SCRIPT_FONTS = { ja: Platform.select({ ios: "Hiragino Sans" }) };

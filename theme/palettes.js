@@ -1,5 +1,5 @@
 // Material 3 colour roles, and a few of our own such as `brand` and `tabBar`.
-const shared = { brand: "#E8243C", onBrand: "#FFFFFF" };
+const shared = { brand: "#E8243C", onBrand: "#FFFFFF", backdrop: "#00000080" };
 
 export const lightPalette = {
   ...shared,
@@ -21,6 +21,8 @@ export const lightPalette = {
   outlineVariant: "#D8C2BF",
   inverseSurface: "#2E3132",
   inverseOnSurface: "#EFF1F1",
+  contacted: "#5F7A6B",
+  waiting: "#D99A2B",
   tabBar: "#F6EBEB",
   dialog: "#F4E4E5",
 };
@@ -45,6 +47,8 @@ export const darkPalette = {
   outlineVariant: "#524342",
   inverseSurface: "#E0E3E3",
   inverseOnSurface: "#191C1D",
+  contacted: "#8FAE9C",
+  waiting: "#E1B35C",
   tabBar: "#2B2828",
   dialog: "#322D2D",
 };

@@ -1,11 +1,11 @@
-import { DarkTheme, DefaultTheme } from "@react-navigation/native";
-import { createContext, use } from "react";
+import { DefaultTheme, useTheme } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { darkPalette, lightPalette } from "./palettes";
 
-// React Navigation's theme, carrying the whole palette.
-const createTheme = (base, palette) => ({
-  ...base,
+// One object serves React Navigation, Paper and the app's own components.
+const createTheme = (dark, palette) => ({
+  dark,
+  fonts: DefaultTheme.fonts,
   colors: {
     ...palette,
     card: palette.background,
@@ -15,20 +15,16 @@ const createTheme = (base, palette) => ({
   },
 });
 
-export const lightTheme = createTheme(DefaultTheme, lightPalette);
-export const darkTheme = createTheme(DarkTheme, darkPalette);
-
-export const ThemeContext = createContext(lightTheme);
-
-export const useTheme = () => use(ThemeContext);
+export const lightTheme = createTheme(false, lightPalette);
+export const darkTheme = createTheme(true, darkPalette);
 
 /** A hook for styles made from the palette. Each sheet is built only once. */
-export function themedStyles(describe) {
+export function themedStyles(stylesFrom) {
   const sheets = new Map();
   return function useStyles() {
     const { colors } = useTheme();
     if (!sheets.has(colors)) {
-      sheets.set(colors, StyleSheet.create(describe(colors)));
+      sheets.set(colors, StyleSheet.create(stylesFrom(colors)));
     }
     return sheets.get(colors);
   };

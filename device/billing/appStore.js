@@ -12,5 +12,11 @@ export const appStore = {
   },
 
   sync: (bridge) => bridge.sync(),
-  originalPurchase: (bridge) => bridge.getOriginalPurchase(),
+  // Refreshing a failing receipt asks the owner to sign in, so it needs a tap.
+  originalPurchase: (bridge, isFromTap) =>
+    bridge
+      .getOriginalPurchase()
+      .catch((error) =>
+        isFromTap ? bridge.refreshOriginalPurchase() : Promise.reject(error),
+      ),
 };

@@ -40,13 +40,15 @@ export function createStoreBilling(bridge, platform) {
     return isUnsure ? unavailable() : owned;
   }
 
-  const getOriginalPurchase = async () => store.originalPurchase(bridge);
+  const getOriginalPurchase = async ({ isFromTap = false } = {}) =>
+    store.originalPurchase(bridge, isFromTap);
 
   return {
     getProduct: () => getProduct().catch(unavailable),
     buy: () => buy().catch(unavailable),
     restore: (options) => restore(options).catch(unavailable),
-    getOriginalPurchase: () => getOriginalPurchase().catch(unavailable),
+    getOriginalPurchase: (options) =>
+      getOriginalPurchase(options).catch(unavailable),
     onPurchase(listener) {
       const subscription = bridge?.addListener(
         "onPurchasesUpdated",

@@ -2,7 +2,7 @@ import { Stack } from "../Stack";
 
 const screens = {
   Contacts: () => require("../../screens/Contacts").Contacts,
-  OfficeKind: () => require("../../screens/OfficeKind").OfficeKind,
+  KindList: () => require("../../screens/KindList").KindList,
 };
 
 export const ContactsTab = () => <Stack screens={screens} />;

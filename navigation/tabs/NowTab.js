@@ -2,7 +2,7 @@ import { Stack } from "../Stack";
 
 const screens = {
   Now: () => require("../../screens/Now").Now,
-  OfficeKind: () => require("../../screens/OfficeKind").OfficeKind,
+  KindList: () => require("../../screens/KindList").KindList,
   FoundChecklist: () =>
     require("../../screens/tools/FoundChecklist").FoundChecklist,
 };

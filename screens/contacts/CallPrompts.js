@@ -1,27 +1,81 @@
-import { memo } from "react";
-import { Fold } from "../../components/Fold";
+import { memo, useState } from "react";
+import { StyleSheet } from "react-native";
+import { Card } from "../../components/Card";
+import { Chip } from "../../components/Chip";
 import { IconLine } from "../../components/IconLine";
-import { Script } from "../tools/Script";
+import { Wrap } from "../../components/Wrap";
+import officeKinds from "../../content/offices.json";
+import { t } from "../../helpers/language";
+import { ReadAloud } from "../shared/ReadAloud";
+import {
+  ScriptLanguageChoice,
+  useScriptLanguage,
+} from "../shared/ScriptLanguage";
+import { KindGuide } from "./KindGuide";
+import { EarlierCalls, LastNotes } from "./SaidBefore";
 
-/** What to say and what to ask, on the screen where the answers are typed. */
-export const CallPrompts = memo(function Prompts({ kind }) {
+function Questions({ officeType }) {
+  const { language, words } = useScriptLanguage();
+  return officeKinds[officeType].questions.map((id) => (
+    <IconLine
+      key={id}
+      icon="arrow-right"
+      variant="body"
+      ink="onSurface"
+      language={language}
+    >
+      {words(`questions.${id}`)}
+    </IconLine>
+  ));
+}
+
+/** What to say and ask, and what was said, beside where the answers go. */
+export const CallPrompts = memo(function CallPrompts({
+  officeType,
+  office,
+  callId,
+  needsNumber,
+}) {
+  const [opened, setOpened] = useState({});
+  const calls = office?.calls.filter(({ id }) => id !== callId) ?? [];
+  const panels = {
+    ...(needsNumber &&
+      calls.length === 0 && {
+        find: () => <KindGuide officeType={officeType} />,
+      }),
+    script: () => <ReadAloud />,
+    ask: () => <Questions officeType={officeType} />,
+    ...(calls.length > 0 && {
+      earlier: () => <EarlierCalls {...{ office, calls }} />,
+    }),
+  };
+  const names = Object.keys(panels);
+
   return (
     <>
-      <Fold icon="record-voice-over" label="Phone script">
-        <Script />
-      </Fold>
-      <Fold icon="help" label="Ask them">
-        {kind.questions.map((question) => (
-          <IconLine
-            key={question}
-            icon="arrow-right"
-            kind="body"
-            ink="onSurface"
-          >
-            {question}
-          </IconLine>
+      <LastNotes {...{ office, calls }} />
+      <Wrap>
+        {names.map((name) => (
+          <Chip
+            key={name}
+            label={t(`editor.panels.${name}`)}
+            icon={opened[name] ? "expand-less" : "expand-more"}
+            aria-expanded={Boolean(opened[name])}
+            onPress={() => setOpened({ ...opened, [name]: !opened[name] })}
+            style={styles.opener}
+          />
         ))}
-      </Fold>
+      </Wrap>
+      {(opened.script || opened.ask) && <ScriptLanguageChoice />}
+      {names
+        .filter((name) => opened[name])
+        .map((name) => (
+          <Card key={name}>{panels[name]()}</Card>
+        ))}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  opener: { flexGrow: 1, borderWidth: 0, paddingHorizontal: 6, gap: 0 },
 });

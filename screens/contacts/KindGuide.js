@@ -1,14 +1,17 @@
 import { IconLine } from "../../components/IconLine";
+import officeKinds from "../../content/offices.json";
+import { t } from "../../helpers/language";
 
 /** What a kind of office is, how to find it and when it answers. */
-export function KindGuide({ kind }) {
+export function KindGuide({ officeType }) {
+  const line = (name) => t(`kinds.${officeType}.${name}`);
   return (
     <>
-      <IconLine icon={kind.icon}>{kind.about}</IconLine>
+      <IconLine icon={officeKinds[officeType].icon}>{line("about")}</IconLine>
       <IconLine icon="search" selectable>
-        {`Search for ${kind.searchFor}.`}
+        {line("search")}
       </IconLine>
-      <IconLine icon="schedule">{kind.hours}</IconLine>
+      <IconLine icon="schedule">{line("hours")}</IconLine>
     </>
   );
 }

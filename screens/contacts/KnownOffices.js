@@ -1,43 +1,32 @@
 import { useState } from "react";
-import { useStore } from "react-redux";
 import { Chip } from "../../components/Chip";
 import { Wrap } from "../../components/Wrap";
-import { carriedOver } from "../../helpers/contactForm";
-import { isIdentified, officeTitle } from "../../helpers/offices";
-import { selectKind } from "../../redux/contacts";
+import { pickOffice } from "../../helpers/contactForm";
+import { t } from "../../helpers/language";
+import { officeTitle } from "../../helpers/logWording";
 
 const FIRST_SHOWN = 4;
 
-/** Offices rung before, each filling in a new call with one tap. */
-export function KnownOffices({ officeType, form }) {
-  const store = useStore();
-  const [offices] = useState(() =>
-    selectKind(store.getState(), officeType).offices.filter(isIdentified),
-  );
+/** Offices in the log, each filling in a new call with one tap. */
+export function KnownOffices({ form, offices, office: meant }) {
   const [limit, setLimit] = useState(FIRST_SHOWN);
-  const { officeName, phone, referenceNo } = form.values;
   if (offices.length === 0) return null;
-
-  function pick(office) {
-    // A reference that the owner typed is kept; another office's is replaced.
-    const isTyped =
-      referenceNo && !offices.some((each) => each.referenceNo === referenceNo);
-    form.change({ ...carriedOver(office), ...(isTyped && { referenceNo }) });
-  }
-
   return (
     <Wrap>
       {offices.slice(0, limit).map((office) => (
         <Chip
-          key={office.key}
+          key={office.id}
           label={officeTitle(office)}
-          accessibilityHint="Fills in this office"
-          isSelected={office.name === officeName && office.phone === phone}
-          onPress={() => pick(office)}
+          accessibilityHint={t("editor.fillsOffice")}
+          isSelected={office === meant}
+          onPress={() => form.change(pickOffice(office, form.values, offices))}
         />
       ))}
       {offices.length > limit && (
-        <Chip label="More offices" onPress={() => setLimit(limit * 4)} />
+        <Chip
+          label={t("editor.moreOffices")}
+          onPress={() => setLimit(limit * 4)}
+        />
       )}
     </Wrap>
   );

@@ -1,59 +1,51 @@
-import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../components/Button";
-import { DueBadge } from "../../components/DueBadge";
+import { useSelector } from "react-redux";
+import { Badge } from "../../components/Badge";
 import { Detail, Heading } from "../../components/Text";
 import { Wrap } from "../../components/Wrap";
-import { carriedOver } from "../../helpers/contactForm";
-import { formatDay } from "../../helpers/days";
-import { officeTitle } from "../../helpers/offices";
+import { t } from "../../helpers/language";
+import { followUpLine, officeTitle } from "../../helpers/logWording";
 import { joinParts } from "../../helpers/wording";
+import { selectToday } from "../../redux/clock";
+import { OfficeCallButton } from "../shared/OfficeCallButton";
+import { PlanCard } from "./CallCard";
 
-export function OfficeHeading({ office }) {
-  const navigation = useNavigation();
-  const { officeType } = office.calls[0];
+export const OfficeHeading = memo(function OfficeHeading({ office }) {
+  const { name, phone, calls, isDue } = office;
   const title = officeTitle(office);
-  const details = joinParts(
-    [
-      office.name && office.phone,
-      office.dueDay && !office.isDue && `Next call ${formatDay(office.dueDay)}`,
-    ],
-    " · ",
-  );
-
-  // Call goes through the editor too, so that no call goes unlogged.
-  const logCall = (dialsAtOnce) =>
-    navigation.navigate("ContactEditor", {
-      officeType,
-      carried: carriedOver(office),
-      dialsAtOnce,
-    });
+  const followUp = followUpLine(office, useSelector(selectToday));
+  const details = joinParts([name && phone, !isDue && followUp], " · ");
+  const logLabel = t(calls.length > 0 ? "office.logAnother" : "office.log");
 
   return (
     <View style={styles.office}>
       <Heading>{title}</Heading>
       {Boolean(details) && <Detail>{details}</Detail>}
-      <DueBadge count={office.isDue ? 1 : 0} />
+      <Badge label={isDue && followUp} />
       <Wrap style={styles.actions}>
-        <Button
-          icon="call"
-          label="Call"
+        {Boolean(phone) && (
+          <OfficeCallButton
+            office={office}
+            look={isDue ? "filled" : "outlined"}
+          />
+        )}
+        <OfficeCallButton
+          office={office}
+          dials={false}
+          look={phone ? "plain" : "outlined"}
+          icon={null}
+          label={logLabel}
+          aria-label={logLabel}
           accessibilityHint={title}
-          disabled={!office.phone}
-          onPress={() => logCall(true)}
-        />
-        <Button
-          look="outlined"
-          label="Log another call"
-          accessibilityHint={title}
-          onPress={() => logCall(false)}
         />
       </Wrap>
+      {calls.length === 0 && <PlanCard office={office} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   office: { gap: 4, paddingTop: 8 },
-  actions: { paddingTop: 4 },
+  actions: { paddingVertical: 4 },
 });

@@ -1,79 +1,79 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef, useState } from "react";
-import { Keyboard } from "react-native";
-import { shallowEqual, useDispatch, useStore } from "react-redux";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useDispatch, useStore } from "react-redux";
 import { useConfirm } from "../../components/Confirm";
 import { showWriteFailure } from "../../components/Toasts";
-import { describeWriteFailure } from "../../helpers/faults";
+import { writeFailureMessage } from "../../helpers/faults";
+import { changesFrom } from "../../helpers/forms";
+import { t } from "../../helpers/language";
+import { isOversized } from "../../helpers/text";
 import {
   flushForms,
   keepForm,
   selectUnsavedForms,
   settleForm,
 } from "../../redux/unsavedForms";
-
-const DISCARD_QUESTION = {
-  title: "Discard your changes?",
-  text: "What you entered here has not been saved.",
-  yes: "Discard",
-  no: "Keep editing",
-};
-
-const without = (object, isDropped) =>
-  Object.fromEntries(Object.entries(object).filter((e) => !isDropped(...e)));
+import { useFormErrors } from "./useFormErrors";
 
 /**
  * A form that loses nothing: it is copied to the database as it changes, asks
  * before Back discards it, and stays open when a write fails.
  *
- * `screen` and `params` are the route that reopens it. `readSaved(state)` gives
- * its starting values, and `check(values, saved)` its `{ clean, errors }`.
+ * `route` is from `useFormRoute`; its `typed` param starts the form changed.
+ * `readSaved(state, values)` gives what is stored, and `check(values, saved)`
+ * its `{ clean, errors }`. A change to an `incidental` value is not an edit.
  */
-export function useForm({ screen, params, readSaved, check, discardQuestion }) {
+export function useForm({
+  route: { screen, params, formKey },
+  readSaved,
+  check,
+  incidental,
+  discardQuestion,
+}) {
   const dispatch = useDispatch();
   const store = useStore();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const formKey = JSON.stringify([screen, params]);
   const keptCopy = () => selectUnsavedForms(store.getState())[formKey];
 
-  const [saved, setSaved] = useState(() => readSaved(store.getState()));
-  const [values, setValues] = useState(() => keptCopy()?.values ?? saved);
-  const [errors, setErrors] = useState({});
+  const [shown, setShown] = useState(() => {
+    const typed = { ...params.typed, ...keptCopy()?.values };
+    const saved = readSaved(store.getState(), typed);
+    return { saved, values: { ...saved, ...typed } };
+  });
+  const { errors, showErrors, showOversized, clearErrors } = useFormErrors(
+    keptCopy()?.refused,
+  );
   const [failure, setFailure] = useState(null);
   const [isWriting, setWriting] = useState(false);
-  // Handlers read this, as two taps can arrive before the next render.
-  const live = useRef({ phase: "editing", values, saved });
+  // Handlers read these, as two taps can arrive before the next render.
+  const live = useRef(shown);
+  const phase = useRef("editing");
 
-  const showFailure = (error) => setFailure(describeWriteFailure(error));
+  const showFailure = (error) => setFailure(writeFailureMessage(error));
+  const isEdited = ({ saved, values }) =>
+    Object.keys(changesFrom(saved, values)).some((name) => name !== incidental);
 
   function updateKeptCopy() {
-    const { phase, values: typed, saved: stored } = live.current;
-    if (phase !== "editing") return;
-    if (!shallowEqual(typed, stored)) {
-      const form = { screen, params, values: typed };
+    if (phase.current === "closed") return;
+    if (isEdited(live.current)) {
+      const form = { screen, params, values: live.current.values };
       dispatch(keepForm(formKey, form, showFailure));
     } else if (keptCopy()) {
       dispatch(settleForm(formKey)).catch(showFailure);
     }
   }
+  const updateOnOpening = useEffectEvent(updateKeptCopy);
+  useEffect(() => updateOnOpening(), []);
 
-  /** Sets some values. One set to `undefined` is removed. */
   function change(patch) {
-    const merged = { ...live.current.values, ...patch };
-    live.current.values = without(merged, (_, value) => value === undefined);
-    setValues(live.current.values);
-    setErrors((shown) => without(shown, (name) => name in patch));
+    const refused = Object.keys(patch).filter((n) => isOversized(patch[n]));
+    if (refused.length > 0) return showOversized(refused);
+    const { saved, values } = live.current;
+    live.current = { saved, values: { ...values, ...patch } };
+    setShown(live.current);
+    clearErrors(patch);
     updateKeptCopy();
-  }
-
-  function showErrors(found) {
-    const entries = Object.entries(found).map(([name, error], index) => [
-      name,
-      { ...error, isFirst: index === 0 },
-    ]);
-    setErrors(Object.fromEntries(entries));
-    if (entries.length > 0) Keyboard.dismiss();
   }
 
   /** The cleaned values, or null once the errors are on show. */
@@ -85,34 +85,33 @@ export function useForm({ screen, params, readSaved, check, discardQuestion }) {
 
   /**
    * Runs the thunk from `write(formKey)` once, however often it is tapped, then
-   * calls `leave` if given. Resolves to whether it was written.
+   * calls `leave` if given. Whatever was typed meanwhile keeps the form open.
+   * Resolves to whether it was written.
    */
   async function commit(write, leave) {
-    if (live.current.phase !== "editing") return false;
+    if (phase.current !== "editing") return false;
     const written = live.current.values;
-    live.current.phase = "writing";
+    phase.current = "writing";
     setWriting(true);
     setFailure(null);
-
-    let isWritten = true;
-    try {
-      await dispatch(write(formKey));
-    } catch (error) {
-      isWritten = false;
-      showFailure(error);
-    }
-    if (isWritten && leave) {
-      live.current.phase = "closed";
-      if (navigation.isFocused()) leave();
-      return true;
-    }
+    const isWritten = await dispatch(write(formKey)).then(
+      () => true,
+      (error) => showFailure(error) ?? false,
+    );
     if (isWritten) {
-      live.current.saved = written;
-      setSaved(written);
+      const saved = readSaved(store.getState(), written);
+      const typedSince = changesFrom(written, live.current.values);
+      live.current = { saved, values: { ...saved, ...typedSince } };
     }
-    live.current.phase = "editing";
-    setWriting(false);
     updateKeptCopy();
+    if (isWritten && leave && !isEdited(live.current)) {
+      phase.current = "closed";
+      if (navigation.isFocused()) leave();
+    } else {
+      phase.current = "editing";
+      setShown(live.current);
+      setWriting(false);
+    }
     return isWritten;
   }
 
@@ -122,19 +121,26 @@ export function useForm({ screen, params, readSaved, check, discardQuestion }) {
     return clean !== null && commit((key) => write(key, clean), leave);
   }
 
-  usePreventRemove(!shallowEqual(values, saved), async ({ data }) => {
-    if (live.current.phase === "editing") {
-      const question = discardQuestion?.(live.current.values);
-      if (!(await confirm({ ...DISCARD_QUESTION, ...question }))) return;
-      live.current.phase = "closed";
+  usePreventRemove(isEdited(shown), async ({ data }) => {
+    if (phase.current === "editing") {
+      const isDiscarded = await confirm({
+        title: t("form.discard.title"),
+        text: t("form.discard.text"),
+        yes: t("common.discard"),
+        cancel: t("form.keepEditing"),
+        ...discardQuestion?.(live.current.values),
+      });
+      if (!isDiscarded) return;
+      phase.current = "closed";
       // A full disk must not trap the owner on this screen.
       await dispatch(settleForm(formKey)).catch(showWriteFailure);
     }
-    if (live.current.phase === "closed") navigation.dispatch(data.action);
+    if (phase.current === "closed") navigation.dispatch(data.action);
   });
 
   return {
-    values,
+    ...shown,
+    isEdited: isEdited(shown),
     failure,
     isWriting,
     change,
@@ -145,7 +151,7 @@ export function useForm({ screen, params, readSaved, check, discardQuestion }) {
     /** Stores the copy at once, before another app takes over. */
     flush: () => dispatch(flushForms()),
     field: (name) => ({
-      value: values[name],
+      value: shown.values[name],
       error: errors[name],
       onChange: (value) => change({ [name]: value }),
       onOffer: change,

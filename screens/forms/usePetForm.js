@@ -1,31 +1,54 @@
 import { useNavigation } from "@react-navigation/native";
+import { useStore } from "react-redux";
 import { currentInstant, currentTime } from "../../device/clock";
 import { checkPetForm } from "../../helpers/petForm";
-import { saveSearch, selectMissingAt, selectPet } from "../../redux/search";
+import { startNewSearch } from "../../redux/erase";
+import {
+  saveSearch,
+  selectFoundAt,
+  selectIsFound,
+  selectMissingAt,
+  selectPet,
+} from "../../redux/search";
+import { leaveSetupFor } from "../shared/useOpenWithCase";
 import { useForm } from "./useForm";
-import { useOpeningRoute } from "./useOpeningRoute";
+import { useFormRoute } from "./useFormRoute";
 
 /** Setup and the Pet profile show different fields of this one form. */
 export function usePetForm() {
   const navigation = useNavigation();
-  const { name: screen, params } = useOpeningRoute();
+  const store = useStore();
+  const route = useFormRoute();
+  const { next, isNewSearch } = route.params;
+  const isRestarting = (state = store.getState()) =>
+    Boolean(isNewSearch) && selectIsFound(state);
 
   const form = useForm({
-    screen,
-    params,
+    route,
     readSaved: (state) => ({
       ...selectPet(state),
       missingAt: selectMissingAt(state) ?? currentInstant(),
+      ...(isRestarting(state) && {
+        missingAt: currentInstant(),
+        lostPlace: "",
+      }),
     }),
     check: (values, saved) =>
-      checkPetForm(values, currentTime(), saved.missingAt),
+      checkPetForm(values, {
+        now: currentTime(),
+        savedMissingAt: saved.missingAt,
+        foundAt: !isRestarting() && selectFoundAt(store.getState()),
+      }),
   });
 
-  // popTo replaces this screen when the next one is not beneath it.
   const leave = () =>
-    params?.next
-      ? navigation.popTo(params.next.name, params.next.params)
-      : navigation.goBack();
+    next ? leaveSetupFor(navigation, next) : navigation.goBack();
 
-  return { form, save: () => form.save(saveSearch, leave) };
+  // A new search closes every screen by itself, this one included.
+  const save = () =>
+    isRestarting()
+      ? form.save((_, clean) => startNewSearch(clean))
+      : form.save(saveSearch, leave);
+
+  return { form, save, isRestarting: isRestarting() };
 }

@@ -2,41 +2,52 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { StatusCard } from "../../components/Card";
-import { DueBadge } from "../../components/DueBadge";
 import { Icon } from "../../components/Icon";
-import { Text } from "../../components/Text";
+import { Detail, Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
-import {
-  formatContacted,
-  formatDueCount,
-  joinParts,
-} from "../../helpers/wording";
-import { selectContactedCount, selectDueCount } from "../../redux/contacts";
+import { t } from "../../helpers/language";
+import { waitingLine } from "../../helpers/logWording";
+import { joinParts } from "../../helpers/wording";
+import { selectContactedCount } from "../../redux/contacts";
+import { selectWaiting } from "../../redux/followUp";
 import { GAP } from "../../theme/metrics";
 
-export function ContactedCard() {
+export function ContactedCard({ children }) {
   const navigation = useNavigation();
   const count = useSelector(selectContactedCount);
-  const dueCount = useSelector(selectDueCount);
-  const title = formatContacted(count);
+  const waiting = waitingLine(useSelector(selectWaiting));
+  const title = t("contacts.contacted", { count });
   return (
-    <StatusCard isContacted={count > 0} isDue={dueCount > 0}>
-      <Touch
-        aria-label={joinParts([title, formatDueCount(dueCount)])}
-        onPress={() => navigation.navigate("ContactsTab")}
-        style={styles.row}
-      >
-        <View style={styles.words}>
-          <Text kind="title">{title}</Text>
-          <DueBadge count={dueCount} />
-        </View>
-        <Icon name="chevron-right" />
-      </Touch>
+    <StatusCard isContacted={count > 0} isWaiting={waiting !== ""}>
+      <View style={styles.filling}>
+        <Touch
+          aria-label={joinParts([title, waiting])}
+          onPress={() => navigation.navigate("ContactsTab")}
+          style={styles.row}
+        >
+          <View style={styles.filling}>
+            <Text variant="title">{title}</Text>
+            {waiting !== "" && (
+              <Detail ink="tertiary" style={styles.waiting}>
+                {waiting}
+              </Detail>
+            )}
+          </View>
+          <Icon name="chevron-right" />
+        </Touch>
+        {children}
+      </View>
     </StatusCard>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: "row", alignItems: "center", padding: GAP },
-  words: { flex: 1, gap: 4 },
+  filling: { flex: 1 },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: GAP,
+    paddingVertical: 8,
+  },
+  waiting: { fontWeight: "600" },
 });

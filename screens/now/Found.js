@@ -1,35 +1,40 @@
 import { useNavigation } from "@react-navigation/native";
 import { useDispatch, useSelector } from "react-redux";
 import { Button } from "../../components/Button";
+import { useConfirm } from "../../components/Confirm";
 import { MenuRow } from "../../components/MenuRow";
 import { AfterFoundNotice } from "../../components/Notices";
-import { Text } from "../../components/Text";
 import { showWriteFailure } from "../../components/Toasts";
-import { formatMoment } from "../../helpers/days";
+import { t } from "../../helpers/language";
 import { selectIsUnlocked } from "../../redux/entitlement";
-import { selectFoundAt, setFound } from "../../redux/search";
+import { resumeSearch } from "../../redux/search";
+import { useMissingAgain } from "../shared/useMissingAgain";
 import { ContactedCard } from "./ContactedCard";
-import { Hero, HERO_INK } from "./Hero";
+import { Hero } from "./Hero";
 
 export function Found() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const confirm = useConfirm();
+  const missingAgain = useMissingAgain();
   const isUnlocked = useSelector(selectIsUnlocked);
-  const foundAt = useSelector(selectFoundAt);
+
+  async function resume() {
+    const isConfirmed = await confirm({
+      title: t("found.resume.title"),
+      text: t("found.resume.text"),
+      yes: t("found.resume.yes"),
+    });
+    if (isConfirmed) await dispatch(resumeSearch()).catch(showWriteFailure);
+  }
+
   return (
     <>
-      <Hero
-        title="Found"
-        aside={
-          <Text kind="detail" ink={HERO_INK}>
-            {formatMoment(foundAt)}
-          </Text>
-        }
-      />
+      <Hero />
       <AfterFoundNotice />
       <MenuRow
         icon="checklist"
-        label="Found checklist"
+        label={t("tools.checklist")}
         isLocked={!isUnlocked}
         onPress={() => navigation.navigate("FoundChecklist")}
       />
@@ -37,8 +42,14 @@ export function Found() {
       <Button
         look="outlined"
         icon="undo"
-        label="Still searching"
-        onPress={() => dispatch(setFound(false)).catch(showWriteFailure)}
+        label={t("found.resume.label")}
+        onPress={resume}
+      />
+      <Button
+        look="outlined"
+        icon="search"
+        label={t("found.again.label")}
+        onPress={() => missingAgain()}
       />
     </>
   );

@@ -5,53 +5,75 @@ import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { Wrap } from "../../components/Wrap";
-import { animalWord } from "../../helpers/script";
-import { formatDuration } from "../../helpers/wording";
+import { t } from "../../helpers/language";
+import { minutesToNextStage, stageAt, stageTitle } from "../../helpers/stages";
+import { excerpt } from "../../helpers/text";
+import { formatDuration, formatMoment } from "../../helpers/wording";
 import {
   selectElapsedMinutes,
-  selectIsFound,
+  selectFoundAt,
   selectPet,
 } from "../../redux/search";
 import { GAP } from "../../theme/metrics";
 import { themedStyles } from "../../theme/themes";
+import { useHasRoom } from "./useHasRoom";
 
-export const HERO_INK = "onPrimaryContainer";
+const INK = "onPrimaryContainer";
+const NAME_SHOWN = 14;
 
-/** The pet and the elapsed time. A tap reopens Setup to correct the time. */
-export function Hero({ ref, title, aside }) {
+function asideOf(minutes, foundAt) {
+  if (foundAt) return formatMoment(foundAt);
+  const left = minutesToNextStage(minutes);
+  return left === null
+    ? t("notices.support")
+    : t("now.nextStage", { duration: formatDuration(left) });
+}
+
+/** The pet, the elapsed time and the stage. A tap corrects the time. */
+export function Hero() {
   const styles = useStyles();
   const navigation = useNavigation();
+  const hasRoom = useHasRoom();
   const pet = useSelector(selectPet);
-  const isFound = useSelector(selectIsFound);
-  const elapsed = formatDuration(useSelector(selectElapsedMinutes));
-  const name = pet.name || `Your ${animalWord(pet.species)}`;
-  const lead = `${name} ${isFound ? "was" : "has been"} missing for`;
+  const foundAt = useSelector(selectFoundAt);
+  const minutes = useSelector(selectElapsedMinutes);
+  const duration = formatDuration(minutes);
+  const name =
+    excerpt(pet.name, NAME_SHOWN) || t(`now.yourPet.${pet.species ?? "other"}`);
+  const lead = t(foundAt ? "now.wasMissing" : "now.isMissing", { name });
 
   return (
-    <View ref={ref} style={styles.hero}>
+    <View style={styles.hero}>
       <Touch
-        aria-label={`${lead} ${elapsed}. Edit the missing time`}
+        aria-label={t("now.editTime", { lead, duration })}
         onPress={() => navigation.navigate("Setup")}
         style={styles.clock}
       >
-        <View style={styles.badge}>
-          <Icon name={isFound ? "favorite" : "hourglass-top"} ink="onPrimary" />
-        </View>
+        {hasRoom && (
+          <View style={styles.badge}>
+            <Icon
+              name={foundAt ? "favorite" : "hourglass-top"}
+              ink="onPrimary"
+            />
+          </View>
+        )}
         <View style={styles.words}>
-          <Text kind="detail" ink={HERO_INK}>
+          <Text variant="detail" ink={INK}>
             {lead}
           </Text>
-          <Text kind="display" ink={HERO_INK} maxFontSizeMultiplier={1.4}>
-            {elapsed}
+          <Text variant="section" ink={INK} maxFontSizeMultiplier={1.4}>
+            {duration}
           </Text>
         </View>
-        <Icon name="edit" size={20} ink={HERO_INK} />
+        <Icon name="edit" size={20} ink={INK} />
       </Touch>
       <Wrap style={styles.stage}>
-        <Text kind="title" ink={HERO_INK} role="heading" style={styles.title}>
-          {title}
+        <Text variant="strong" ink={INK} role="heading">
+          {foundAt ? t("found.title") : stageTitle(stageAt(minutes))}
         </Text>
-        {aside}
+        <Text variant="detail" ink={INK} style={styles.aside}>
+          {asideOf(minutes, foundAt)}
+        </Text>
       </Wrap>
     </View>
   );
@@ -63,16 +85,18 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: GAP,
-    padding: 14,
-    paddingBottom: 6,
+    paddingHorizontal: GAP,
+    paddingTop: 10,
+    paddingBottom: 2,
   },
-  badge: { padding: 10, borderRadius: 22, backgroundColor: colors.primary },
+  badge: { padding: 8, borderRadius: 20, backgroundColor: colors.primary },
   words: { flex: 1 },
   stage: {
     justifyContent: "space-between",
+    alignItems: "baseline",
     rowGap: 0,
-    paddingHorizontal: 14,
-    paddingBottom: GAP,
+    paddingHorizontal: GAP,
+    paddingBottom: 10,
   },
-  title: { fontWeight: "600" },
+  aside: { flexShrink: 1 },
 }));

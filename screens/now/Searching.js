@@ -1,108 +1,55 @@
 import { useNavigation } from "@react-navigation/native";
-import { use, useDeferredValue, useEffect, useRef, useState } from "react";
-import { useDispatch, useSelector } from "react-redux";
-import { Button } from "../../components/Button";
+import { use, useEffect, useRef } from "react";
+import { useSelector } from "react-redux";
 import { IconLine } from "../../components/IconLine";
-import { Later } from "../../components/Later";
 import { MenuRow } from "../../components/MenuRow";
 import { SafetyNotice } from "../../components/Notices";
 import { RevealContext } from "../../components/Page";
-import { Text } from "../../components/Text";
-import { showToast, showWriteFailure } from "../../components/Toasts";
-import notices from "../../content/notices.json";
-import { minutesToNextStage, stagePosition } from "../../helpers/stages";
-import { formatDuration } from "../../helpers/wording";
-import {
-  selectElapsedMinutes,
-  selectStage,
-  setFound,
-} from "../../redux/search";
-import { ContactedCard } from "./ContactedCard";
-import { Hero, HERO_INK } from "./Hero";
-import { StageStrip } from "./StageStrip";
-import { TaskList } from "./TaskList";
+import { showToast } from "../../components/Toasts";
+import { t } from "../../helpers/language";
+import { stageTitle } from "../../helpers/stages";
+import { selectSearchDay } from "../../redux/clock";
+import { selectStage } from "../../redux/search";
+import { Hero } from "./Hero";
+import { Matches } from "./Matches";
+import { Timeline } from "./Timeline";
 
-function NextStage() {
-  const minutes = minutesToNextStage(useSelector(selectElapsedMinutes));
-  return (
-    <Text kind="detail" ink={HERO_INK}>
-      {minutes === null
-        ? notices.support
-        : `Next stage in ${formatDuration(minutes)}`}
-    </Text>
-  );
-}
-
-/** When the stage turns, says so and scrolls to the view given the result. */
+/** When the stage turns, says so and goes back to the top. */
 function useStageChange(stage) {
   const reveal = use(RevealContext);
-  const top = useRef(null);
   const navigation = useNavigation();
   const announced = useRef(stage);
   useEffect(() => {
     if (stage === announced.current) return;
     announced.current = stage;
-    reveal(top.current);
+    reveal();
     if (navigation.isFocused()) {
-      showToast(`New stage: ${stage.title}. The tasks have changed.`);
+      showToast(t("now.newStage", { stage: stageTitle(stage) }));
     }
   }, [stage, navigation, reveal]);
-  return top;
-}
-
-function Timeline({ current }) {
-  const [picked, setPicked] = useState(current);
-  // The strip answers the tap, and the list follows.
-  const shown = useDeferredValue(picked);
-  const isPreview = shown !== current;
-  return (
-    <>
-      <StageStrip current={current} shown={picked} onShow={setPicked} />
-      <ContactedCard />
-      {isPreview && (
-        <>
-          <Text kind="section" aria-live="polite">
-            {`${shown.title}, ${stagePosition(shown.index, current.index)}`}
-          </Text>
-          <Button
-            icon="undo"
-            label="Back to the current stage"
-            onPress={() => setPicked(current)}
-          />
-        </>
-      )}
-      <TaskList key={shown.index} stage={shown} isReadOnly={isPreview} />
-    </>
-  );
 }
 
 export function Searching() {
-  const dispatch = useDispatch();
   const navigation = useNavigation();
   const stage = useSelector(selectStage);
-  const top = useStageChange(stage);
-
-  const markFound = () =>
-    dispatch(setFound(true)).then(
-      () => navigation.navigate("FoundChecklist"),
-      showWriteFailure,
-    );
+  const searchDay = useSelector(selectSearchDay);
+  useStageChange(stage);
 
   return (
     <>
-      <Hero ref={top} title={stage.title} aside={<NextStage />} />
-      {/* New rows for a new stage: a press already begun lands on nothing. */}
-      <Timeline key={stage.index} current={stage} />
-      <Later>
-        <SafetyNotice />
-        <IconLine icon="info">{notices.stages}</IconLine>
-        <MenuRow
-          icon="pets"
-          label="Pet profile"
-          onPress={() => navigation.navigate("PetProfile")}
-        />
-        <Button icon="favorite" label="Pet found" onPress={markFound} />
-      </Later>
+      <Matches />
+      <Hero />
+      {/* New rows when the tasks change: a press already begun hits nothing. */}
+      <Timeline key={`${stage.index} ${searchDay}`} current={stage} />
+      <MenuRow
+        icon="pets"
+        label={t("pet.title")}
+        onPress={() => navigation.navigate("PetProfile")}
+      />
+      <SafetyNotice />
+      <IconLine icon="info">
+        {t(stage.endHour === null ? "notices.rest" : "notices.stages")}
+      </IconLine>
     </>
   );
 }

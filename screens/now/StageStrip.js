@@ -1,66 +1,71 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import stages from "../../content/stages.json";
-import { stagePosition } from "../../helpers/stages";
+import { t } from "../../helpers/language";
+import { stageLabel, stagePosition } from "../../helpers/stages";
 import { joinParts } from "../../helpers/wording";
+import { TARGET } from "../../theme/metrics";
 import { themedStyles } from "../../theme/themes";
 
-export function StageStrip({ current, shown, onShow }) {
+export const StageStrip = memo(function StageStrip({ current, shown, onShow }) {
   const styles = useStyles();
   return (
     <View style={styles.strip}>
       {stages.map((stage) => {
-        const position = stagePosition(stage.index, current.index);
         const isCurrent = stage === current;
         const isPreviewed = stage === shown && !isCurrent;
-        const ink = isCurrent ? "onPrimary" : "onSurfaceVariant";
         return (
           <Touch
             key={stage.index}
             aria-label={joinParts([
-              stage.title,
-              position,
-              isPreviewed && "shown below",
+              stageLabel(stage, current),
+              isPreviewed && t("now.shownBelow"),
             ])}
             onPress={() => onShow(stage)}
-            style={styles.target}
+            style={[
+              styles.cell,
+              styles[stagePosition(stage, current)],
+              isPreviewed && styles.previewed,
+            ]}
           >
-            <View
-              style={[
-                styles.cell,
-                styles[position],
-                isPreviewed && styles.previewed,
-              ]}
+            <Text
+              variant="detail"
+              ink={isCurrent ? "onPrimary" : "onSurfaceVariant"}
+              maxFontSizeMultiplier={1.2}
+              style={[styles.label, isCurrent && styles.currentLabel]}
             >
-              <Text kind={isCurrent ? "strong" : "detail"} ink={ink}>
-                {stage.shortTitle}
-              </Text>
-              <Text kind="caption" ink={ink}>
-                {stage.endHour === 1 ? "hour" : "hours"}
-              </Text>
-            </View>
+              {t(`stages.${stage.index}.short`)}
+            </Text>
           </Touch>
         );
       })}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
-  // The overhang fits six 48 dp targets on a 320 dp screen.
-  strip: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -4 },
-  target: { flexGrow: 1, padding: 2 },
+  // On a 320 dp screen, six targets overhang the page's padding.
+  strip: {
+    flexDirection: "row",
+    justifyContent: "space-between",
+    alignSelf: "center",
+    width: "100%",
+    minWidth: stages.length * (TARGET + 1),
+  },
   cell: {
-    flexGrow: 1,
-    alignItems: "center",
+    width: "15.8%",
     justifyContent: "center",
     borderRadius: 8,
-    borderWidth: 2,
+    borderBottomWidth: 3,
+    paddingTop: 3,
     borderColor: "transparent",
   },
   earlier: { backgroundColor: colors.surfaceVariant },
   current: { backgroundColor: colors.primary },
   upcoming: { backgroundColor: colors.surface },
   previewed: { borderColor: colors.onSurface },
+  label: { textAlign: "center", lineHeight: 18 },
+  currentLabel: { fontWeight: "700" },
 }));

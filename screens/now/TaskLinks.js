@@ -2,51 +2,57 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
-import { DueBadge } from "../../components/DueBadge";
 import { Icon } from "../../components/Icon";
 import { Detail, Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
-import officeKinds from "../../content/offices.json";
-import {
-  formatDaysAgo,
-  formatDueCount,
-  joinParts,
-} from "../../helpers/wording";
-import { selectKind } from "../../redux/contacts";
+import { daysSince } from "../../helpers/days";
+import { t } from "../../helpers/language";
+import { kindTitle } from "../../helpers/logWording";
+import { formatDaysAgo, joinParts } from "../../helpers/wording";
+import { selectToday } from "../../redux/clock";
+import { selectReachedKinds } from "../../redux/contacts";
+import { selectKind } from "../../redux/followUp";
 import { GAP } from "../../theme/metrics";
 import { themedStyles } from "../../theme/themes";
 
-function TaskLink({ icon, title, status, dueCount, onPress }) {
+function TaskLink({ title, status, icon = "chevron-right", onPress }) {
   const styles = useStyles();
   return (
     <Touch
-      aria-label={joinParts([title, status, formatDueCount(dueCount)])}
+      aria-label={joinParts([title, status])}
       onPress={onPress}
       style={styles.link}
     >
-      <Icon name={icon} size={20} ink="primary" />
       <View style={styles.words}>
         <Text ink="primary">{title}</Text>
         {status && <Detail>{status}</Detail>}
-        <DueBadge count={dueCount} />
       </View>
-      <Icon name="chevron-right" />
+      <Icon name={icon} />
     </Touch>
   );
 }
 
 /** What is logged for one kind of office, and the way to its calls. */
-export const OfficeLink = memo(function Link({ officeType }) {
+export const OfficeLink = memo(function OfficeLink({
+  officeType,
+  offersToLog,
+}) {
   const navigation = useNavigation();
-  const { callCount, daysAgo, dueCount } = useSelector((state) =>
-    selectKind(state, officeType),
-  );
-  const { icon, title } = officeKinds[officeType];
+  const today = useSelector(selectToday);
+  const latestDay = useSelector((s) => selectKind(s, officeType).latestDay);
+  const isReached = useSelector((s) => selectReachedKinds(s)[officeType]);
+  const logs = offersToLog && !isReached;
+  const status = isReached
+    ? formatDaysAgo(daysSince(latestDay, today))
+    : t(latestDay ? "now.notReached" : "now.notContacted");
   return (
     <TaskLink
-      {...{ icon, title, dueCount }}
-      status={callCount ? formatDaysAgo(daysAgo) : "not contacted yet"}
-      onPress={() => navigation.navigate("OfficeKind", { officeType })}
+      title={kindTitle(officeType)}
+      status={logs ? t("now.logTheCall") : status}
+      icon={logs ? "add" : undefined}
+      onPress={() =>
+        navigation.navigate(logs ? "ContactEditor" : "KindList", { officeType })
+      }
     />
   );
 });
@@ -55,8 +61,7 @@ export function ProfileLink() {
   const navigation = useNavigation();
   return (
     <TaskLink
-      icon="edit"
-      title="Write it down"
+      title={t("now.writeItDown")}
       onPress={() => navigation.navigate("PetProfile")}
     />
   );
@@ -66,10 +71,10 @@ const useStyles = themedStyles((colors) => ({
   link: {
     flexDirection: "row",
     alignItems: "center",
-    gap: 16,
-    paddingLeft: 16,
+    // In line with the task's text, past its checkbox.
+    paddingLeft: 52,
     paddingRight: GAP,
-    paddingVertical: 6,
+    paddingVertical: 4,
     borderTopWidth: 1,
     borderTopColor: colors.background,
   },

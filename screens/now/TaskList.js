@@ -3,75 +3,97 @@ import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { Card } from "../../components/Card";
 import { CheckRow } from "../../components/CheckRow";
-import { Later } from "../../components/Later";
+import { IconLine } from "../../components/IconLine";
 import { ProgressBar } from "../../components/ProgressBar";
 import { Detail, Text } from "../../components/Text";
 import { showWriteFailure } from "../../components/Toasts";
 import { Wrap } from "../../components/Wrap";
-import { isTaskDone, tasksFor } from "../../helpers/tasks";
-import { selectSearchDay } from "../../redux/clock";
-import { selectPet } from "../../redux/search";
+import { t } from "../../helpers/language";
+import { minutesToNextStage } from "../../helpers/stages";
+import { reopeningDay, taskWording } from "../../helpers/tasks";
+import { formatDuration, formatNearDay } from "../../helpers/wording";
+import { selectElapsedMinutes } from "../../redux/search";
+import { selectSpecies } from "../../redux/tasks";
 import { taskTicks } from "../../redux/ticks";
 import { OfficeLink, ProfileLink } from "./TaskLinks";
 
-// The rest are mostly below the fold.
-const FIRST_DRAWN = 2;
+function noteOf({ task, tick, isDone }) {
+  if (tick && !isDone) return t("now.awaitingCall");
+  if (!task.repeats) return null;
+  if (!tick) return t(`now.repeats.${task.repeats}`);
+  return t("now.opensAgain", { day: formatNearDay(reopeningDay(task, tick)) });
+}
 
-const Task = memo(function TaskCard({ task, isDone, isReadOnly }) {
+const TaskRow = memo(function TaskRow({ isBrief, ...row }) {
   const dispatch = useDispatch();
-  const tick = (isNowDone) =>
-    dispatch(taskTicks.set(task.id, isNowDone)).catch(showWriteFailure);
+  const species = useSelector(selectSpecies);
+  const setTick = (isTicked) =>
+    dispatch(taskTicks.set(row.task.id, isTicked)).catch(showWriteFailure);
+  return (
+    <CheckRow
+      {...taskWording(row.task, species)}
+      note={noteOf(row)}
+      isDone={row.tick !== null}
+      isBrief={isBrief}
+      onChange={setTick}
+    />
+  );
+});
+
+/** One of `selectTasks`' rows, in full and with the places that it leads to. */
+export const Task = memo(function Task(row) {
+  const { task, tick, isDone } = row;
   return (
     <Card isFlush>
-      <CheckRow
-        text={task.text}
-        how={task.how}
-        note={task.daily && "Every day"}
-        isDone={isDone}
-        onChange={isReadOnly ? undefined : tick}
-      />
+      <TaskRow {...row} />
       {task.offices?.map((officeType) => (
-        <OfficeLink key={officeType} officeType={officeType} />
+        <OfficeLink
+          key={officeType}
+          officeType={officeType}
+          offersToLog={tick !== null && !isDone}
+        />
       ))}
       {task.editsProfile && <ProfileLink />}
     </Card>
   );
 });
 
-function Progress({ doneCount, total }) {
+export function DoneTasks({ rows }) {
+  if (rows.length === 0) return null;
   return (
-    <>
-      <Wrap style={styles.titles}>
-        <Text kind="section">What to do now</Text>
-        <Detail>{`${doneCount} of ${total} done`}</Detail>
-      </Wrap>
-      <ProgressBar fraction={doneCount / total} />
-    </>
+    <Card isFlush>
+      {rows.map((row) => (
+        <TaskRow key={row.task.id} isBrief={row.isDone} {...row} />
+      ))}
+    </Card>
   );
 }
 
-export const TaskList = memo(function Tasks({ stage, isReadOnly }) {
-  const { species } = useSelector(selectPet);
-  const marks = useSelector(taskTicks.selectMarks);
-  const searchDay = useSelector(selectSearchDay);
-  const tasks = tasksFor(stage, species);
-  const isDone = (task) => isTaskDone(task, marks[task.id], searchDay);
-  const rows = tasks.map((task) => (
-    <Task key={task.id} isDone={isDone(task)} {...{ task, isReadOnly }} />
-  ));
+export function AllDone() {
+  const minutes = minutesToNextStage(useSelector(selectElapsedMinutes));
+  return (
+    <Card>
+      <IconLine icon="done-all" variant="body" ink="onSurface">
+        {minutes === null
+          ? t("now.allDoneToday")
+          : t("now.allDone", { duration: formatDuration(minutes) })}
+      </IconLine>
+    </Card>
+  );
+}
+
+export function Progress({ rows }) {
+  const done = rows.filter((row) => row.isDone).length;
   return (
     <>
-      {!isReadOnly && (
-        <Progress
-          doneCount={tasks.filter(isDone).length}
-          total={tasks.length}
-        />
-      )}
-      {rows.slice(0, FIRST_DRAWN)}
-      <Later>{rows.slice(FIRST_DRAWN)}</Later>
+      <Wrap style={styles.titles}>
+        <Text variant="section">{t("now.whatToDo")}</Text>
+        <Detail>{t("now.progress", { done, total: rows.length })}</Detail>
+      </Wrap>
+      <ProgressBar fraction={done / rows.length} />
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   titles: {

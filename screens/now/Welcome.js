@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../../components/Button";
 import { Notices } from "../../components/Notices";
 import { Text } from "../../components/Text";
+import { t } from "../../helpers/language";
 import { GAP } from "../../theme/metrics";
 import { themedStyles } from "../../theme/themes";
 
@@ -23,22 +24,19 @@ export function Welcome() {
             source={require("../../assets/mark.png")}
             style={styles.mark}
           />
-          <Text kind="display" ink="onBrand" style={styles.name}>
-            Lost Pet Search
+          <Text variant="display" ink="onBrand" style={styles.name}>
+            {t("app.name")}
           </Text>
         </View>
         <View style={styles.sheet}>
-          <Text kind="section" ink="primary">
-            Is your pet missing?
+          <Text variant="section" ink="primary">
+            {t("welcome.question")}
           </Text>
-          <Text>
-            Take a breath. Say when you noticed, and you will see what to do
-            first.
-          </Text>
+          <Text>{t("welcome.intro")}</Text>
           <Notices />
           <Button
             look="filled"
-            label="Start"
+            label={t("welcome.start")}
             onPress={() => navigation.navigate("Setup")}
             style={styles.start}
           />

@@ -1,26 +1,31 @@
 import { Card } from "../../components/Card";
 import { IconLine } from "../../components/IconLine";
+import { MenuRow } from "../../components/MenuRow";
 import { Notices } from "../../components/Notices";
 import { Page } from "../../components/Page";
 import { Detail, Heading } from "../../components/Text";
-import notices from "../../content/notices.json";
 import { appVersion } from "../../device/app";
+import { t } from "../../helpers/language";
 
-export function About() {
+export function About({ navigation }) {
   return (
-    <Page title="About" isReading>
-      <Heading>Lost Pet Search</Heading>
-      <Detail>{`Version ${appVersion()}`}</Detail>
+    <Page title={t("about.title")}>
+      <Heading>{t("app.name")}</Heading>
+      <Detail>{t("about.version", { version: appVersion() })}</Detail>
       <Card>
         <Notices />
-        <IconLine icon="schedule">{notices.stages}</IconLine>
-        <IconLine icon="phone-callback">{notices.followUp}</IconLine>
-        <IconLine icon="public">{notices.region}</IconLine>
+        <IconLine icon="schedule">{t("notices.stages")}</IconLine>
+        <IconLine icon="phone-callback">{t("notices.followUp")}</IconLine>
+        <IconLine icon="public">{t("notices.region")}</IconLine>
       </Card>
-      <Heading>Privacy</Heading>
       <Card>
-        <IconLine icon="lock">{notices.privacy}</IconLine>
+        <IconLine icon="lock">{t("notices.privacy")}</IconLine>
       </Card>
+      <MenuRow
+        icon="privacy-tip"
+        label={t("privacy.title")}
+        onPress={() => navigation.navigate("Privacy")}
+      />
     </Page>
   );
 }

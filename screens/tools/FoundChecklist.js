@@ -1,16 +1,19 @@
+import { memo } from "react";
+import { FlatList, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { Card } from "../../components/Card";
 import { CheckRow } from "../../components/CheckRow";
-import { Page } from "../../components/Page";
+import { Header } from "../../components/Header";
+import { usePageStyles } from "../../components/Page";
 import { showWriteFailure } from "../../components/Toasts";
-import checklist from "../../content/checklist.json";
-import officeKinds from "../../content/offices.json";
-import { joinParts } from "../../helpers/wording";
-import { OFFICE_TYPES, selectKind } from "../../redux/contacts";
+import { checklistItems } from "../../helpers/checklist";
+import { t } from "../../helpers/language";
+import { selectOffices } from "../../redux/followUp";
 import { checklistTicks } from "../../redux/ticks";
-import { Paid } from "./Paid";
+import { PAGE_PADDING } from "../../theme/metrics";
+import { UnlockGate } from "../unlock/UnlockGate";
 
-function Item({ id, text, how }) {
+const Item = memo(function Item({ id, text, how }) {
   const dispatch = useDispatch();
   const isDone = useSelector((state) =>
     Boolean(checklistTicks.selectMarks(state)[id]),
@@ -22,36 +25,27 @@ function Item({ id, text, how }) {
       <CheckRow {...{ text, how, isDone }} onChange={tick} />
     </Card>
   );
-}
+});
 
-function OfficeItem({ officeType }) {
-  const { offices } = useSelector((state) => selectKind(state, officeType));
-  if (offices.length === 0) return null;
-  const lines = offices.map(({ name, phone, referenceNo }) =>
-    joinParts([name, phone, referenceNo && `reference ${referenceNo}`]),
-  );
+function Checklist() {
+  const styles = usePageStyles();
   return (
-    <Item
-      id={`tell-${officeType}`}
-      text={`Tell the ${officeKinds[officeType].title.toLowerCase()}`}
-      how={joinParts(lines, "\n") || "They can then close your report."}
-    />
+    <View style={styles.page}>
+      <Header title={t("tools.checklist")} />
+      <FlatList
+        data={checklistItems(useSelector(selectOffices))}
+        renderItem={({ item }) => <Item {...item} />}
+        initialNumToRender={12}
+        contentContainerStyle={[styles.column, { paddingBottom: PAGE_PADDING }]}
+      />
+    </View>
   );
 }
-
-const itemsOf = (items) =>
-  items.map((item) => <Item key={item.id} {...item} />);
 
 export function FoundChecklist() {
   return (
-    <Paid>
-      <Page title="Found checklist">
-        {itemsOf(checklist.care)}
-        {OFFICE_TYPES.map((officeType) => (
-          <OfficeItem key={officeType} officeType={officeType} />
-        ))}
-        {itemsOf(checklist.afterwards)}
-      </Page>
-    </Paid>
+    <UnlockGate>
+      <Checklist />
+    </UnlockGate>
   );
 }

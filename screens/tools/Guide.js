@@ -3,14 +3,17 @@ import { SafetyNotice } from "../../components/Notices";
 import { Page } from "../../components/Page";
 import { Heading, Text } from "../../components/Text";
 import steps from "../../content/guide.json";
+import { t } from "../../helpers/language";
 
 export function Guide() {
   return (
-    <Page title="First-steps guide" pinned={<SafetyNotice />} isReading>
-      {steps.map(({ text, how }, index) => (
-        <Card key={text}>
-          <Heading kind="title">{`${index + 1}. ${text}`}</Heading>
-          <Text ink="onSurfaceVariant">{how}</Text>
+    <Page title={t("tools.guide")} pinned={<SafetyNotice />} isReading>
+      {steps.map((id, index) => (
+        <Card key={id}>
+          <Heading variant="title">
+            {`${index + 1}. ${t(`guide.${id}.text`)}`}
+          </Heading>
+          <Text ink="onSurfaceVariant">{t(`guide.${id}.how`)}</Text>
         </Card>
       ))}
     </Page>

@@ -1,16 +1,19 @@
 import { Card } from "../../components/Card";
 import { IconLine } from "../../components/IconLine";
 import { Page } from "../../components/Page";
-import { Script } from "./Script";
+import { t } from "../../helpers/language";
+import { ReadAloud } from "../shared/ReadAloud";
+import { ScriptLanguageChoice } from "../shared/ScriptLanguage";
 
 export function PhoneScript() {
   return (
-    <Page title="Phone script">
+    <Page title={t("tools.script")}>
       <IconLine icon="info" ink="primary">
-        Read this aloud on each call. A long press copies it.
+        {t("script.readAloud")}
       </IconLine>
+      <ScriptLanguageChoice />
       <Card>
-        <Script />
+        <ReadAloud />
       </Card>
     </Page>
   );

@@ -1,15 +1,16 @@
+import { t } from "../../helpers/language";
+import { UnlockGate } from "../unlock/UnlockGate";
 import { DraftPage } from "./DraftPage";
-import { Paid } from "./Paid";
 import { useDraft } from "./useDraft";
 
 function PostEditor() {
-  return <DraftPage title="Post" draft={useDraft("post")} />;
+  return <DraftPage title={t("draft.titles.post")} draft={useDraft("post")} />;
 }
 
 export function Post() {
   return (
-    <Paid>
+    <UnlockGate>
       <PostEditor />
-    </Paid>
+    </UnlockGate>
   );
 }

@@ -1,28 +1,19 @@
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { useDispatch } from "react-redux";
-import { photoUri } from "../../device/photos";
+import { t } from "../../helpers/language";
 import { removeUnusedPhotos } from "../../redux/drafts";
+import { UnlockGate } from "../unlock/UnlockGate";
 import { DraftPage } from "./DraftPage";
-import { Paid } from "./Paid";
 import { PhotoField } from "./poster/PhotoField";
 import { PosterExport } from "./poster/PosterExport";
+import { usePhoto } from "./poster/usePhoto";
 import { useDraft } from "./useDraft";
-
-function usePhotoUri(name) {
-  const [uris, setUris] = useState({});
-  useEffect(() => {
-    if (!name) return;
-    const remember = (uri) => setUris((known) => ({ ...known, [name]: uri }));
-    photoUri(name).then(remember, () => remember(undefined));
-  }, [name]);
-  return uris[name];
-}
 
 function PosterEditor() {
   const dispatch = useDispatch();
   const draft = useDraft("poster");
-  const { form, sections } = draft;
-  const uri = usePhotoUri(form.values.photo);
+  const { form } = draft;
+  const photo = usePhoto(form.values.photo);
 
   useEffect(() => {
     return () => {
@@ -32,23 +23,19 @@ function PosterEditor() {
 
   return (
     <DraftPage
-      title="Poster"
+      title={t("draft.titles.poster")}
       draft={draft}
-      afterHeadline={<PhotoField form={form} uri={uri} />}
+      afterHeadline={<PhotoField form={form} photo={photo} />}
     >
-      <PosterExport
-        sections={sections}
-        photoUri={uri}
-        canExport={form.validate}
-      />
+      <PosterExport draft={draft} photo={photo} />
     </DraftPage>
   );
 }
 
 export function Poster() {
   return (
-    <Paid>
+    <UnlockGate>
       <PosterEditor />
-    </Paid>
+    </UnlockGate>
   );
 }

@@ -1,52 +1,90 @@
-import { useRoute } from "@react-navigation/native";
 import { useSelector } from "react-redux";
 import { useConfirm } from "../../components/Confirm";
 import { showToast } from "../../components/Toasts";
-import { checkEdits, templateOf, withEdits } from "../../helpers/drafts";
+import {
+  basisKey,
+  basisOf,
+  checkEdits,
+  editSection,
+  sectionRules,
+  staleSections,
+  withEdits,
+  withNewFacts,
+} from "../../helpers/drafts";
+import { t } from "../../helpers/language";
+import { joinParts } from "../../helpers/wording";
 import { saveDraft, selectDraft } from "../../redux/drafts";
 import { selectMissingAt, selectPet } from "../../redux/search";
 import { useForm } from "../forms/useForm";
-
-const RESET_QUESTION = {
-  title: "Reset to template?",
-  text: "Your own wording, saved or not, will be replaced by text from the Pet profile.",
-  yes: "Discard",
-};
+import { useFormRoute } from "../forms/useFormRoute";
+import { useScriptLanguage } from "../shared/ScriptLanguage";
 
 /** A post or poster. Its form holds only the sections that were edited. */
-export function useDraft(kind) {
-  const { name: screen } = useRoute();
+export function useDraft(draftType) {
   const confirm = useConfirm();
-  const pet = useSelector(selectPet);
-  const template = templateOf(kind, pet, useSelector(selectMissingAt));
+  const { language, words } = useScriptLanguage();
+  const missingAt = useSelector(selectMissingAt);
+  const facts = { ...useSelector(selectPet), missingAt };
+  const source = { draftType, facts, words };
 
   const form = useForm({
-    screen,
-    readSaved: (state) => selectDraft(state, kind),
-    check: (edits) => checkEdits(template, edits),
+    route: useFormRoute(),
+    readSaved: (state) => selectDraft(state, draftType),
+    check: (edits, saved) => checkEdits(source, edits, saved),
   });
+  const { values, saved } = form;
+  const stale = staleSections(source, values);
+  const write = (formKey, edits) => saveDraft(formKey, draftType, edits);
+  const confirmLoss = (question) =>
+    confirm({
+      title: t(`draft.${question}.title`),
+      text: t(`draft.${question}.text`),
+      yes: t("common.discard"),
+    });
 
-  // A section that matches the template goes back to following the profile.
-  const edit = (name, text) =>
-    form.change({ [name]: text === template[name] ? undefined : text });
+  const keep = (name, text = values[name]) =>
+    form.change({ [name]: text, [basisKey(name)]: basisOf(source, name) });
 
-  const write = (formKey, edits) => saveDraft(formKey, kind, edits);
-
-  async function save() {
-    if (await form.save(write)) showToast("Draft saved");
+  async function update(name) {
+    const merged = withNewFacts(source, values, name);
+    if (merged !== null) return keep(name, merged);
+    if (!(await confirmLoss("replace"))) return;
+    form.change({ [name]: null, [basisKey(name)]: null });
   }
 
+  // Only wording is reset. The saved photo stays, and so does one just picked.
   async function reset() {
-    if (!(await confirm(RESET_QUESTION))) return;
-    Object.entries(template).forEach(([name, text]) => edit(name, text));
-    await form.save(write);
+    if (!(await confirmLoss("reset"))) return;
+    const photoOnly = saved.photo ? { photo: saved.photo } : {};
+    const isReset = await form.commit((formKey) => write(formKey, photoOnly));
+    if (isReset && values.photo) form.change({ photo: values.photo });
+  }
+
+  /** Old facts never go out unnoticed. */
+  async function confirmFacts() {
+    if (stale.length === 0) return true;
+    const sections = joinParts(
+      stale.map((name) => t(`draft.sections.${name}`)),
+    );
+    return confirm({
+      title: t("draft.stale.title"),
+      text: t("draft.stale.text", { sections }),
+      yes: t("draft.stale.yes"),
+      cancel: t("draft.stale.cancel"),
+    });
   }
 
   return {
     form,
-    sections: withEdits(template, form.values),
-    edit,
-    save,
+    language,
+    sections: withEdits(source, values),
+    rules: sectionRules(source, saved),
+    stale,
+    edit: (name, text) => form.change(editSection(source, values, name, text)),
+    save: async () => (await form.save(write)) && showToast(t("draft.saved")),
+    keep,
+    update,
     reset,
+    confirmFacts,
   };
 }

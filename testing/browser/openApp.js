@@ -12,7 +12,7 @@ const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
 const openApps = [];
 
 /** The production web export in Chromium. See `testing/owner.js`. */
-async function openApp({ now, zone, databaseFile, browser }) {
+async function openApp({ now, zone, locale = "en-US", databaseFile, browser }) {
   const server = await serve(WEB_EXPORT);
   const profile = fs.mkdtempSync(path.join(os.tmpdir(), "lost-pet-search-"));
   const faults = [];
@@ -26,11 +26,12 @@ async function openApp({ now, zone, databaseFile, browser }) {
     app.page.getByText(text, { exact: true }).filter({ visible: true });
   const pageTime = () => app.page.evaluate(() => Date.now());
 
-  async function startBrowser(time) {
+  async function startBrowser(time, timezoneId) {
     context = await chromium.launchPersistentContext(profile, {
       ...launchOptions(),
       ...PHONE,
-      timezoneId: zone,
+      timezoneId,
+      locale,
       permissions: ["clipboard-read", "clipboard-write"],
       ...browser,
     });
@@ -54,9 +55,12 @@ async function openApp({ now, zone, databaseFile, browser }) {
   // The browser's database works on another thread, in real time.
   async function settle() {
     await app.page.waitForTimeout(80);
-    await app.page.locator('[aria-label^="Save"][aria-busy="true"]').waitFor({
-      state: "hidden",
-    });
+    await app.page
+      .getByRole("button", { name: /Save|保存/ })
+      .and(app.page.locator('[aria-busy="true"]'))
+      .waitFor({
+        state: "hidden",
+      });
   }
 
   const setVisibility = (value) =>
@@ -68,12 +72,12 @@ async function openApp({ now, zone, databaseFile, browser }) {
       document.dispatchEvent(new Event("visibilitychange"));
     }, value);
 
-  async function relaunch(end) {
+  async function relaunch({ end, newZone }) {
     await app.page.waitForTimeout(500);
     const time = await pageTime();
     await end?.();
     await context.close();
-    await startBrowser(time);
+    await startBrowser(time, newZone ?? zone);
     await load();
   }
 
@@ -109,13 +113,23 @@ async function openApp({ now, zone, databaseFile, browser }) {
     },
     // A crash gives the page no chance to save anything on its way out.
     kill: () =>
-      relaunch(async () => {
-        const session = await context.newCDPSession(app.page);
-        const crashed = app.page.waitForEvent("crash");
-        session.send("Page.crash").catch(() => {});
-        await crashed;
+      relaunch({
+        async end() {
+          const session = await context.newCDPSession(app.page);
+          const crashed = app.page.waitForEvent("crash");
+          session.send("Page.crash").catch(() => {});
+          await crashed;
+        },
       }),
-    restart: () => relaunch(),
+    restart: (newZone) => relaunch({ newZone }),
+    async setLocale(tag) {
+      await app.leave();
+      await app.page.evaluate((value) => {
+        const languages = { configurable: true, value: [value] };
+        Object.defineProperty(navigator, "languages", languages);
+      }, tag);
+      await setVisibility("visible");
+    },
 
     expectText: (text) => words(text).first().waitFor(),
     expectNoText: (text) => words(text).first().waitFor({ state: "detached" }),
@@ -123,10 +137,12 @@ async function openApp({ now, zone, databaseFile, browser }) {
     async expectValue(label, value) {
       expect(await field(label).inputValue()).toEqual(value);
     },
+    expectDay: (label, day) => app.expectValue(label, day),
     namesOf: (role, name) =>
       control(role, name).evaluateAll((nodes) =>
         nodes.map(
-          (node) => node.ariaLabel ?? node.innerText.replace(/^\W+/, ""),
+          (node) =>
+            node.ariaLabel ?? node.innerText.replace(/^[\s\p{Co}]+/u, ""),
         ),
       ),
     clipboard: () => app.page.evaluate(() => navigator.clipboard.readText()),
@@ -145,7 +161,7 @@ async function openApp({ now, zone, databaseFile, browser }) {
   };
 
   openApps.push(app);
-  await startBrowser(Date.parse(now));
+  await startBrowser(Date.parse(now), zone);
   if (databaseFile) {
     await installDatabase(app.page, server.origin, databaseFile);
   }

@@ -37,7 +37,7 @@ async function readStoredBytes(page, origin) {
 /** Puts a database file in the place of the app's own. */
 async function installDatabase(page, origin, file) {
   await page.goto(origin);
-  await page.getByRole("tab", { name: "Now" }).waitFor();
+  await page.getByRole("tablist").waitFor();
   await leaveApp(page, origin);
   await visitPool(page, fs.readFileSync(file, "base64"));
 }

@@ -2,32 +2,138 @@ const fs = require("node:fs");
 const os = require("node:os");
 const path = require("node:path");
 const { writeSampleSearch } = require("../sampleSearch");
+const { LOCALES, wordsIn } = require("../words");
 const { openApp } = require("./openApp");
 
-const NOW = "2027-01-14T18:00:00+09:00";
+// A Thursday, in office hours.
+const NOW = "2027-01-14T10:00:00+09:00";
 
-async function openSample(browser) {
+/** The app holding a sample search. Other options are `writeSampleSearch`'s. */
+async function openSample({ browser, locale, now = NOW, ...search } = {}) {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), "lost-pet-search-"));
   const databaseFile = path.join(folder, "sample.db");
-  const now = Date.parse(NOW);
-  writeSampleSearch(databaseFile, { now, hoursMissing: 76, callCount: 3 });
+  await writeSampleSearch(databaseFile, {
+    now: Date.parse(now),
+    hoursMissing: 76,
+    callCount: 3,
+    ...search,
+  });
   const app = await openApp({
-    now: NOW,
-    zone: "Asia/Tokyo",
-    databaseFile,
-    browser,
+    ...{ now, zone: "Asia/Tokyo", databaseFile, browser },
+    locale: locale ?? LOCALES[search.language ?? "en"],
   });
   fs.rmSync(folder, { recursive: true });
   return app;
 }
 
-/** Opens every screen in turn, calling `visit(name, page)` on each. */
-async function tour(browser, visit) {
-  const app = await openSample(browser);
-  // Taps the buttons in turn, or a tab given as [name].
+const startingWith = (text) => new RegExp(`^${text}`);
+
+async function tourLog({ app, t, show }) {
+  const health = t("kinds.health.title");
+  const add = t("contacts.add", { kind: health });
+  const back = t("common.back");
+  const save = t("common.save");
+  await show("contacts", ["ContactsTab"]);
+  await show("no-calls", startingWith(`${t("kinds.microchip.title")}[,、]`));
+  await show("calls", back, startingWith(`${health}[,、]`));
+  await app.control("button", t("office.logAnother")).first().click();
+  await show("editor");
+  const panels = ["script", "ask", "earlier"].map((p) =>
+    t(`editor.panels.${p}`),
+  );
+  await show("editor-prompts", ...panels);
+  await app.type(t("editor.fields.phone"), "03-0123-0000");
+  await app.tap(t("outcome.match"), "radio");
+  await app.pick(t("editor.fields.goBy"), "2027-01-16");
+  await show("editor-outcome", ...panels);
+  await show("same-office", save);
+  await app.tap(t("editor.same.yes"));
+  await app
+    .control("button", startingWith(t("call.edit")))
+    .first()
+    .click();
+  await show("delete-call", t("common.delete"));
+  await show("new-call", t("common.cancel"), back, add);
+  await app.type(t("editor.fields.phone"), "電話:03-0123-4560（代表）");
+  await app.type(t("editor.fields.referenceNo"), "1".repeat(51));
+  await app.pick(t("editor.fields.contactDate"), "2027-02-01");
+  await show("editor-error", save);
+  await show("discard", back);
+  await app.tap(t("common.discard"));
+  await app.tap(add);
+  await app.type(t("editor.fields.phone"), "812-3456");
+  await app.tap(t("outcome.notCalled"), "radio");
+  await show("plan", save);
+  await show("match", ["NowTab"]);
+  await show("not-my-pet", t("match.notMine"));
+  await app.tap(t("match.notMine"));
+  await app.leave();
+  await app.returnAt("2027-01-15T21:00:00+09:00");
+  await show("at-night");
+}
+
+async function tourTools({ app, t, show }) {
+  const back = t("common.back");
+  await show("tools", ["ToolsTab"]);
+  await show("guide", t("tools.guide"));
+  await show("script", back, t("tools.script"));
+  await show("profile", t("script.editDetails"));
+  await show("unlock", back, ["NowTab"], t("now.petFound"));
+  await show("checklist", t("unlock.buy"));
+  await app.wait(10_000);
+  await show("found", back);
+  await show("still-searching", t("found.resume.label"));
+  await show("missing-again", t("common.cancel"), t("found.again.label"));
+  await show("new-search", t("found.again.yes"));
+  await show("post", back, ["ToolsTab"], back, t("tools.post"));
+  await app.type(t("draft.sections.contact"), "090-0123-4567 ☎");
+  await app.tap(t("draft.save"));
+  await show("poster", back, t("tools.poster"));
+  await app.tap(back);
+  await app.tap(t("pet.title"));
+  await app.type(t("pet.fields.ownerContact"), "090-0123-0000");
+  await app.wait(10_000);
+  await show(
+    "old-details",
+    t("common.save"),
+    t("tools.post"),
+    t("draft.copyAll"),
+  );
+  await show("old-section", t("draft.stale.cancel"));
+  await show("settings", ["SettingsTab"]);
+  await show("about", t("about.title"));
+  await show("privacy", t("privacy.title"));
+}
+
+async function tourStart({ app, t, show }) {
+  const back = t("common.back");
+  await show("delete-all", back, back, t("settings.everything.label"));
+  await app.tap(t("common.delete"));
+  await app.wait(10_000);
+  await show("welcome");
+  await show("setup", t("welcome.start"));
+  await app.pick(t("pet.fields.missingAt"), "2027-01-15T23:30");
+  await show("setup-error", t("common.save"));
+  await app.pick(t("pet.fields.missingAt"), "2027-01-15T18:30");
+  await app.tap(t("species.cat"), "radio");
+  await app.tap(t("common.save"));
+  await app.tap(startingWith(t("tasks.1-describe.text")), "checkbox");
+  await show("now", ["ContactsTab"], ["NowTab"]);
+}
+
+/**
+ * Opens every screen, dialog and kind of error in turn, calling
+ * `visit(name, page)` on each. `options` are `openSample`'s.
+ */
+async function tour(options, visit) {
+  const app = await openSample(options);
+  const t = wordsIn(options.language ?? "en");
+  // Taps the buttons in turn, or a tab given as [route].
   async function show(name, ...taps) {
     for (const tap of taps) {
-      await (Array.isArray(tap) ? app.tap(tap[0], "tab") : app.tap(tap));
+      await (Array.isArray(tap)
+        ? app.tap(t(`tabs.${tap[0]}`), "tab")
+        : app.tap(tap));
     }
     // Long enough for the press to fade and a dialog to appear.
     await app.wait(400);
@@ -35,41 +141,17 @@ async function tour(browser, visit) {
   }
 
   await show("after-24-hours");
-  await show("earlier-stage", "3–6 hours, earlier");
-  await show("contacts", ["Contacts"]);
-  await show("no-calls", /^Microchip registry/);
-  await show("calls", "Back", /^Public health centre/);
-  await show("editor", /^Edit call, Kita/);
-  await show("editor-prompts", "Phone script", "Ask them");
-  await show("delete-call", "Delete");
-  await show("new-call", "Cancel", "Back", "Add contact, Public health centre");
-  await app.type("Phone number", "TEL:03-0123-4567（代表）");
-  await show("editor-error", "Save");
-  await show("tools", "Back", "Discard", ["Tools"]);
-  await show("guide", "First-steps guide");
-  await show("script", "Back", "Phone script");
-  await show("profile", "Edit details");
-  await show("unlock", "Back", ["Now"], "Pet found");
-  await show("checklist", "Buy");
-  await app.wait(10_000);
-  await show("found", "Back");
-  await show("post", ["Tools"], "Back", "Post template");
-  await show("poster", "Back", "Poster template");
-  await show("settings", ["Settings"]);
-  await show("about", "About");
-  await show("welcome", "Back", "Delete everything", "Delete");
-  await app.wait(10_000);
-  await show("setup", "Start");
-  await app.pick("Missing since", "2027-01-14T15:30");
-  await app.tap("Cat", "radio");
-  await app.type("Name", "Mochi");
-  await app.tap("Save");
-  await app.tap(/^Write down your pet/, "checkbox");
-  await show("now");
+  await show(
+    "earlier-stage",
+    t("now.position.earlier", { stage: t("stages.2.title") }),
+  );
+  await app.tap(t("now.backToCurrent"));
+  for (const part of [tourLog, tourTools, tourStart])
+    await part({ app, t, show });
 
   const secondTab = await app.page.context().newPage();
   await secondTab.goto(app.origin);
-  await secondTab.getByRole("button", { name: "Try again" }).waitFor();
+  await secondTab.getByRole("button", { name: t("faults.tryAgain") }).waitFor();
   await visit("fault", secondTab);
 }
 

@@ -25,6 +25,7 @@ export function fakeBridge(platform, settings) {
     isOwned: false,
     finished: [],
     syncs: 0,
+    receiptChecks: 0,
     complete() {
       store.isOwned = true;
       emit({ responseCode: 0, purchases: [facts()] });
@@ -70,14 +71,24 @@ export function fakeBridge(platform, settings) {
           ...shared,
           purchase: online(purchaseOnIos),
           sync: online(() => (store.syncs += 1)),
-          getOriginalPurchase: online(() => store.originalPurchase),
+          // AppTransaction.shared throws until the receipt is refreshed.
+          getOriginalPurchase: online(() => {
+            store.receiptChecks += 1;
+            if (store.hasBadReceipt) throw new Error("No app transaction");
+            return store.originalPurchase;
+          }),
+          refreshOriginalPurchase: online(() => {
+            store.hasBadReceipt = false;
+            return store.originalPurchase;
+          }),
         }
       : {
           ...shared,
           purchase: online(purchaseOnAndroid),
-          getOriginalPurchase: online(() => ({
-            downloadedAt: store.originalPurchase.downloadedAt,
-          })),
+          getOriginalPurchase: online(() => {
+            store.receiptChecks += 1;
+            return { downloadedAt: store.originalPurchase.downloadedAt };
+          }),
         };
   return { bridge, store };
 }

@@ -6,9 +6,11 @@ import {
   userEvent,
 } from "@testing-library/react-native";
 import fs from "node:fs";
+import { Platform } from "react-native";
 import { App } from "../../App";
 import { openDatabase } from "../../database/connection";
 import { openBilling } from "../../device/billing";
+import { formatDay } from "../../helpers/wording";
 import { getTestStore } from "../../redux/entitlement";
 import { createAppStore } from "../../redux/store";
 import { answerPicker } from "./pickers";
@@ -29,9 +31,21 @@ function setAppState(state) {
   );
 }
 
-/** The app on a phone. `testing/owner.js` describes what this offers. */
-export async function openApp({ now, zone, databaseFile, services }) {
+function setZone(zone) {
+  system.zone = zone;
   global.setProcessTimeZone(zone);
+}
+
+/** The app on a phone. `testing/owner.js` describes what this offers. */
+export async function openApp({
+  now,
+  zone,
+  locale = "en-US",
+  databaseFile,
+  services,
+}) {
+  system.locales = [locale];
+  setZone(zone);
   jest.useFakeTimers({ now: Date.parse(now) });
   if (databaseFile) fs.copyFileSync(databaseFile, disk.file);
 
@@ -73,6 +87,8 @@ export async function openApp({ now, zone, databaseFile, services }) {
     async pick(label, local) {
       await app.tap(label);
       await answerPicker(local);
+      // The wheel stays open until its field is tapped again.
+      if (Platform.OS === "ios") await app.tap(label);
     },
 
     async goOffline() {
@@ -94,9 +110,15 @@ export async function openApp({ now, zone, databaseFile, services }) {
       disk.disconnect();
       await launch();
     },
-    async restart() {
+    async setLocale(tag) {
+      await app.leave();
+      system.locales = [tag];
+      await setAppState("active");
+    },
+    async restart(newZone) {
       await app.leave();
       await pass(0);
+      if (newZone) setZone(newZone);
       await app.kill();
     },
 
@@ -111,6 +133,11 @@ export async function openApp({ now, zone, databaseFile, services }) {
     },
     async expectValue(label, value) {
       expect(screen.getByLabelText(label)).toHaveProp("value", value);
+    },
+    async expectDay(label, day) {
+      expect(screen.getByLabelText(label)).toHaveAccessibilityValue({
+        text: formatDay(day),
+      });
     },
     async namesOf(role, name) {
       return screen

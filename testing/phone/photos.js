@@ -1,5 +1,6 @@
 // Stand-ins for the photo picker, the photo library and the view capture.
 import fs from "node:fs";
+import { Platform } from "react-native";
 import { Directory, File, Paths } from "./fileSystem";
 import { system } from "./system";
 
@@ -17,18 +18,42 @@ export const pickedPhoto = (contents) => ({
   assets: [{ uri: writeToCache("ImagePicker", "picked.jpg", contents) }],
 });
 
+// As in ImagePickerModule.kt and AppContextActivityResultRegistry.kt: a launcher
+// dies with its activity, and one that was open then never answers.
 export const imagePicker = {
-  launchImageLibraryAsync: jest.fn(),
-  getPendingResultAsync: async () => system.pendingPick,
+  async launchImageLibraryAsync() {
+    const { picker } = system;
+    if (picker.isOpen) return { canceled: true, assets: null };
+    if (!picker.isRegistered) {
+      throw new Error(
+        "Call to function 'ExponentImagePicker.launchImageLibraryAsync' has been rejected.\n→ Caused by: java.lang.IllegalStateException: Attempting to launch an unregistered ActivityResultLauncher",
+      );
+    }
+    picker.isOpen = true;
+    const result = await picker.answer;
+    picker.isOpen = false;
+    return result;
+  },
 };
 
+// As in SystemPermissionsDelegate.kt and the asset factories: Android prompts
+// up to 12 (API 32), but checks the permission only up to 10 (API 29).
+const isAndroidFrom = (api) =>
+  Platform.OS === "android" && Platform.Version >= api;
+
 export const mediaLibrary = {
-  requestPermissionsAsync: async (writeOnly) => ({
-    granted: writeOnly && system.mayAddPhotos,
-  }),
+  async requestPermissionsAsync(writeOnly) {
+    if (isAndroidFrom(33)) return { granted: true };
+    system.permissionRequests += 1;
+    return { granted: writeOnly && system.mayAddPhotos };
+  },
   Asset: {
-    create: async (uri) =>
-      system.savedImages.push(fs.readFileSync(uri, "utf8")),
+    async create(uri) {
+      if (!isAndroidFrom(30) && !system.mayAddPhotos) {
+        throw new Error("Missing permission");
+      }
+      system.savedImages.push(fs.readFileSync(uri, "utf8"));
+    },
   },
 };
 

@@ -1,5 +1,6 @@
 import { cleanup } from "@testing-library/react-native";
 import * as fc from "fast-check";
+import { setAppLanguage } from "../../helpers/language";
 import { resetSystem } from "./system";
 import { disk } from "./sqlite";
 
@@ -11,7 +12,17 @@ jest.mock("expo-file-system", () => require("./fileSystem"));
 jest.mock("expo-image-picker", () => require("./photos").imagePicker);
 jest.mock("expo-media-library", () => require("./photos").mediaLibrary);
 jest.mock("react-native-view-shot", () => require("./photos").viewShot);
-jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
+jest.mock("expo-localization", () => require("./system").localization);
+jest.mock("expo-font", () => ({
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+}));
+jest.mock("expo", () => ({
+  ...jest.requireActual("expo"),
+  reloadAppAsync: async () => {
+    require("./system").system.restarts += 1;
+  },
+}));
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
@@ -42,6 +53,7 @@ beforeEach(() => {
   global.setProcessTimeZone("Asia/Tokyo");
   disk.insert();
   resetSystem();
+  setAppLanguage("en");
   complaints = [];
   for (const level of ["error", "warn"]) {
     jest.spyOn(console, level).mockImplementation((...words) => {

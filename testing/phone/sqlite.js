@@ -33,10 +33,10 @@ export const disk = {
   },
 
   /** Reads or changes the file from outside the app. */
-  query(sql) {
+  query(sql, values) {
     const connection = new Database(this.file);
     try {
-      return connection.all(sql);
+      return connection.all(sql, values);
     } finally {
       connection.close();
     }
@@ -72,6 +72,16 @@ export async function openDatabaseAsync(name) {
     execAsync: call("exec"),
     runAsync: call("run"),
     getFirstAsync: call("get"),
+    getAllAsync: call("all"),
     isInTransactionAsync: async () => connection.inTransaction,
+    async closeAsync() {
+      disk.connections.splice(disk.connections.indexOf(connection), 1);
+      connection.close();
+    },
   };
+}
+
+export async function deleteDatabaseAsync(name) {
+  if (disk.connections.length > 0) throw new Error("The database is open");
+  fs.rmSync(path.join(disk.folder, name));
 }

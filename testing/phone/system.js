@@ -1,14 +1,29 @@
 // Stand-ins for the phone's own services, with what the tests can see of them.
-import { AppState, BackHandler } from "react-native";
+import { AppState, BackHandler, Dimensions } from "react-native";
 
 export const system = {};
 
 export const clipboard = {
   async setStringAsync(text) {
+    if (system.refusesToCopy) throw new Error("Failed to copy");
     system.clipboard = text;
     return true;
   },
 };
+
+export const localization = {
+  getLocales: () =>
+    system.locales.map((tag) => {
+      const [languageCode, regionCode = null] = tag.split("-");
+      return { languageCode, regionCode };
+    }),
+  getCalendars: () => [{ timeZone: system.zone }],
+};
+
+export function setScreen({ width, height, fontScale = 1 }) {
+  const size = { width, height, fontScale, scale: 3 };
+  Dimensions.set({ window: size, screen: size });
+}
 
 export const linking = {
   canOpenURL: async () => system.saysItCanDial,
@@ -40,10 +55,16 @@ export function resetSystem() {
     dialogs: [],
     mayAddPhotos: true,
     savedImages: [],
-    pendingPick: null,
+    picker: { isOpen: false, isRegistered: true, answer: null },
+    permissionRequests: 0,
+    refusesToCopy: false,
+    restarts: 0,
+    locales: ["en-US"],
+    zone: "Asia/Tokyo",
     appStateListeners: new Set(),
     backListeners: new Set(),
   });
+  setScreen({ width: 390, height: 844 });
   AppState.addEventListener = listenInto(system.appStateListeners);
   BackHandler.addEventListener = listenInto(system.backListeners);
 }

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
+import { inLanguage } from "../../../components/Text";
 
 const LINE_HEIGHT = 1.25;
 
@@ -7,7 +8,7 @@ const LINE_HEIGHT = 1.25;
  * Text centred in a box, shrunk by measuring until all of it fits; `onFit` is
  * then called. Give it a new key when the text or the box changes.
  */
-export function FittedText({ text, height, largest, style, onFit }) {
+export function FittedText({ text, language, height, largest, style, onFit }) {
   const [{ fontSize, top }, setFit] = useState({ fontSize: largest });
 
   function measure({ nativeEvent: { layout } }) {
@@ -25,7 +26,10 @@ export function FittedText({ text, height, largest, style, onFit }) {
       <View key={fontSize} onLayout={measure} style={[styles.loose, { top }]}>
         <Text
           allowFontScaling={false}
-          style={[style, { fontSize, lineHeight: fontSize * LINE_HEIGHT }]}
+          {...inLanguage(language, [
+            style,
+            { fontSize, lineHeight: fontSize * LINE_HEIGHT },
+          ])}
         >
           {text || " "}
         </Text>

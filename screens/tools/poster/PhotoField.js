@@ -1,64 +1,67 @@
-import { useCallback, useEffect, useEffectEvent, useState } from "react";
+import { useRef } from "react";
 import { Image, StyleSheet } from "react-native";
 import { Button } from "../../../components/Button";
+import { useConfirm } from "../../../components/Confirm";
 import { Field } from "../../../components/Field";
 import { showToast } from "../../../components/Toasts";
 import { Wrap } from "../../../components/Wrap";
-import { pickPhoto, resumePickPhoto } from "../../../device/photos";
+import { restartApp } from "../../../device/app";
+import { needsRestart, pickPhoto } from "../../../device/photos";
+import { t } from "../../../helpers/language";
 
-const UNREADABLE = { message: "This photo cannot be shown. Choose another." };
+export function PhotoField({ form, photo }) {
+  const confirm = useConfirm();
+  const isChoosing = useRef(false);
 
-export function PhotoField({ form, uri }) {
-  const { photo, isPicking } = form.values;
-  const [unreadableUri, setUnreadableUri] = useState(null);
-  const markUnreadable = useCallback(() => setUnreadableUri(uri), [uri]);
-
-  async function take(picking) {
-    const name = await picking.catch(() =>
-      showToast("That photo could not be added. Try another."),
-    );
-    form.change({ isPicking: undefined, ...(name && { photo: name }) });
+  async function explain(error) {
+    if (!needsRestart(error)) return showToast(t("photo.notAdded"));
+    const isConfirmed = await confirm({
+      title: t("photo.restart.title"),
+      text: t("photo.restart.text"),
+      yes: t("photo.restart.yes"),
+    });
+    if (isConfirmed) await restartApp();
   }
 
-  // Android may destroy this screen behind the picker. Marking the form gets it
-  // reopened, and the photo is collected then.
   async function choose() {
-    form.change({ isPicking: true });
+    if (isChoosing.current) return;
+    isChoosing.current = true;
+    // Android may destroy this screen behind the picker.
     await form.flush();
-    await take(pickPhoto());
+    await pickPhoto().then(
+      (name) => name && form.change({ photo: name }),
+      explain,
+    );
+    isChoosing.current = false;
   }
-  const resume = useEffectEvent(() => isPicking && take(resumePickPhoto()));
-  useEffect(() => {
-    resume();
-  }, []);
 
   return (
     <Field
       icon="photo"
-      label="Photo"
-      error={uri === unreadableUri ? UNREADABLE : undefined}
+      label={t("photo.label")}
+      error={photo.isBroken && { message: t("photo.broken") }}
     >
-      {uri && (
+      {photo.uri && (
         <Image
           accessible
-          aria-label="The poster’s photo"
-          source={{ uri }}
+          aria-label={t("photo.description")}
+          source={{ uri: photo.uri }}
           resizeMode="contain"
-          onError={markUnreadable}
+          onError={photo.markBroken}
           style={styles.photo}
         />
       )}
       <Wrap>
         <Button
           icon="add-photo-alternate"
-          label={photo ? "Change photo" : "Choose photo"}
+          label={t(photo.name ? "photo.change" : "photo.choose")}
           onPress={choose}
         />
-        {photo && (
+        {photo.name && (
           <Button
             look="plain"
-            label="Remove photo"
-            onPress={() => form.change({ photo: undefined })}
+            label={t("photo.remove")}
+            onPress={() => form.change({ photo: null })}
           />
         )}
       </Wrap>

@@ -6,6 +6,8 @@ import { Problem } from "../../../components/Problem";
 import { showToast } from "../../../components/Toasts";
 import { openSystemSettings } from "../../../device/app";
 import { maySaveImages, saveViewAsImage } from "../../../device/photoLibrary";
+import { photoUri } from "../../../device/photos";
+import { t } from "../../../helpers/language";
 import { PosterSheet } from "./PosterSheet";
 
 // A4 at 200 dots an inch. The sheet is laid out at this size, because Android
@@ -13,29 +15,31 @@ import { PosterSheet } from "./PosterSheet";
 const EXPORT_PIXELS = 1654;
 const PREVIEW_WIDTH = 280;
 
-const PROBLEMS = {
-  denied:
-    "To save the poster, this app needs permission to add to your photos. You can allow it in the phone’s settings.",
-  photo: "The photo could not be read. Change or remove it, then export again.",
-  failed: "The poster could not be saved. Check your free space and try again.",
-};
-
-export function PosterExport({ sections, photoUri, canExport }) {
+export function PosterExport({ draft, photo }) {
+  const { sections, language } = draft;
+  const poster = { sections, language, photoUri: photo.uri };
   const sheet = useRef(null);
   // What is being exported; typing meanwhile does not change it.
   const [job, setJob] = useState(null);
-  const [problem, setProblem] = useState(null);
+  const [failed, setFailed] = useState({});
+  // A problem with one photo is no problem with the next.
+  const problem = failed.photoName === photo.name && failed.problem;
 
   function stop(reason = null) {
     setJob(null);
-    setProblem(reason);
+    setFailed({ problem: reason, photoName: photo.name });
   }
 
   async function start() {
-    if (job || !canExport()) return;
-    setProblem(null);
+    if (job || !draft.form.validate()) return;
+    // Asked now, as the file may have gone since the screen opened.
+    const isMissing =
+      photo.name && !(await photoUri(photo.name).catch(() => null));
+    if (isMissing || photo.isBroken) return stop("photo");
+    if (!(await draft.confirmFacts())) return;
+    stop();
     if (await maySaveImages().catch(() => false)) {
-      setJob({ sections, photoUri });
+      setJob(poster);
     } else {
       stop("denied");
     }
@@ -46,7 +50,7 @@ export function PosterExport({ sections, photoUri, canExport }) {
       // The last measurement reaches the screen with the next frame.
       await new Promise(requestAnimationFrame);
       await new Promise(requestAnimationFrame);
-      showToast(`Poster saved to your ${await saveViewAsImage(sheet.current)}`);
+      showToast(t(`poster.savedTo.${await saveViewAsImage(sheet.current)}`));
       stop();
     } catch {
       stop("failed");
@@ -56,23 +60,21 @@ export function PosterExport({ sections, photoUri, canExport }) {
   return (
     <>
       <View aria-hidden style={styles.preview}>
-        <PosterSheet width={PREVIEW_WIDTH} {...{ sections, photoUri }} />
+        <PosterSheet width={PREVIEW_WIDTH} {...poster} />
       </View>
-      <IconLine icon="info">
-        Ask before you put it up. Poles and road signs are not allowed.
-      </IconLine>
-      {problem && <Problem message={PROBLEMS[problem]} />}
+      <IconLine icon="info">{t("poster.askFirst")}</IconLine>
+      {problem && <Problem message={t(`poster.problems.${problem}`)} />}
       {problem === "denied" && (
         <Button
           look="outlined"
-          label="Open settings"
+          label={t("poster.openSettings")}
           onPress={() => openSystemSettings()}
         />
       )}
       <Button
         look="filled"
         icon="save-alt"
-        label="Export as an image"
+        label={t("poster.export")}
         isBusy={job !== null}
         onPress={start}
       />

@@ -1,6 +1,8 @@
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { Image, StyleSheet, View } from "react-native";
-import { posterText } from "../../../helpers/drafts";
+import { useSelector } from "react-redux";
+import { posterText } from "../../../helpers/posterText";
+import { selectRegion } from "../../../redux/locale";
 import { posterPalette } from "../../../theme/palettes";
 import { FittedText } from "./FittedText";
 
@@ -14,10 +16,12 @@ export function PosterSheet({
   ref,
   width,
   sections,
+  language,
   photoUri,
   onReady,
   onError,
 }) {
+  const region = useSelector(selectRegion);
   const mm = width / PAGE.width;
   const [drawn, setDrawn] = useState({ photo: !photoUri });
   const markDrawn = useCallback(
@@ -45,7 +49,8 @@ export function PosterSheet({
   const fitted = (name, style) => (
     <FittedText
       key={`${sections[name]}${heights[name] * mm}`}
-      text={posterText(sections[name])}
+      text={posterText(sections[name], region)}
+      language={language}
       height={heights[name] * mm}
       largest={LARGEST_TYPE[name] * mm}
       style={style}

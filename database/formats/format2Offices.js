@@ -1,0 +1,54 @@
+// Format 1 stored no offices. Its release worked them out from each call's
+// text by the rules here, which must therefore stay as they are.
+import { groupBy, latestFirst } from "../../helpers/callLog";
+import { nameKey } from "../../helpers/text";
+
+function numberKey(phone) {
+  const isInternational = /^\D*\+/.test(phone);
+  if (!isInternational) return `tel:${phone.replace(/\D/g, "")}`;
+  const digits = phone
+    .replace(/^(\D*\d{1,3}[ )-]*)\( ?0 ?\)/, "$1")
+    .replace(/\D/g, "");
+  return `tel:+${digits}`.replace(/\+(81|44)0?/, "0");
+}
+
+/** The same number is one office; a call without one joins its latest name. */
+function groupsAsShown(calls) {
+  const keyOfName = new Map();
+  const numbered = calls.filter((call) => call.phone);
+  for (const [key, group] of groupBy(numbered, (c) => numberKey(c.phone))) {
+    for (const { officeName } of group) {
+      const name = nameKey(officeName);
+      if (name && !keyOfName.has(name)) keyOfName.set(name, key);
+    }
+  }
+  return groupBy(calls, ({ phone, officeName }) => {
+    if (phone) return numberKey(phone);
+    return keyOfName.get(nameKey(officeName)) ?? `name:${nameKey(officeName)}`;
+  }).values();
+}
+
+const latest = (calls, field) => calls.find((c) => c[field])?.[field] ?? "";
+
+// That release hid every name on a shared number but the latest.
+function splitByName(group) {
+  const shownName = latest(group, "officeName");
+  const named = groupBy(group, (c) => nameKey(c.officeName || shownName));
+  return Array.from(named.values(), (calls) => ({
+    id: calls.at(-1).id,
+    caseId: calls[0].caseId,
+    officeType: calls[0].officeType,
+    name: latest(calls, "officeName"),
+    phone: latest(calls, "phone") || latest(group, "phone"),
+    callIds: calls.map((call) => call.id),
+  }));
+}
+
+export function officesOfFormat1(records) {
+  const calls = latestFirst(
+    records.map((record) => ({ ...record, orderDay: record.contactDate })),
+  );
+  return [...groupBy(calls, (call) => call.officeType).values()].flatMap(
+    (ofKind) => [...groupsAsShown(ofKind)].flatMap(splitByName),
+  );
+}

@@ -1,0 +1,44 @@
+import { createSlice } from "@reduxjs/toolkit";
+import { putScriptLanguage } from "../database/write";
+import { phoneLocale } from "../device/locale";
+import { chooseLanguage, LANGUAGES, setAppLanguage } from "../helpers/language";
+import { commit } from "./commit";
+import { everythingDeleted, storageOpened } from "./events";
+
+const { reducer, actions } = createSlice({
+  name: "locale",
+  initialState: { scriptLanguage: null },
+  reducers: { changed: (state, { payload }) => ({ ...state, ...payload }) },
+  extraReducers: (builder) =>
+    builder
+      .addCase(storageOpened, (state, { payload: { scriptLanguage } }) => {
+        const isKnown = LANGUAGES.includes(scriptLanguage);
+        state.scriptLanguage = isKnown ? scriptLanguage : null;
+      })
+      .addCase(everythingDeleted, (state) => {
+        state.scriptLanguage = null;
+      }),
+});
+
+export const localeReducer = reducer;
+
+export const selectLanguage = (state) => state.locale.language;
+export const selectRegion = (state) => state.locale.region;
+export const selectInJapan = (state) => state.locale.inJapan;
+
+/** The language of what others hear or read. */
+export const selectScriptLanguage = (state) =>
+  state.locale.scriptLanguage ?? state.locale.language;
+
+export const refreshLocale = () => (dispatch) => {
+  const { languages, ...place } = phoneLocale();
+  const language = chooseLanguage(languages);
+  setAppLanguage(language);
+  dispatch(actions.changed({ language, ...place }));
+};
+
+export const chooseScriptLanguage = (scriptLanguage) =>
+  commit(async (db) => {
+    await putScriptLanguage(db, scriptLanguage);
+    return [actions.changed({ scriptLanguage })];
+  });

@@ -1,0 +1,21 @@
+import { useSelector, useStore } from "react-redux";
+import { Button } from "../../components/Button";
+import { t } from "../../helpers/language";
+import { logText } from "../../helpers/logWording";
+import { selectOffices } from "../../redux/followUp";
+import { copyWithToast } from "./copyWithToast";
+
+/** Nothing while the log is empty. */
+export function CopyLogButton() {
+  const store = useStore();
+  const isEmpty = useSelector((state) => selectOffices(state).length === 0);
+  if (isEmpty) return null;
+  return (
+    <Button
+      look="outlined"
+      icon="content-copy"
+      label={t("contacts.copyLog")}
+      onPress={() => copyWithToast(logText(selectOffices(store.getState())))}
+    />
+  );
+}

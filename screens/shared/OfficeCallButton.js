@@ -1,0 +1,26 @@
+import { useNavigation } from "@react-navigation/native";
+import { Button } from "../../components/Button";
+import { t } from "../../helpers/language";
+import { officeOrKindTitle } from "../../helpers/logWording";
+
+/** Opens a new call to the office. It dials from there, so none goes unlogged. */
+export function OfficeCallButton({
+  office,
+  dials = Boolean(office.phone),
+  ...props
+}) {
+  const navigation = useNavigation();
+  const { id: officeId, officeType } = office;
+  const name = officeOrKindTitle(office);
+  return (
+    <Button
+      icon={dials ? "call" : "edit"}
+      label={t(dials ? "office.call" : "office.log")}
+      aria-label={t(dials ? "office.callName" : "office.logName", { name })}
+      onPress={() =>
+        navigation.navigate("ContactEditor", { officeType, officeId, dials })
+      }
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { useNavigation } from "@react-navigation/native";
+import { useConfirm } from "../../components/Confirm";
+import { t } from "../../helpers/language";
+import { CopyLogButton } from "./CopyLogButton";
+
+/** Asks, then opens Setup for a new search with any `typed` values in it. */
+export function useMissingAgain() {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  return async (typed = {}) => {
+    const isConfirmed = await confirm({
+      title: t("found.again.title"),
+      text: t("found.again.text"),
+      extra: <CopyLogButton />,
+      yes: t("found.again.yes"),
+    });
+    if (isConfirmed) navigation.push("Setup", { isNewSearch: true, typed });
+  };
+}

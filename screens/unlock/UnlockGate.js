@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
+import { useSelector } from "react-redux";
+import { Button } from "../../components/Button";
+import { Page } from "../../components/Page";
+import { Text } from "../../components/Text";
+import { t } from "../../helpers/language";
+import { selectIsUnlocked } from "../../redux/entitlement";
+import { selectHasCase } from "../../redux/search";
+import { Unlock } from "./Unlock";
+
+/** Shows a paid screen only with the unlock, and a search to fill it from. */
+export function UnlockGate({ children }) {
+  const navigation = useNavigation();
+  const isUnlocked = useSelector(selectIsUnlocked);
+  const hasCase = useSelector(selectHasCase);
+  if (!isUnlocked) return <Unlock />;
+  if (hasCase) return children;
+  return (
+    <Page title={t("unlock.unlocked")}>
+      <Text>{t("unlock.needsSearch")}</Text>
+      <Button
+        look="filled"
+        label={t("welcome.start")}
+        onPress={() => navigation.navigate("Setup")}
+      />
+    </Page>
+  );
+}
