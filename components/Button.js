@@ -61,6 +61,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: 8,
+    maxWidth: "100%",
     paddingHorizontal: 18,
     paddingVertical: 8,
     borderRadius: TARGET / 2,

@@ -35,12 +35,23 @@ export function QuestionDialog({
           </Heading>
           <Text>{text}</Text>
           {extra}
-          <Actions style={styles.actions}>
-            <Button look="plain" label={cancel} onPress={dismiss} />
-            {other && <Button label={other} onPress={() => onAnswer(false)} />}
-            <Button look="filled" label={yes} onPress={() => onAnswer(true)} />
-          </Actions>
         </ScrollView>
+        <Actions style={styles.actions}>
+          <Button look="plain" label={cancel} onPress={dismiss} />
+          {other && (
+            <Button
+              look="outlined"
+              label={other}
+              onPress={() => onAnswer(false)}
+            />
+          )}
+          {/* Between two real answers, neither is the one to press by habit. */}
+          <Button
+            look={other ? "outlined" : "filled"}
+            label={yes}
+            onPress={() => onAnswer(true)}
+          />
+        </Actions>
       </Modal>
     </View>
   );
@@ -55,7 +66,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: 28,
     backgroundColor: colors.dialog,
   },
-  content: { gap: 16, padding: 24 },
+  content: { gap: 16, padding: 24, paddingBottom: 0 },
   title: { fontWeight: "600" },
-  actions: { justifyContent: "flex-end", gap: 8 },
+  actions: { justifyContent: "flex-end", gap: 8, padding: 16 },
 }));

@@ -64,7 +64,7 @@ test("any set of fields is all there, with no stray punctuation", () => {
 });
 
 const JA_OPENING =
-  "飼っているペットが迷子になり、お電話しました。いなくなったのは1月12日(火) 18:20ごろ";
+  "飼っているペットが迷子になりました。届け出をお願いします。いなくなったのは1月12日(火) 18:20ごろ";
 
 test.each([
   [{}, "です。"],
@@ -78,7 +78,7 @@ test.each([
     { marks: "短いしっぽ\n人懐っこいです。。" },
     "です。特徴をお伝えします。短いしっぽ、人懐っこいです。",
   ],
-  [{ name: "もち！" }, "です。名前はもち！"],
+  [{ coatColour: "白！" }, "です。毛色は白！"],
 ])("%j reads as Japanese", (pet, rest) => {
   expect(scriptText({ ...EMPTY_PET, ...pet }, missingAt, ja)).toBe(
     JA_OPENING + rest,

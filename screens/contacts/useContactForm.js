@@ -16,10 +16,11 @@ import { selectInJapan, selectRegion } from "../../redux/locale";
 import { useForm } from "../forms/useForm";
 import { useFormRoute } from "../forms/useFormRoute";
 
-const sameOfficeQuestion = (office) => ({
+const sameOfficeQuestion = (office, { officeName, phone }) => ({
   title: t("editor.same.title", { name: officeTitle(office) }),
   text: t("editor.same.text", {
-    details: joinParts([office.name, office.phone]),
+    known: joinParts([office.name, office.phone]),
+    typed: joinParts([officeName, phone]),
   }),
   yes: t("editor.same.yes"),
   other: t("editor.same.other"),
@@ -85,7 +86,8 @@ export function useContactForm() {
     const entry = { ...fields, id, officeType };
     const log = currentLog();
     const { office, isCertain } = placeEntry(log, entry, context.region);
-    const isSame = isCertain || (await confirm(sameOfficeQuestion(office)));
+    const isSame =
+      isCertain || (await confirm(sameOfficeQuestion(office, entry)));
     if (isSame === null) return;
 
     const place = {

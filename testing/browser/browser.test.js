@@ -57,7 +57,7 @@ test("a double tap's second touch does not save the form beneath", async () => {
 
 test("a new stage brings the top of the page back", async () => {
   const app = await startSearch({ since: "2027-01-12T17:01" });
-  await app.control("button", "Pet found").scrollIntoViewIfNeeded();
+  await app.control("button", "Pet profile").scrollIntoViewIfNeeded();
   await app.wait(MINUTE);
   await app.page.waitForTimeout(1000);
   const { y } = await app.control("heading", "1–3 hours").boundingBox();
@@ -88,7 +88,7 @@ test("a real input method composes across a minute tick", async () => {
 });
 
 test("a date typed key by key is kept, and a cleared one is refused", async () => {
-  const app = await startSearch({ browser: { locale: "en-US" } });
+  const app = await startSearch();
   await app.tap(/Edit the missing time$/);
   await app.pick("Missing since", "");
   await app.tap("Save");
@@ -110,6 +110,16 @@ test("Call copies the number, since a browser may have no dialler", async () => 
   expect(await app.clipboard()).toBe("03-0123-4567");
   await app.tap("Save");
   await app.expectText("Contacted: 1/4 offices");
+});
+
+test("a copy that the browser refuses is not reported as done", async () => {
+  const app = await startSearch();
+  await openTool(app, "Phone script");
+  await app.page.evaluate(() => {
+    navigator.clipboard.writeText = () => Promise.reject(new Error("Denied"));
+  });
+  await app.tap("Copy");
+  await app.expectText("Could not copy. Try again.");
 });
 
 describe("the poster", () => {
@@ -156,6 +166,11 @@ describe("the poster", () => {
       "japanese-longest-photo",
       true,
       longest("白地に茶色のぶちの猫を探しています。"),
+    ],
+    [
+      "wide-numbers",
+      false,
+      { Contact: "山田まで０９０－０１２３－４５６７ 03-0123-4567" },
     ],
     ["many-lines-photo", true, { Description: "a\n".repeat(250) }],
   ])("%s fits and downloads as A4, offline", async (name, hasPhoto, texts) => {

@@ -43,6 +43,12 @@ async function openApp({ now, zone, locale = "en-US", databaseFile, browser }) {
       if (!isLocal && !/^(data|tel|about):/.test(url))
         faults.push(`Sent: ${url}`);
     });
+    // Chromium's own "Open this app?" prompt would take every later tap.
+    await context.addInitScript(() =>
+      window.navigation.addEventListener("navigate", (event) => {
+        if (event.destination.url.startsWith("tel:")) event.preventDefault();
+      }),
+    );
     await context.clock.install({ time });
     [app.page] = context.pages();
   }

@@ -155,4 +155,13 @@ async function tour(options, visit) {
   await visit("fault", secondTab);
 }
 
-module.exports = { openSample, tour };
+/** What `inspect(page)` finds on every screen, each under the screen's name. */
+async function findOnTour(options, inspect) {
+  const found = [];
+  await tour(options, async (name, page) => {
+    found.push(...(await inspect(page)).map((fault) => `${name}: ${fault}`));
+  });
+  return found;
+}
+
+module.exports = { findOnTour, openSample, tour };

@@ -32,7 +32,7 @@ test("the case, ticks and every contact field survive a restart", async () => {
   await app.restart();
   await app.expectText("Mochi has been missing for");
   await expectTicked(app, /^Show your neighbours/);
-  await app.tap(/^Public health centre, 1 day ago/);
+  await app.tap("Public health centre, not reached yet");
   await app.tap(/^Edit call.*Mon 11 Jan 2027/);
   await expectValues(app, texts);
   await app.expectControl("radio", "No answer", { checked: true });
@@ -78,11 +78,11 @@ test("bad input is named at its field, and nothing is saved or lost", async () =
   const app = await startSearch();
   await logCall(app, "Police", { date: "2027-01-13", ...texts });
   expect(await app.namesOf("alert")).toEqual([
-    expect.stringContaining("Date cannot be in the future"),
     expect.stringContaining("Too long by 1 character. The limit is 100."),
     expect.stringContaining("cannot hold “#”"),
-    expect.stringContaining("Too long by 2 characters. The limit is 50."),
     expect.stringContaining("Too long by 3 characters. The limit is 2000."),
+    expect.stringContaining("Too long by 2 characters. The limit is 50."),
+    expect.stringContaining("Date cannot be in the future"),
   ]);
   await expectValues(app, texts);
   await app.expectText("101/100");
@@ -105,25 +105,22 @@ test("a number pasted with its extension is offered in one tap", async () => {
 });
 
 test.each([
-  [9, "\u2068+81 90-0123-4567\u2069", "+81 90-0123-4567"],
-  [10, "０３－０１２３－４５６７", "03-0123-4567"],
-  [10, "０３ー０１２３ー４５６７", "03-0123-4567"],
-])(
-  "report %i: %s is left as typed, then stored as %s",
-  async (_, typed, stored) => {
-    const app = await startSearch();
-    await openNewCall(app, "Police");
-    await app.type("Phone number", typed);
-    await app.expectValue("Phone number", typed);
-    await app.tap("Save");
-    await app.tap(/^Police/);
-    await app.tap(/^Edit call/);
-    await app.expectValue("Phone number", stored);
-  },
-);
+  ["\u2068+81 90-0123-4567\u2069", "+81 90-0123-4567"],
+  ["０３－０１２３－４５６７", "03-0123-4567"],
+  ["０３ー０１２３ー４５６７", "03-0123-4567"],
+])("%s is left as typed, then stored as %s", async (typed, stored) => {
+  const app = await startSearch();
+  await openNewCall(app, "Police");
+  await app.type("Phone number", typed);
+  await app.expectValue("Phone number", typed);
+  await app.tap("Save");
+  await app.tap(/^Police/);
+  await app.tap(/^Edit call/);
+  await app.expectValue("Phone number", stored);
+});
 
 test.each([0, 97])(
-  "report 8: Japanese is converted untouched after %i characters",
+  "Japanese is converted untouched after %i characters",
   async (count) => {
     const before = "あ".repeat(count);
     const app = await startSearch();
@@ -140,10 +137,10 @@ test.each([0, 97])(
 
 describe("days since", () => {
   test.each([
-    [1, "Europe/London", "2027-03-28T12:00Z", "2027-03-28T23:00Z", "1 day ago"],
-    [1, "Europe/London", "2027-10-31T12:00Z", "2027-11-01T00:00Z", "1 day ago"],
-    [2, "Asia/Tokyo", "2027-01-12T06:00Z", "2027-01-14T01:00Z", "2 days ago"],
-  ])("report %i: %s, %s seen at %s", async (_, zone, now, later, ago) => {
+    ["Europe/London", "2027-03-28T12:00Z", "2027-03-28T23:00Z", "1 day ago"],
+    ["Europe/London", "2027-10-31T12:00Z", "2027-11-01T00:00Z", "1 day ago"],
+    ["Asia/Tokyo", "2027-01-12T06:00Z", "2027-01-14T01:00Z", "2 days ago"],
+  ])("in %s a call at %s, seen at %s, is %s", async (zone, now, later, ago) => {
     const app = await startSearch({ zone, now });
     await logCall(app, "Police");
     await app.leave();
@@ -151,7 +148,7 @@ describe("days since", () => {
     await app.expectControl("button", new RegExp(`^Police, 1 record, ${ago}`));
   });
 
-  test("report 3: the day turns on screen and in the background", async () => {
+  test("the day turns on screen and in the background", async () => {
     const app = await startSearch({ now: "2027-01-12T23:58:00+09:00" });
     await logCall(app, "Police");
     await app.expectText(/^today/);
@@ -170,7 +167,7 @@ describe("days since", () => {
   test.each([
     ["Asia/Tokyo", "2027-01-12T08:30:00+09:00"],
     ["America/New_York", "2027-01-12T20:00:00-05:00"],
-  ])("report 4: the default date in %s is the local one", async (zone, now) => {
+  ])("the default date in %s is the local one", async (zone, now) => {
     const app = await startSearch({ zone, now });
     await logCall(app, "Police");
     await app.restart();
@@ -189,20 +186,24 @@ describe("follow-up", () => {
     await openTab(app, "Now");
     await app.tap("Contacted: 1/4 offices, 1 to call again");
     await app.tap(/^Public health centre, 3 records, today.*1 to call again$/);
-    await app.expectText("To call again: Kita");
-    await app.expectText(/Next call Thu 14 Jan 2027/);
+    expect(await app.namesOf("heading", /^(Kita|Minami)$/)).toEqual([
+      "Kita",
+      "Minami",
+    ]);
+    await app.expectText("Call today");
+    await app.expectText(/Next call Thu 14 Jan/);
   });
 
-  test("no answer on Sunday is still to call again on Monday", async () => {
+  test("no answer on Sunday is still not reached on Monday", async () => {
     const app = await startSearch({ now: "2027-01-10T11:00:00+09:00" });
     await logCall(app, HEALTH, { outcome: "No answer", ...KITA });
     await openTab(app, "Now");
     await app.leave();
     await app.returnAt("2027-01-11T08:30:00+09:00");
-    await app.tap("Public health centre, 1 day ago, 1 to call again");
+    await app.tap("Public health centre, not reached yet");
     await app.tap("Log another call");
     await app.tap("Save");
-    await app.expectNoText("1 to call again");
+    await app.expectNoText(/^(1 n|N)ot reached yet$/);
   });
 
   test("a repeat call is four taps from Now, with its details", async () => {

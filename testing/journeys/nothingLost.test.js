@@ -52,7 +52,7 @@ test("a profile opened over a call reopens with both", async () => {
   await expectValues(app, TYPED);
 });
 
-test("report 12: Back asks first, and only if something changed", async () => {
+test("Back asks first, and only if something changed", async () => {
   const app = await typeInNewCall();
   await app.tap("Back");
   await app.tap("Keep editing");
@@ -88,4 +88,30 @@ test("a double tap on Save makes one record", async () => {
   await app.restart();
   await openTab(app, "Contacts");
   await app.expectControl("button", /^Police, 1 record/);
+});
+
+test("a huge paste is refused at once, and the field keeps what it held", async () => {
+  const app = await typeInNewCall();
+  await app.type("Notes", "x".repeat(1_000_000));
+  await app.expectText(/^That text was over 20,000 characters/);
+  await app.wait(500);
+  await expectValues(app, TYPED);
+  await app.kill();
+  await expectValues(app, TYPED);
+});
+
+test("a change of the phone's language keeps ticks and the open form", async () => {
+  const app = await startSearch();
+  await app.tap(/^Check indoors/, "checkbox");
+  await openNewCall(app, "Police");
+  await fillIn(app, TYPED);
+  await app.setLocale("ja-JP");
+  await app.expectControl("heading", "今回の電話");
+  await app.expectValue("メモ", TYPED.Notes);
+  await app.tap("保存");
+  await app.expectText("4か所中1か所に連絡");
+  await openTab(app, "やること");
+  await app.expectControl("checkbox", /^家からの迷子なら/, {
+    checked: true,
+  });
 });

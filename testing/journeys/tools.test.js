@@ -70,6 +70,56 @@ describe("the post", () => {
     });
   });
 
+  async function changeProfile(app, texts) {
+    await openTab(app, "Now");
+    await saveProfile(app, texts);
+    await openTab(app, "Tools");
+  }
+
+  test("a space at the end of a section is no edit", async () => {
+    const app = await openPost();
+    await app.type("Contact", "090-0123-4567 ");
+    await app.tap("Save draft");
+    await changeProfile(app, { "Your contact details": "080-0000-1111" });
+    await app.tap("Copy all");
+    expect(await app.clipboard()).toMatch(/\n080-0000-1111$/);
+  });
+
+  test("asks before old facts are copied, and offers the new ones", async () => {
+    const app = await openPost();
+    await app.type("Contact", "Ring 090-0123-4567 any time");
+    await app.type("Where", "By the pond");
+    await app.tap("Save draft");
+    await changeProfile(app, {
+      "Your contact details": "080-0000-1111",
+      "Lost place": "Minami Station",
+    });
+    await app.restart();
+    await openTool(app, "Post template");
+    await app.tap("Copy all");
+    await app.expectText(/since you edited: Where, Contact\.$/);
+    await app.tap("Check first");
+    await app.tap("Update Contact");
+    await app.tap("Update Where");
+    await app.tap("Cancel");
+    await app.tap("Keep mine");
+    await app.tap("Copy all");
+    expect(await app.clipboard()).toMatch(
+      /By the pond[^]*Ring 080-0000-1111 any time$/,
+    );
+  });
+
+  test("unsaved, outlives Delete records only", async () => {
+    const app = await openPost();
+    await app.type("Headline", "Not saved yet");
+    await openTab(app, "Settings");
+    await app.tap("Delete records only");
+    await app.tap("Delete");
+    await app.expectText("Records deleted");
+    await app.restart();
+    await app.expectValue("Headline", "Not saved yet");
+  });
+
   test("refuses long text, and loses none by Back, tab or kill", async () => {
     const app = await openPost();
     await app.type("Where", "w".repeat(501));
@@ -86,7 +136,7 @@ describe("the post", () => {
   });
 });
 
-test("Pet found opens the checklist, with each contacted kind", async () => {
+test("Pet found opens the checklist, with an item for each office", async () => {
   const app = await startUnlocked();
   await logCall(app, "Police", {
     "Office name": "Kita",
@@ -97,12 +147,16 @@ test("Pet found opens the checklist, with each contacted kind", async () => {
   await app.tap("Pet found");
   await app.expectControl("heading", "Found checklist");
   expect(await app.namesOf("checkbox", /^Tell/)).toEqual([
-    "Tell the police. Minami\nKita, reference 7",
+    "Tell Minami. Police",
+    "Tell Kita. Police, Reference 7",
   ]);
-  await app.tap(/^Tell the police/, "checkbox");
+  await app.tap(/^Tell Kita/, "checkbox");
+  await logCall(app, "Police");
   await app.restart();
   await app.tap("Found checklist");
-  await expectTicked(app, /^Tell the police/);
+  await expectTicked(app, /^Tell Kita/);
+  await expectTicked(app, /^Tell Minami/, false);
+  await expectTicked(app, /^Tell the police/, false);
   await expectTicked(app, /^See a vet/, false);
 });
 
@@ -145,10 +199,22 @@ describe("Unlock", () => {
     await app.expectControl("button", "Buy");
   });
 
+  test("the price comes back with the store", async () => {
+    const app = await buyWith("Unavailable");
+    await setTestStore(app, "Purchased");
+    await openTab(app, "Tools");
+    await app.expectText("¥0 (test), paid once");
+  });
+
   test("a pending purchase unlocks when it is approved", async () => {
     const app = await buyWith("Pending");
     await app.expectText("Awaiting approval");
+    await app.wait(10_000);
+    await app.tap("Cancel");
+    await app.tap("Post template, locked");
+    await app.expectText("Awaiting approval");
     await completeLater(app);
+    await app.expectText("All features are unlocked");
     await app.expectControl("button", "Post template");
   });
 
@@ -189,10 +255,26 @@ test("Delete everything leaves only the unlock, and no readable text", async () 
   await expectValues(app, { Headline: "Lost pet", Where: "" });
 });
 
-test("About shows the notices", async () => {
+test("a tool reached through Setup and a restart has the Tools list beneath", async () => {
+  const app = await install();
+  await openTool(app, "Phone script");
+  await app.tap("Cat", "radio");
+  await app.restart();
+  await app.tap("Save");
+  await app.expectText(/^My cat went missing/);
+  await app.tap("Back");
+  await app.expectControl("button", "First-steps guide");
+});
+
+test("About shows the notices and the privacy policy", async () => {
   const app = await install();
   await openTab(app, "Settings");
   await app.tap("About");
   await app.expectText(/Do not enter private land/);
   await app.expectText(/does not promise that your pet will be found/);
+  await app.goOffline();
+  await app.tap("Privacy policy");
+  await app.expectText(/The publisher receives nothing that you enter/);
+  await app.expectControl("heading", "Permissions");
+  expect(await app.namesOf("button", /publisher/)).toEqual([]);
 });

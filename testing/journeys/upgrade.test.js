@@ -1,22 +1,32 @@
 import path from "node:path";
-import { expectTicked, expectValues, install, openTool } from "../owner";
+import {
+  expectTicked,
+  expectValues,
+  install,
+  openTab,
+  openTool,
+} from "../owner";
 
-test("report 13: what release 1.0 stored is all on screen", async () => {
+test("what release 1.0 stored is all on screen", async () => {
   const databaseFile = path.join(__dirname, "../fixtures/format-1.db");
   const app = await install({ databaseFile, now: "2027-01-12T20:00:00+09:00" });
-  await app.expectControl("heading", "Animal welfare centre");
+  await app.expectControl("heading", "New call");
   await app.expectValue("Notes", "Still on hold");
   await app.tap("Back");
   await app.tap("Discard");
 
   await app.expectText("Mochi has been missing for");
   await app.expectText("2 days 4 h");
-  await app.expectControl("button", "Contacted: 3/4 offices, 1 to call again");
+  await app.expectControl(
+    "button",
+    "Contacted: 3/4 offices, 1 not reached yet",
+  );
   await expectTicked(app, /^File a lost-property report/);
   await expectTicked(app, /^Search close to home/);
   await expectTicked(app, /^Check the microchip/, false);
 
-  await app.tap("Police, 1 day ago");
+  await openTab(app, "Contacts");
+  await app.tap(/^Police, 1 record, 1 day ago/);
   await app.tap(/^Edit call/);
   await expectValues(app, {
     "Office name": "Kita station",
@@ -33,5 +43,5 @@ test("report 13: what release 1.0 stored is all on screen", async () => {
   });
   await app.tap("Back");
   await app.tap("Found checklist");
-  await expectTicked(app, /^Tell the police/);
+  await expectTicked(app, /^Tell Kita station/);
 });

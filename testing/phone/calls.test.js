@@ -2,10 +2,12 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Keyboard, Platform } from "react-native";
 import Toast from "react-native-toast-message";
 import {
+  comeBack,
   expectValues,
   fillIn,
   logCall,
   openNewCall,
+  openTab,
   startSearch,
 } from "../owner";
 import { disk } from "./sqlite";
@@ -35,7 +37,7 @@ async function systemBack() {
   });
 }
 
-test("reports 9 and 11: Call dials even if the phone denies having a dialler", async () => {
+test("Call dials even if the phone denies having a dialler", async () => {
   const app = await typeInNewCall();
   system.saysItCanDial = false;
   await app.tap("Call");
@@ -43,7 +45,7 @@ test("reports 9 and 11: Call dials even if the phone denies having a dialler", a
   expect(system.clipboard).toBe("");
 });
 
-test("report 11: with no dialler the number is copied", async () => {
+test("with no dialler the number is copied", async () => {
   const app = await typeInNewCall();
   Object.assign(system, { saysItCanDial: false, opensLinks: false });
   await app.tap("Call");
@@ -67,14 +69,14 @@ test("a refused number is not dialled", async () => {
   expect(system.opened).toEqual([]);
 });
 
-test("report 12: Call stores the form before the dialler opens", async () => {
+test("Call stores the form before the dialler opens", async () => {
   const app = await typeInNewCall();
   await app.tap("Call");
   await app.kill();
   await expectValues(app, TYPED);
 });
 
-test("report 12: the system's Back asks before discarding", async () => {
+test("the system's Back asks before discarding", async () => {
   const app = await typeInNewCall();
   await systemBack();
   await app.tap("Keep editing");
@@ -89,7 +91,7 @@ test("an office's Call dials once and leaves a call to log", async () => {
   const app = await startSearch();
   await logCall(app, "Police", { "Office name": "Kita", ...NUMBER });
   await app.tap(/^Police/);
-  await app.tap("Call");
+  await app.tap("Call Kita");
   await app.kill();
   expect(system.opened).toEqual(["tel:+819001234567"]);
   await app.expectValue("Office name", "Kita");
@@ -138,4 +140,33 @@ test("on Android a toast moves out from behind the keyboard", async () => {
   expect(show.mock.lastCall[0].position).toBe(
     Platform.OS === "android" ? "top" : "bottom",
   );
+});
+
+test("Call in an old record dials the office's corrected number", async () => {
+  const app = await startSearch();
+  const kita = { "Office name": "Kita", "Phone number": "03-0123-4567" };
+  await logCall(app, "Police", { ...kita, Notes: "first" });
+  await logCall(app, "Police", { ...kita, "Phone number": "03-0123-9999" });
+  await app.tap("Same office");
+  await comeBack(app, "2027-01-15T10:00");
+  await app.tap(/^Police/);
+  await app.tap(/first$/);
+  await app.tap("Call");
+  expect(system.opened).toEqual(["tel:0301239999"]);
+});
+
+test("a change of language does not dial again", async () => {
+  const app = await startSearch();
+  await logCall(app, "Police", { outcome: "No answer", ...NUMBER });
+  await openTab(app, "Now");
+  await app.tap(/^Call /);
+  await app.setLocale("ja-JP");
+  await app.expectControl("button", "保存");
+  expect(system.opened).toEqual(["tel:+819001234567"]);
+});
+
+test("outside Japan a number is read for the phone's region", async () => {
+  const app = await startSearch({ zone: "America/New_York", locale: "en-US" });
+  await logCall(app, "Police", { "Phone number": "(202) 555-0123 ext. 2" });
+  await app.expectControl("button", "Use (202) 555-0123");
 });

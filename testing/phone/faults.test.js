@@ -1,4 +1,3 @@
-import { reloadAppAsync } from "expo";
 import fs from "node:fs";
 import { MIGRATIONS } from "../../database/migrations";
 import * as script from "../../helpers/script";
@@ -11,11 +10,7 @@ import {
   startSearch,
 } from "../owner";
 import { disk } from "./sqlite";
-
-jest.mock("expo", () => ({
-  ...jest.requireActual("expo"),
-  reloadAppAsync: jest.fn(),
-}));
+import { system } from "./system";
 
 test("a full disk keeps the form, says so, and saves once there is room", async () => {
   const notes = "長".repeat(2000);
@@ -77,13 +72,13 @@ test("a delete that fails part-way deletes nothing", async () => {
   expect(disk.query("SELECT * FROM contactRecords")).toHaveLength(1);
 });
 
-describe("report 13: a database that cannot be used is never replaced", () => {
+describe("a database that cannot be used is never replaced", () => {
   async function expectRefusal(app, title) {
     const before = fs.readFileSync(disk.file);
     await app.kill();
     await app.expectControl("heading", title);
     await app.tap("Try again");
-    expect(reloadAppAsync).toHaveBeenCalled();
+    expect(system.restarts).toBe(1);
     expect(fs.readFileSync(disk.file).equals(before)).toBe(true);
   }
 
@@ -91,6 +86,7 @@ describe("report 13: a database that cannot be used is never replaced", () => {
     const app = await startSearch();
     disk.query(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
     await expectRefusal(app, "Please update the app");
+    await app.expectNoText("Erase and start again");
   });
 
   test("unreadable", async () => {
@@ -99,9 +95,25 @@ describe("report 13: a database that cannot be used is never replaced", () => {
     await expectRefusal(app, "Your search could not be opened");
   });
 
+  test("unless the owner confirms erasing a damaged one", async () => {
+    const app = await install();
+    fs.writeFileSync(disk.file, "damaged ".repeat(1000));
+    await app.kill();
+    await app.tap("Erase and start again");
+    await app.tap("Cancel");
+    expect(disk.contents()).toContain("damaged");
+    await app.tap("Erase and start again");
+    await app.tap("Delete");
+    expect(system.restarts).toBe(1);
+    await app.kill();
+    await app.expectControl("button", "Start");
+  });
+
   test("whose migration fails half-way", async () => {
     const app = await startSearch({ name: "Mochi" });
-    MIGRATIONS.push("DELETE FROM pets; SELECT * FROM nowhere");
+    MIGRATIONS.push((db) =>
+      db.execAsync("DELETE FROM pets; SELECT * FROM nowhere"),
+    );
     await expectRefusal(app, "Your search could not be opened").finally(() =>
       MIGRATIONS.pop(),
     );
@@ -127,4 +139,63 @@ test("a rendering error shows a way back, and what was typed survives", async ()
   await expectTicked(app, /^Check indoors/, false);
   await openNewCall(app, "Police");
   await app.expectValue("Notes", "Keep me");
+});
+
+describe("during a slow Save", () => {
+  async function typeWhileSaving(app, label, text) {
+    let release;
+    disk.held = new Promise((resolve) => (release = resolve));
+    await app.tap("Save");
+    await app.type(label, text);
+    release();
+    await app.wait(500);
+    await app.expectValue(label, text);
+  }
+
+  test("typing is kept, and saving again makes no second call", async () => {
+    const app = await startSearch();
+    await openNewCall(app, "Police");
+    await app.type("Notes", "Ring");
+    await typeWhileSaving(app, "Notes", "Ring at nine");
+    await app.kill();
+    await app.tap("Save");
+    expect(disk.query("SELECT notes FROM contactRecords")).toEqual([
+      { notes: "Ring at nine" },
+    ]);
+  });
+
+  test("typing in the profile is kept", async () => {
+    const app = await startSearch();
+    await app.tap("Pet profile");
+    await typeWhileSaving(app, "Name", "Mochi");
+    await app.tap("Save");
+    await app.expectText("Mochi has been missing for");
+  });
+});
+
+test("a new search that fails part-way loses nothing of the first", async () => {
+  const app = await startSearch({ since: "2027-01-12T14:00" });
+  await logCall(app, "Police", { "Office name": "Kita", Notes: "Keep me" });
+  await openTab(app, "Now");
+  for (const name of ["Pet found", "Cancel", "Missing again", "New search"]) {
+    await app.tap(name);
+  }
+  const before = disk.query(
+    "SELECT * FROM cases, contactRecords, offices, taskTicks",
+  );
+  disk.failing = /INTO pets/;
+  await app.tap("Save");
+  await app.expectText(/^Not saved/);
+  expect(before).toHaveLength(1);
+  expect(
+    disk.query("SELECT * FROM cases, contactRecords, offices, taskTicks"),
+  ).toEqual(before);
+});
+
+test("a refused copy is not reported as done", async () => {
+  const app = await startSearch();
+  await logCall(app, "Police");
+  system.refusesToCopy = true;
+  await app.tap("Copy the log");
+  await app.expectText("Could not copy. Try again.");
 });

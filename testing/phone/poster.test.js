@@ -1,9 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { Image, PixelRatio } from "react-native";
+import fs from "node:fs";
+import { Image, PixelRatio, Platform } from "react-native";
+import { photoFolder } from "../../device/photos";
 import { FittedText } from "../../screens/tools/poster/FittedText";
 import { PosterSheet } from "../../screens/tools/poster/PosterSheet";
-import { openTab, openTool, startUnlocked } from "../owner";
-import { imagePicker, pickedPhoto } from "./photos";
+import { openTab, openTool, saveProfile, startUnlocked } from "../owner";
+import { pickedPhoto } from "./photos";
 import { disk } from "./sqlite";
 import { system } from "./system";
 
@@ -16,7 +18,7 @@ async function openPoster() {
 }
 
 async function choosePhoto(app, contents) {
-  imagePicker.launchImageLibraryAsync.mockResolvedValue(pickedPhoto(contents));
+  system.picker.answer = pickedPhoto(contents);
   await app.tap(/^(Choose|Change) photo/);
 }
 
@@ -54,9 +56,103 @@ test("an unreadable photo stops the export with its cause", async () => {
   await app.tap("Export as an image");
   fireEvent(exportSheet().findByType(Image), "error");
   await app.expectText(/^The photo could not be read/);
+  await choosePhoto(app, "PHOTO-2");
+  await app.expectNoText(/^The photo could not be read/);
 });
 
+test("a photo whose file has gone stops the export", async () => {
+  const app = await openPoster();
+  await choosePhoto(app, "PHOTO-1");
+  await app.tap("Save draft");
+  fs.rmSync(photoFolder().list()[0].uri);
+  await app.tap("Export as an image");
+  await app.expectText(/^The photo could not be read/);
+  await app.restart();
+  await openTool(app, "Poster template");
+  await app.expectText(/^This photo cannot be shown/);
+  expect(system.savedImages).toEqual([]);
+});
+
+test("text over its limit stops the export", async () => {
+  const app = await openPoster();
+  await app.type("Headline", "x".repeat(101));
+  await app.tap("Export as an image");
+  await app.expectText("Too long by 1 character. The limit is 100.");
+  expect(exportSheet()).toBeUndefined();
+});
+
+test("the export asks before old facts go out", async () => {
+  const app = await openPoster();
+  await app.type("Description", "Last seen near Kita Park.");
+  await openTab(app, "Now");
+  await saveProfile(app, { "Lost place": "Minami Station" });
+  await openTab(app, "Tools");
+  await app.tap("Export as an image");
+  await app.tap("Check first");
+  expect(exportSheet()).toBeUndefined();
+  await app.tap("Export as an image");
+  await app.tap("Use as it is");
+  expect(exportSheet().props.sections.description).toMatch(/Kita Park/);
+});
+
+test("Reset to template keeps the saved photo, even one just removed", async () => {
+  const app = await openPoster();
+  await choosePhoto(app, "PHOTO-1");
+  for (const name of [
+    "Save draft",
+    "Remove photo",
+    "Reset to template",
+    "Discard",
+    "Back",
+    "Poster template",
+  ]) {
+    await app.tap(name);
+  }
+  await app.expectControl("button", "Change photo");
+  expect(storedPhotos()).toEqual(["PHOTO-1"]);
+});
+
+test("Missing again keeps the photo and drops the wording", async () => {
+  const app = await openPoster();
+  await choosePhoto(app, "PHOTO-1");
+  await app.type("Headline", "Old words");
+  await app.tap("Save draft");
+  await openTab(app, "Now");
+  for (const name of [
+    "Pet found",
+    "Back",
+    "Missing again",
+    "New search",
+    "Save",
+  ]) {
+    await app.tap(name);
+  }
+  await app.restart();
+  await openTool(app, "Poster template");
+  await app.expectValue("Headline", "Lost pet");
+  await app.expectControl("button", "Change photo");
+  expect(storedPhotos()).toEqual(["PHOTO-1"]);
+});
+
+const runsOn = (androidApi) =>
+  jest.spyOn(Platform, "Version", "get").mockReturnValue(androidApi);
+
+test.each([30, 32, 33])(
+  "only iOS asks before saving, not Android API %i",
+  async (api) => {
+    runsOn(api);
+    const app = await openPoster();
+    system.mayAddPhotos = Platform.OS === "ios";
+    await app.tap("Export as an image");
+    layOutText(10);
+    await app.wait(100);
+    expect(system.savedImages).toEqual(["captured view"]);
+    expect(system.permissionRequests).toBe(Platform.OS === "ios" ? 1 : 0);
+  },
+);
+
 test("denied permission is explained, with a link to the settings", async () => {
+  runsOn(29);
   const app = await openPoster();
   system.mayAddPhotos = false;
   await app.tap("Export as an image");
@@ -85,23 +181,40 @@ test("only the saved photo is kept, until Delete everything", async () => {
 
 test("cancelling the picker leaves nothing to discard", async () => {
   const app = await openPoster();
-  imagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: null });
+  system.picker.answer = { canceled: true, assets: null };
   await app.tap("Choose photo");
   await app.tap("Back");
   await app.expectControl("heading", "Tools");
 });
 
-test("a photo picked while the screen was destroyed still arrives", async () => {
-  const app = await openPoster();
-  imagePicker.launchImageLibraryAsync.mockReturnValue(new Promise(() => {}));
-  await app.tap("Choose photo");
-  system.pendingPick = pickedPhoto("PHOTO-1");
-  await app.kill();
-  await app.expectControl("button", "Change photo");
-  await app.wait(500);
-  await app.kill();
-  await app.expectControl("button", "Change photo");
-  expect(storedPhotos()).toEqual(["PHOTO-1"]);
+describe("once Android has recreated the activity", () => {
+  async function expectRestartOffer(app) {
+    await choosePhoto(app, "PHOTO-1");
+    await app.expectText(/^Nothing is wrong with your photo/);
+    await app.tap("Restart");
+    expect(system.restarts).toBe(1);
+    await app.kill();
+    await app.expectValue("Headline", "Typed");
+  }
+
+  test("the dead picker is explained, and a restart keeps the typing", async () => {
+    const app = await openPoster();
+    await app.type("Headline", "Typed");
+    system.picker.isRegistered = false;
+    await expectRestartOffer(app);
+  });
+
+  test("a picker that was open is not taken for one that was cancelled", async () => {
+    let endProcess;
+    const app = await openPoster();
+    await app.type("Headline", "Typed");
+    system.picker.answer = new Promise((resolve) => (endProcess = resolve));
+    await app.tap("Choose photo");
+    // The screens are drawn afresh, while the app's modules live on.
+    await app.kill();
+    await expectRestartOffer(app);
+    endProcess({ canceled: true, assets: null });
+  });
 });
 
 test("an unreadable photo and an empty contact are pointed out at once", async () => {

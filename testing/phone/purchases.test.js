@@ -33,7 +33,7 @@ test("11. a paid download is unlocked at launch as legacy", async () => {
   expect(storedSource()).toBe("legacy");
 });
 
-test("report 15: one second before the change stays legacy for good", async () => {
+test("one second before the change stays legacy for good", async () => {
   const { app, store } = await installWithStore({
     originalPurchase: receipt(-1000),
   });
@@ -49,12 +49,12 @@ test("report 15: one second before the change stays legacy for good", async () =
   expect(storedSource()).toBe("legacy");
 });
 
-test("report 15: a download at the moment of the change is locked", async () => {
+test("a download at the moment of the change is locked", async () => {
   const { app } = await installWithStore({ originalPurchase: receipt(0) });
   expect(await lockCount(app)).toBe(3);
 });
 
-test("report 14: an unreachable store never locks", async () => {
+test("an unreachable store never locks", async () => {
   const { app, store } = await installWithStore();
   await app.tap("Post template, locked");
   await app.expectText("¥480, paid once");
@@ -103,4 +103,25 @@ test("a build with no store module says so, and has no test store", async () => 
   await app.expectText("Store unavailable, try later");
   await openTab(app, "Settings");
   await app.expectNoText("Test store");
+});
+
+test("a failing receipt is refreshed by Restore, and never at launch", async () => {
+  const { app } = await installWithStore({
+    originalPurchase: receipt(-1e9),
+    hasBadReceipt: true,
+  });
+  expect(await lockCount(app)).toBe(Platform.OS === "ios" ? 3 : 0);
+  await openTab(app, "Settings");
+  await app.tap("Restore purchases");
+  await app.expectText("All features are unlocked");
+  expect(storedSource()).toBe("legacy");
+});
+
+test("an owner who is unlocked has no receipt check at launch", async () => {
+  const { app, store } = await installWithStore();
+  await app.tap("Post template, locked");
+  await app.tap("Buy");
+  expect(store.receiptChecks).toBe(1);
+  await app.restart();
+  expect(store.receiptChecks).toBe(1);
 });

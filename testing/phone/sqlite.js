@@ -45,7 +45,7 @@ export const disk = {
   /** Makes SQLite itself report a full disk once the file needs to grow. */
   setFull(isFull) {
     const pages = isFull ? 1 : 1_000_000;
-    this.connections.at(-1).exec(`PRAGMA max_page_count = ${pages}`);
+    this.connections.at(-1).exec(`VACUUM; PRAGMA max_page_count = ${pages}`);
   },
 
   /** Every byte of the app's files, as text. */

@@ -1,6 +1,14 @@
 import { screen } from "@testing-library/react-native";
 import { CheckRow } from "../../components/CheckRow";
-import { expectStage, install, logCall, MINUTE, startSearch } from "../owner";
+import {
+  comeBack,
+  expectStage,
+  install,
+  logCall,
+  MINUTE,
+  saveProfile,
+  startSearch,
+} from "../owner";
 import { answerPicker, pickerTime } from "./pickers";
 import { disk } from "./sqlite";
 
@@ -12,20 +20,17 @@ const storedDates = () =>
 test.each([
   ["Asia/Tokyo", "2027-01-12T08:30:00+09:00"],
   ["America/New_York", "2027-01-12T20:00:00-05:00"],
-])(
-  "report 4: in %s the picker reopens on the stored day",
-  async (zone, now) => {
-    const app = await startSearch({ zone, now });
-    await logCall(app, "Police");
-    expect(storedDates()).toEqual(["2027-01-12"]);
-    await app.tap(/^Police/);
-    await app.tap(/^Edit call/);
-    await app.tap("Contact date");
-    expect(new Date(pickerTime()).getDate()).toBe(12);
-  },
-);
+])("in %s the picker reopens on the stored day", async (zone, now) => {
+  const app = await startSearch({ zone, now });
+  await logCall(app, "Police");
+  expect(storedDates()).toEqual(["2027-01-12"]);
+  await app.tap(/^Police/);
+  await app.tap(/^Edit call/);
+  await app.tap("Contact date");
+  expect(new Date(pickerTime()).getDate()).toBe(12);
+});
 
-test("report 6: an open picker is not moved or reopened by ticks", async () => {
+test("an open picker is not moved or reopened by ticks", async () => {
   const app = await install();
   await app.tap("Start");
   await app.tap("Missing since");
@@ -39,7 +44,7 @@ test("report 6: an open picker is not moved or reopened by ticks", async () => {
   ]);
 });
 
-test("report 7: the Japanese era calendar does not reach stored dates", async () => {
+test("the Japanese era calendar does not reach stored dates", async () => {
   const { DateTimeFormat } = Intl;
   const inReiwa = (_, options) =>
     new DateTimeFormat("en-u-ca-japanese", options);
@@ -85,4 +90,11 @@ test("a minute tick redraws the clock and not the tasks", async () => {
   await app.wait(2 * MINUTE);
   await app.expectText("2 min");
   rowProps().forEach((props, index) => expect(props).toBe(before[index]));
+});
+
+test("a clock set back does not block editing the profile", async () => {
+  const app = await startSearch();
+  await comeBack(app, "2027-01-10T09:00");
+  await saveProfile(app, { Name: "Mochi" });
+  await app.expectText("Mochi has been missing for");
 });

@@ -10,7 +10,9 @@ describe.each(["ios", "android"])("the %s release export", (platform) => {
 
   test("is Hermes bytecode of this app", () => {
     expect(bytes.subarray(0, 4).toString("hex")).toBe("c61fbc03");
-    expect(["Awaiting approval", "1–3 hours"].map(holds)).toEqual([true, true]);
+    expect(["Awaiting approval", "1–3 hours", "承認待ち"].every(holds)).toBe(
+      true,
+    );
   });
 
   test("has no test store", () => {

@@ -6,7 +6,13 @@ const path = require("node:path");
 
 const ROOT = path.join(__dirname, "../..");
 const BRIDGE = path.join(ROOT, "modules/store-bridge");
-const COPIED = ["app.config.js", "package.json", "assets", "plugins"];
+const COPIED = [
+  "app.config.js",
+  "package.json",
+  "assets",
+  "content",
+  "plugins",
+];
 
 // Prebuild edits the project that it runs in, so it runs in a copy.
 const copy = fs.mkdtempSync(path.join(os.tmpdir(), "lost-pet-search-"));
@@ -70,6 +76,30 @@ describe("Android", () => {
     }
   });
 
+  test("keeps its activity through a change of settings, and a bank's app", () => {
+    const manifest = read(main, "AndroidManifest.xml");
+    const [changes] = captures(manifest, /android:configChanges="([^"]+)"/g);
+    expect(changes.split("|")).toEqual(
+      expect.arrayContaining([
+        "uiMode",
+        "fontScale",
+        "density",
+        "locale",
+        "layoutDirection",
+        "fontWeightAdjustment",
+      ]),
+    );
+    expect(captures(manifest, /launchMode="(\w+)"/g)).toEqual(["singleTop"]);
+  });
+
+  test("declares both languages, and has a Japanese name", () => {
+    const locales = read(main, "res/xml/locales_config.xml");
+    expect(captures(locales, /android:name="(\w+)"/g)).toEqual(["en", "ja"]);
+    expect(read(main, "res/values-b+ja/strings.xml")).toMatch(
+      /name="app_name">"迷子ペット/,
+    );
+  });
+
   test("asks for three permissions, counting those that libraries merge in", () => {
     const { dependencies } = require("../../package.json");
     const libraries = [
@@ -114,6 +144,30 @@ test("iOS explains its two photo permissions, asks for no others, and may dial",
   );
 });
 
+test("iOS adopts the scene life cycle", () => {
+  expect(read(copy, "ios/LostPetSearch/Info.plist")).toMatch(
+    /UIApplicationSceneManifest.*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</s,
+  );
+  const delegate = read(copy, "ios/LostPetSearch/AppDelegate.swift");
+  expect(delegate).toContain("ExpoReactNativeFactoryProvider");
+  expect(delegate).not.toContain("UIWindow(frame:");
+});
+
+test("iOS declares both languages, with its name and permissions in Japanese", () => {
+  expect(read(copy, "ios/LostPetSearch/Info.plist")).toMatch(
+    /CFBundleLocalizations<\/key>\s*<array>\s*<string>en<\/string>\s*<string>ja</,
+  );
+  const strings = read(
+    copy,
+    "ios/LostPetSearch/Supporting/ja.lproj/InfoPlist.strings",
+  );
+  expect(captures(strings, /^(\w+) = "[^a-z"]+";$/gm)).toEqual([
+    "CFBundleDisplayName",
+    "NSPhotoLibraryUsageDescription",
+    "NSPhotoLibraryAddUsageDescription",
+  ]);
+});
+
 // Autolinking lists a misspelt class too, so names are matched to the sources.
 describe("the store bridge", () => {
   const SHARED = [
@@ -138,7 +192,12 @@ describe("the store bridge", () => {
     const [{ class: name }] = bridgeOn("apple").modules;
     const source = read(BRIDGE, `ios/${name}.swift`);
     expect(source).toContain(`public class ${name}: Module {`);
-    expectInterface(source, [...SHARED, "sync", "excludeFromBackup"]);
+    expectInterface(source, [
+      ...SHARED,
+      "sync",
+      "refreshOriginalPurchase",
+      "excludeFromBackup",
+    ]);
   });
 
   test("is linked on Android", () => {

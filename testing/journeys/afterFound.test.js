@@ -1,0 +1,99 @@
+import {
+  comeBack,
+  expectStage,
+  expectTicked,
+  expectValues,
+  logCall,
+  openTab,
+  openTool,
+  saveProfile,
+  startUnlocked,
+} from "../owner";
+
+async function tapAll(app, ...names) {
+  for (const name of names) await app.tap(name);
+}
+
+/** A search that ended in January, seen on a Monday morning in May. */
+async function foundMonthsAgo() {
+  const app = await startUnlocked({ since: "2027-01-12T14:00", name: "Mochi" });
+  await saveProfile(app, { "Lost place": "OLD-PLACE", Breed: "Shiba" });
+  await logCall(app, "Police", {
+    "Office name": "Kita",
+    "Phone number": "03-0123-4567",
+    "Reference number": "OLD-REFERENCE",
+    Notes: "OLD-NOTE",
+  });
+  await logCall(app, "Public health centre");
+  await openTool(app, "Post template");
+  await app.type("Where", "OLD-DRAFT");
+  await app.tap("Save draft");
+  await app.tap("Back");
+  await openTab(app, "Now");
+  await app.tap("Pet found");
+  await app.tap(/^See a vet/, "checkbox");
+  await app.tap("Back");
+  await comeBack(app, "2027-05-17T10:00");
+  return app;
+}
+
+test("Missing again keeps the pet and its offices, and erases the rest", async () => {
+  const app = await foundMonthsAgo();
+  await openTool(app, "Post template");
+  await app.type("Headline", "OLD-UNSAVED");
+  await openTab(app, "Now");
+  await tapAll(app, "Missing again", "Copy the log");
+  expect(await app.clipboard()).toContain("OLD-NOTE");
+  await app.tap("New search");
+  await app.tap("1 h ago", "radio");
+  await app.tap("Save");
+  await expectStage(app, "1–3 hours");
+  await app.expectText("Mochi has been missing for");
+  await app.expectControl(
+    "button",
+    "Contacted: 0/4 offices, 1 not reached yet",
+  );
+  await app.expectControl("button", "Call Kita");
+  await expectTicked(app, /^File a lost-property report/, false);
+  await app.wait(1000);
+  expect((await app.storedBytes()).match(/OLD-\w+/g)).toBeNull();
+  await app.restart();
+  await app.tap("Pet profile");
+  await expectValues(app, { "Lost place": "", Breed: "Shiba" });
+});
+
+test("leaving Setup, or a kill there, loses nothing of the first search", async () => {
+  const app = await foundMonthsAgo();
+  await tapAll(app, "Missing again", "New search");
+  await app.tap("1 h ago", "radio");
+  await app.wait(500);
+  await app.kill();
+  await app.expectControl("heading", "New search");
+  await tapAll(app, "Back", "Discard");
+  await app.expectText("Mochi was missing for");
+  await app.expectText("Contacted: 2/4 offices");
+  await app.tap("Found checklist");
+  await expectTicked(app, /^See a vet/);
+});
+
+test("a missing time after the found time is refused, offering Missing again", async () => {
+  const app = await foundMonthsAgo();
+  await openTool(app, "Pet profile");
+  await app.pick("Missing since", "2027-05-17T08:00");
+  await app.type("Lost place", "Minami Station");
+  await app.tap("Save");
+  await app.expectText(/^This is later than when your pet was found/);
+  await tapAll(app, "Missing again", "New search", "Save");
+  await expectStage(app, "1–3 hours");
+  await app.restart();
+  await app.tap("Pet profile");
+  await app.expectValue("Lost place", "Minami Station");
+});
+
+test("Still searching clears the checklist's ticks", async () => {
+  const app = await foundMonthsAgo();
+  await tapAll(app, "Still searching", "Resume");
+  await app.restart();
+  await app.tap("Pet found");
+  await expectTicked(app, /^See a vet/, false);
+});

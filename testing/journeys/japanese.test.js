@@ -1,0 +1,99 @@
+import {
+  comeBack,
+  expectStage,
+  expectTicked,
+  fillIn,
+  install,
+  openNewCall,
+  openTab,
+  openTool,
+  startUnlocked,
+} from "../owner";
+
+async function startInJapanese() {
+  const app = await install({ locale: "ja-JP" });
+  await app.tap("はじめる");
+  await app.pick("いなくなった日時", "2027-01-12T15:30");
+  await app.tap("猫", "radio");
+  await app.type("ペットの名前", "もち");
+  await app.tap("保存");
+  return app;
+}
+
+test("the timeline runs in Japanese, from the start to found and back", async () => {
+  const app = await startInJapanese();
+  await expectStage(app, "1〜3時間");
+  await app.expectText("2時間30分");
+  await app.tap(/^近所の人に写真を見せる/, "checkbox");
+  await app.restart();
+  await expectTicked(app, /^近所の人に写真を見せる/);
+  await comeBack(app, "2027-01-28T16:30");
+  await expectStage(app, "24時間以降");
+  await app.expectText(/捕獲器/);
+  for (const name of [
+    "見つかった",
+    "キャンセル",
+    "まだ探している",
+    "捜索中に戻す",
+  ]) {
+    await app.tap(name);
+  }
+  await app.expectText("もちがいなくなってから");
+});
+
+test("a call is logged, falls due and is made again in Japanese", async () => {
+  const app = await startInJapanese();
+  await openTab(app, "連絡");
+  await app.tap("保健所への連絡を記録する");
+  await fillIn(app, {
+    窓口の名前: "北保健所",
+    電話番号:
+      "電話：０３－０１２３－４５６７　ファクス：０３－０１２３－４５６８",
+  });
+  await app.tap("保存");
+  await app.expectText(/^電話番号に「電」は使えません/);
+  await app.tap("03-0123-4567を使う");
+  await app.tap("保存");
+  await comeBack(app, "2027-01-15T09:00");
+  await app.expectText("3日前、2027年1月12日(火)");
+  await openTab(app, "やること");
+  await app.expectText("電話の予定日から1日たちました");
+  await app.tap("北保健所に電話する");
+  await app.tap("似た子がいる", "radio");
+  await app.tap("保存");
+  await app.expectText("北保健所に似た子がいます");
+});
+
+test("the script and the post are Japanese on a Japanese phone", async () => {
+  const app = await startInJapanese();
+  await app.tap("ペットの情報");
+  await fillIn(app, { いなくなった場所: "多摩川の近く", 毛色: "白。" });
+  await app.tap("保存");
+  await openTab(app, "手助け");
+  await app.tap("電話で読む文");
+  await app.tap("コピー");
+  await app.expectText("コピーしました");
+  expect(await app.clipboard()).toBe(
+    "飼っている猫が迷子になりました。届け出をお願いします。いなくなったのは1月12日(火) 15:30ごろで、場所は多摩川の近くです。ペットの名前は「もち」です。毛色は白です。",
+  );
+  for (const name of ["戻る", "投稿文を作る（有料）", "購入する"])
+    await app.tap(name);
+  await app.expectText("すべての機能を使えるようになりました");
+  await app.expectValue("見出し", "迷子の猫「もち」を探しています");
+});
+
+test("on a French phone the app is English, and one choice turns what others read", async () => {
+  const app = await startUnlocked({ locale: "fr-FR", species: "Dog" });
+  await openTool(app, "Phone script");
+  await app.expectText(/^My dog went missing/);
+  await app.tap("日本語", "radio");
+  await app.expectText(/^飼っている犬が迷子になり/);
+  await app.restart();
+  await openTool(app, "Poster template");
+  await app.expectValue("Headline", "迷子の犬を探しています");
+  await openNewCall(app, "Police");
+  await app.tap("Ask them");
+  await app.expectText("受理番号を教えていただけますか？");
+  await app.tap("English", "radio");
+  await app.expectText("What is my report number (受理番号)?");
+});

@@ -1,0 +1,273 @@
+// Rows that an older version, or damage, left in the database.
+import * as fc from "fast-check";
+import fs from "node:fs";
+import path from "node:path";
+import { NEW_CONTACT } from "../../helpers/contactForm";
+import { EMPTY_PET } from "../../helpers/petForm";
+import {
+  expectTicked,
+  expectValues,
+  install,
+  logCall,
+  openTab,
+  openTool,
+  startUnlocked,
+} from "../owner";
+import { disk } from "./sqlite";
+
+const storeForm = (formKey, form) =>
+  disk.query("REPLACE INTO unsavedForms (formKey, form) VALUES (?, ?)", [
+    formKey,
+    typeof form === "string" ? form : JSON.stringify(form),
+  ]);
+
+const storeDraft = (draftType, json) =>
+  disk.query("REPLACE INTO drafts SELECT id, ?, ?, '' FROM cases", [
+    draftType,
+    json,
+  ]);
+
+describe("a format 1 file", () => {
+  function upgradeWith(prepare) {
+    fs.copyFileSync(path.join(__dirname, "../fixtures/format-1.db"), disk.file);
+    disk.query("DELETE FROM unsavedForms");
+    prepare();
+    return install({ now: "2027-01-13T10:00:00+09:00" });
+  }
+
+  const storeCall = (id, date, name, phone, outcome = "noAnswer") =>
+    disk.query(
+      `INSERT INTO contactRecords
+       SELECT NULL, ?, id, 'welfare', ?, ?, ?, '', '', ?, createdAt FROM cases`,
+      [id, `2027-01-${date}`, name, phone, outcome],
+    );
+
+  test("is grouped as its release showed it, with every name in view", async () => {
+    await upgradeWith(() => {
+      storeCall("a", 10, "Kita", "03-0123-1111");
+      storeCall("b", 11, "ＫＩＴＡ", "");
+      storeCall("c", 11, "Minami", "+81 (0)3-0123-1111", "spoke");
+      storeCall("d", 12, "", "0301231111");
+      storeCall("e", 10, "Higashi", "03-0123-2222");
+      storeCall("f", 11, "Higashi", "03-0123-3333");
+      storeCall("g", 10, "", "");
+      storeCall("h", 11, "", "");
+    });
+    const offices = disk.query(`
+      SELECT name, offices.phone, group_concat(calls.id, '' ORDER BY calls.id) AS ids
+      FROM offices JOIN contactRecords AS calls ON officeId = offices.id
+      WHERE offices.officeType = 'welfare' GROUP BY offices.id ORDER BY ids`);
+    expect(offices.map(Object.values)).toEqual([
+      ["ＫＩＴＡ", "03-0123-1111", "ab"],
+      ["Minami", "0301231111", "cd"],
+      ["Higashi", "03-0123-2222", "e"],
+      ["Higashi", "03-0123-3333", "f"],
+      ["", "", "gh"],
+    ]);
+  });
+
+  test("keeps the meaning of ticks whose ids changed", async () => {
+    const app = await upgradeWith(() => {
+      for (const [id, done] of [
+        ["2-vets", 1],
+        ["5-vets", 0],
+        ["3-next-areas", 1],
+        ["0-seen-dog", 1],
+      ]) {
+        disk.query(
+          "INSERT INTO taskTicks SELECT id, ?, ?, iif(?, createdAt, NULL) FROM cases",
+          [id, done, done],
+        );
+      }
+    });
+    await expectTicked(app, /^Ring nearby vets/);
+    await expectTicked(app, /^Tell the town hall/);
+    expect(disk.query("SELECT taskId FROM taskTicks")).toContainEqual({
+      taskId: "0-seen",
+    });
+  });
+
+  test("reopens a repeat call at its office", async () => {
+    const carried = {
+      officeName: "Kita station",
+      phone: "+81 3-0123-0110",
+      referenceNo: "007",
+    };
+    const params = { officeType: "police", carried };
+    const values = {
+      ...carried,
+      contactDate: "2027-01-12",
+      notes: "Typed",
+      outcome: "spoke",
+      isDialled: true,
+    };
+    const app = await upgradeWith(() =>
+      storeForm(JSON.stringify(["ContactEditor", params]), {
+        screen: "ContactEditor",
+        params,
+        values,
+      }),
+    );
+    await app.expectDay("Contact date", "2027-01-12");
+    await app.type("Phone number", "03-0123-0000");
+    await app.tap("Save");
+    await app.tap("Same office");
+    await openTab(app, "Contacts");
+    await app.expectControl("button", /^Police, 2 records/);
+    expect(disk.query("SELECT * FROM unsavedForms")).toEqual([]);
+  });
+
+  test("reopens a post without the edit that it had undone, and checks old facts", async () => {
+    const values = {
+      contact: "Ring 090-0000-0000",
+      where: "Last seen near 北公園. Thanks!",
+    };
+    const app = await upgradeWith(() =>
+      storeForm('["Post",null]', { screen: "Post", values }),
+    );
+    await expectValues(app, {
+      Headline: "Lost cat: Mochi",
+      Contact: values.contact,
+      Where: values.where,
+    });
+    expect(await app.namesOf("button", /^Update/)).toEqual(["Update Contact"]);
+  });
+
+  test("goes on from an unsaved Setup to its tool", async () => {
+    const next = {
+      name: "Tabs",
+      params: { screen: "ToolsTab", params: { screen: "PhoneScript" } },
+    };
+    const form = {
+      screen: "Setup",
+      params: { next },
+      values: { name: "Kuro" },
+    };
+    const app = await upgradeWith(() => storeForm("key", form));
+    await app.tap("Save");
+    await app.expectText(/Name: Kuro\./);
+  });
+});
+
+async function withOneCall() {
+  const app = await startUnlocked();
+  await logCall(app, "Police", { Notes: "Saved" });
+  return app;
+}
+
+test("a stored form with huge text opens without it, and says so", async () => {
+  const app = await withOneCall();
+  const values = { notes: "x".repeat(10_000_000), referenceNo: "R-1" };
+  storeForm("key", {
+    screen: "ContactEditor",
+    params: { officeType: "police" },
+    values,
+  });
+  await app.kill();
+  await expectValues(app, { Notes: "", "Reference number": "R-1" });
+  await app.expectText(/^That text was over 20,000 characters/);
+  await app.wait(500);
+  expect(
+    disk.query("SELECT form FROM unsavedForms")[0].form.length,
+  ).toBeLessThan(1000);
+});
+
+test("a delete also takes the forms that could not be read", async () => {
+  const app = await withOneCall();
+  storeForm("key", '{"notes": "PRIVATE');
+  await app.kill();
+  await openTab(app, "Settings");
+  await app.tap("Delete records only");
+  await app.tap("Delete");
+  expect(disk.contents()).not.toContain("PRIVATE");
+});
+
+test("no stored form or draft keeps the owner from the log or a screen", async () => {
+  const app = await withOneCall();
+  const anything = fc.oneof(
+    fc.jsonValue({ maxDepth: 1 }),
+    fc.constantFrom(
+      "",
+      "police",
+      "match",
+      "notCalled",
+      "dog",
+      "2027-01-12",
+      "2027-02-31",
+      "0000-01-01",
+      "2027-01-12T00:00:00Z",
+      "{}",
+      "null",
+      '{"size":"vast","name":5}',
+      true,
+    ),
+  );
+  const objectOf = (names) =>
+    fc.dictionary(fc.constantFrom(...names), anything, { maxKeys: 8 });
+  const sections = objectOf([
+    "headline",
+    "headlineBasis",
+    "description",
+    "descriptionBasis",
+    "contact",
+    "photo",
+    "__proto__",
+  ]);
+  const values = fc.oneof(
+    anything,
+    sections,
+    objectOf(Object.keys(NEW_CONTACT)),
+    objectOf([...Object.keys(EMPTY_PET), "missingAt"]),
+  );
+  const params = objectOf([
+    "id",
+    "officeId",
+    "next",
+    "typed",
+    "isNewSearch",
+    "formKey",
+  ]).map((some) => ({ officeType: "police", ...some }));
+  const form = fc.record({
+    screen: fc.constantFrom(
+      "Setup",
+      "PetProfile",
+      "ContactEditor",
+      "ContactEditor",
+      "Post",
+      "Poster",
+      "Tabs",
+      "toString",
+    ),
+    params: fc.oneof({ arbitrary: params, weight: 4 }, anything),
+    values,
+  });
+  const rowOf = (shaped) =>
+    fc.oneof(
+      { arbitrary: shaped.map(JSON.stringify), weight: 6 },
+      fc.json(),
+      fc.string(),
+    );
+  const examples = ["null", "{}", "{"].map((row) => [row, '{"headline":5}']);
+
+  await fc.assert(
+    fc.asyncProperty(
+      rowOf(form),
+      rowOf(sections),
+      async (formRow, draftRow) => {
+        disk.query("DELETE FROM unsavedForms");
+        storeForm("key", formRow);
+        storeDraft("poster", draftRow);
+        await app.kill();
+        for (const name of ["Back", "Discard"]) {
+          if ((await app.namesOf("button", name)).length > 0)
+            await app.tap(name);
+        }
+        await openTool(app, "Poster template");
+        await app.expectControl("button", "Copy all");
+        await openTab(app, "Contacts");
+        await app.expectControl("button", /^Police, 1 record/);
+      },
+    ),
+    { numRuns: 60, examples },
+  );
+});
