@@ -1,7 +1,7 @@
 import { ThemeProvider } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
-import { StyleSheet, useColorScheme, View } from "react-native";
+import { useColorScheme } from "react-native";
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -15,6 +15,7 @@ import { hideSplash } from "./device/app";
 import { useApprovalNotice } from "./lifecycle/useApprovalNotice";
 import { useForeground } from "./lifecycle/useForeground";
 import { useLaunchChecks } from "./lifecycle/useLaunchChecks";
+import { useWarmUp } from "./lifecycle/useWarmUp";
 import { RootNavigator } from "./navigation/RootNavigator";
 import { selectLanguage } from "./redux/locale";
 import { selectStorage } from "./redux/storage";
@@ -25,6 +26,7 @@ function Background() {
   useForeground();
   useLaunchChecks();
   useApprovalNotice();
+  useWarmUp();
   return null;
 }
 
@@ -53,7 +55,7 @@ function Launch() {
 
   if (!isReady) return null;
   return (
-    <View lang={language} style={styles.app}>
+    <>
       <ConfirmProvider language={language}>
         {isOpen ? (
           <OpenApp generation={generation} />
@@ -62,7 +64,7 @@ function Launch() {
         )}
       </ConfirmProvider>
       <Toasts />
-    </View>
+    </>
   );
 }
 
@@ -79,5 +81,3 @@ export function App({ store }) {
     </Provider>
   );
 }
-
-const styles = StyleSheet.create({ app: { flex: 1 } });

@@ -46,6 +46,7 @@ module.exports = defineConfig([
   },
   {
     files: ["App.js", "{components,lifecycle,navigation,screens}/**"],
+    ignores: TESTS,
     rules: {
       "no-restricted-syntax": [
         "error",

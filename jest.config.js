@@ -7,6 +7,7 @@ const ES_MODULE_PACKAGES = [
   "standard-navigation",
   "@reduxjs",
   "immer",
+  "libphonenumber-js",
   "react-redux",
 ];
 
@@ -15,6 +16,11 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testEnvironment: "<rootDir>/testing/phone/environment.js",
   setupFilesAfterEnv: ["<rootDir>/testing/phone/setup.js"],
+  // The package offers this build, the smaller one, only to `import`.
+  moduleNameMapper: {
+    "^libphonenumber-js/min/es6$":
+      "<rootDir>/node_modules/libphonenumber-js/min/es6/index.js",
+  },
   testMatch: ["<rootDir>/**/*.test.js"],
   testPathIgnorePatterns: [
     "/node_modules/",

@@ -3,6 +3,7 @@ import { ActivityIndicator } from "react-native";
 import { RADIUS, TARGET } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
 import { Icon } from "./Icon";
+import { memoControl } from "./memoControl";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
 
@@ -15,7 +16,7 @@ const INKS = {
 };
 
 /** `look` is filled, tonal, outlined, plain or quiet. */
-export function Button({
+export const Button = memoControl(function Button({
   label,
   icon,
   look = "tonal",
@@ -40,9 +41,15 @@ export function Button({
       </Text>
     </Touch>
   );
-}
+});
 
-export function IconButton({ label, icon, look = "plain", style, ...props }) {
+export const IconButton = memoControl(function IconButton({
+  label,
+  icon,
+  look = "plain",
+  style,
+  ...props
+}) {
   const styles = useStyles();
   return (
     <Touch
@@ -53,7 +60,7 @@ export function IconButton({ label, icon, look = "plain", style, ...props }) {
       <Icon name={icon} ink={look === "plain" ? "onSurface" : INKS[look]} />
     </Touch>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   pill: {

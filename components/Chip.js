@@ -1,9 +1,10 @@
 import { themedStyles } from "../theme/themes";
 import { Icon } from "./Icon";
+import { memoControl } from "./memoControl";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
 
-export function Chip({
+export const Chip = memoControl(function Chip({
   label,
   isSelected = false,
   icon = isSelected && "check",
@@ -24,7 +25,7 @@ export function Chip({
       </Text>
     </Touch>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   chip: {

@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { Chip } from "./Chip";
 import { Field } from "./Field";
 import { Wrap } from "./Wrap";
@@ -12,7 +13,7 @@ export function Choices({
   value,
   onChange,
   isOptional,
-  minWidth,
+  isInPairs,
 }) {
   return (
     <Wrap role="radiogroup" collapsable={false} aria-label={label}>
@@ -23,7 +24,7 @@ export function Choices({
           aria-checked={option === value}
           isSelected={option === value}
           label={optionLabel}
-          style={{ flexGrow: 1, ...(minWidth && { minWidth }) }}
+          style={isInPairs ? styles.half : styles.growing}
           onPress={() =>
             onChange(isOptional && option === value ? null : option)
           }
@@ -40,3 +41,8 @@ export function ChoiceField({ icon, error, ...choices }) {
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  growing: { flexGrow: 1 },
+  half: { flexGrow: 1, minWidth: "40%" },
+});

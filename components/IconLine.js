@@ -1,8 +1,9 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
-export function IconLine({
+export const IconLine = memo(function IconLine({
   icon,
   variant = "detail",
   ink = "onSurfaceVariant",
@@ -19,7 +20,7 @@ export function IconLine({
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", gap: 8 },

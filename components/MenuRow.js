@@ -2,13 +2,14 @@ import { t } from "../helpers/language";
 import { GAP, RADIUS } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
 import { Icon } from "./Icon";
+import { memoControl } from "./memoControl";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
 
 export const lockedLabel = (label, isLocked) =>
   isLocked ? t("tools.locked", { label }) : label;
 
-export function MenuRow({
+export const MenuRow = memoControl(function MenuRow({
   icon,
   label,
   isLocked,
@@ -30,7 +31,7 @@ export function MenuRow({
       <Icon name={endIcon} />
     </Touch>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   row: {

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Text as NativeText, StyleSheet } from "react-native";
 import { SCRIPT_FONTS, TYPE } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
@@ -22,7 +23,7 @@ export const inLanguage = (language, style) =>
     : { style };
 
 /** `variant` names a size in the type scale and `ink` a colour role. */
-export function Text({
+export const Text = memo(function Text({
   variant = "body",
   ink = "onSurface",
   language,
@@ -41,7 +42,7 @@ export function Text({
       {...props}
     />
   );
-}
+});
 
 export function Heading(props) {
   return <Text variant="section" role="heading" aria-level={2} {...props} />;

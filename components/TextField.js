@@ -2,38 +2,26 @@ import { useTheme } from "@react-navigation/native";
 import { StyleSheet, TextInput } from "react-native";
 import { cleanText, countCharacters } from "../helpers/text";
 import { Field, useFieldStyles } from "./Field";
+import { memoControl } from "./memoControl";
 import { Detail, inLanguage } from "./Text";
 
 const COUNTER_FROM = 0.8;
 const LINE_HEIGHT = 21;
 
-/**
- * Echoes typing untouched. There is no `maxLength`: it cuts pastes silently
- * and breaks Japanese conversion, so `rule` only drives the counter.
- */
-export function TextField({
-  icon,
-  label,
-  error,
-  onOffer,
-  footer,
+const Input = memoControl(function Input({
   rule = {},
   lines = 3,
   language,
-  value,
-  onChange,
+  isInvalid,
   ...props
 }) {
   const fieldStyles = useFieldStyles();
   const { colors } = useTheme();
-  const length = countCharacters(cleanText(value, rule));
+  const length = countCharacters(cleanText(props.value, rule));
   return (
-    <Field {...{ icon, label, error, onOffer, footer }}>
+    <>
       <TextInput
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        value={value}
-        onChangeText={onChange}
+        aria-invalid={isInvalid}
         multiline={rule.multiline}
         // The field grows instead, so that iOS scrolls the page to the caret.
         scrollEnabled={false}
@@ -46,13 +34,38 @@ export function TextField({
             styles.multiline,
             { minHeight: (lines + 1) * LINE_HEIGHT },
           ],
-          error && fieldStyles.invalid,
+          isInvalid && fieldStyles.invalid,
         ])}
         {...props}
       />
       {length >= rule.limit * COUNTER_FROM && (
         <Detail style={styles.counter}>{`${length}/${rule.limit}`}</Detail>
       )}
+    </>
+  );
+}, "onChangeText");
+
+/**
+ * Echoes typing untouched. There is no `maxLength`: it cuts pastes silently
+ * and breaks Japanese conversion, so `rule` only drives the counter.
+ */
+export function TextField({
+  icon,
+  label,
+  error,
+  onOffer,
+  footer,
+  onChange,
+  ...props
+}) {
+  return (
+    <Field {...{ icon, label, error, onOffer, footer }}>
+      <Input
+        aria-label={label}
+        isInvalid={Boolean(error)}
+        onChangeText={onChange}
+        {...props}
+      />
     </Field>
   );
 }

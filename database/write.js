@@ -1,10 +1,12 @@
 // Table and column names come from the code alone; every value is bound.
-function upsert(db, table, row) {
-  const columns = Object.keys(row);
+// Several rows go in one statement, since each is a trip to native code.
+function upsert(db, table, ...rows) {
+  const columns = Object.keys(rows[0]);
+  const slots = `(${columns.map(() => "?")})`;
   return db.runAsync(
-    `INSERT INTO ${table} (${columns}) VALUES (${columns.map(() => "?")})
+    `INSERT INTO ${table} (${columns}) VALUES ${rows.map(() => slots)}
      ON CONFLICT DO UPDATE SET ${columns.map((c) => `${c} = excluded.${c}`)}`,
-    Object.values(row),
+    rows.flatMap((row) => columns.map((column) => row[column])),
   );
 }
 
@@ -27,9 +29,15 @@ export const putChecklistTick = (db, caseId, itemId, done) =>
 export const removeChecklistTicks = (db) =>
   db.execAsync("DELETE FROM checklistTicks");
 
+// Well inside SQLite's limit on bound values.
+const ROWS_AT_ONCE = 500;
+
 async function putChanged(db, table, before, after) {
   const stored = new Set(before);
-  for (const row of after) if (!stored.has(row)) await upsert(db, table, row);
+  const changed = after.filter((row) => !stored.has(row));
+  for (let from = 0; from < changed.length; from += ROWS_AT_ONCE) {
+    await upsert(db, table, ...changed.slice(from, from + ROWS_AT_ONCE));
+  }
 }
 
 async function removeMissing(db, table, before, after) {

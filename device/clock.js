@@ -2,7 +2,7 @@ import { AppState } from "react-native";
 
 export const currentTime = () => Date.now();
 
-export const currentInstant = () => new Date().toISOString();
+export const currentInstant = () => new Date(currentTime()).toISOString();
 
 /** Calls back with whether the app is in front. Returns how to stop. */
 export function watchForeground(onChange) {

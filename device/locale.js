@@ -12,3 +12,6 @@ export function phoneLocale() {
     region: inJapan ? "JP" : (locales[0].regionCode ?? "JP"),
   };
 }
+
+/** A phone knows the app's language already, from app.config.js. */
+export function declareLanguage() {}

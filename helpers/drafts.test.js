@@ -79,8 +79,11 @@ test("a filled-in section over the limit can be shortened, but not lengthened", 
 
 describe("an edited section", () => {
   const pet = { lostPlace: "Kita Park", marks: "Bent tail, scar" };
-  const text = templateOf(pet).description.replace(", scar", "");
-  const edits = editSection(sourceOf(pet), {}, "description", text);
+  let edits;
+  beforeEach(() => {
+    const text = templateOf(pet).description.replace(", scar", "");
+    edits = editSection(sourceOf(pet), {}, "description", text);
+  });
   const after = (change, ...rest) => sourceOf({ ...pet, ...change }, ...rest);
 
   test("is stale only once a fact that it uses has changed", () => {

@@ -2,7 +2,7 @@
 import {
   findPhoneNumbersInText,
   parsePhoneNumberFromString,
-} from "libphonenumber-js/min";
+} from "libphonenumber-js/min/es6";
 import { t } from "./language";
 import { digitsOf, hasDigit, tidyPhone, withoutFaxes } from "./phoneText";
 import { checkText } from "./text";

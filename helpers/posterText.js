@@ -2,7 +2,7 @@ import { findNumbers } from "./phone";
 import { narrow } from "./phoneText";
 
 const MOST_LINES = 8;
-const SPACED_DIGITS = /[\d０-９)）]\s+[\d０-９(（]/;
+const SPACED_DIGITS = /[\d)] +[\d(][\d ()-]{2}/;
 const DIGITS_AND_DASHES = /[+(]*\d[\d()-]{5,18}\d/g;
 
 // Word joiners and no-break spaces leave a line nowhere to break.
@@ -13,7 +13,7 @@ const unbreakable = (number) =>
 function withWholeNumbers(line, region) {
   const plain = narrow(line).replace(/\s/g, " ");
   // Only the library knows which spaces are inside a number.
-  const spaced = SPACED_DIGITS.test(line) ? findNumbers(plain, region) : [];
+  const spaced = SPACED_DIGITS.test(plain) ? findNumbers(plain, region) : [];
   const unspaced = [...plain.matchAll(DIGITS_AND_DASHES)]
     .map((found) => ({
       start: found.index,

@@ -1,6 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 import { putScriptLanguage } from "../database/write";
-import { phoneLocale } from "../device/locale";
+import { declareLanguage, phoneLocale } from "../device/locale";
 import { chooseLanguage, LANGUAGES, setAppLanguage } from "../helpers/language";
 import { commit } from "./commit";
 import { everythingDeleted, storageOpened } from "./events";
@@ -34,6 +34,7 @@ export const refreshLocale = () => (dispatch) => {
   const { languages, ...place } = phoneLocale();
   const language = chooseLanguage(languages);
   setAppLanguage(language);
+  declareLanguage(language);
   dispatch(actions.changed({ language, ...place }));
 };
 

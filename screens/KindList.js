@@ -53,7 +53,7 @@ export function KindList({ route }) {
         renderItem={renderRow}
         initialNumToRender={6}
         maxToRenderPerBatch={4}
-        windowSize={5}
+        windowSize={3}
         contentContainerStyle={[pageStyles.column, styles.list]}
         ListHeaderComponent={
           offices.length === 0 ? (

@@ -64,7 +64,7 @@ export function PhoneField({ editor: { form, mode, context, dials } }) {
 
   // A form that comes back after a restart has dialled already.
   const callOnOpening = useEffectEvent(() => {
-    if (dials && !isEmpty && !values.isDialled) withNumber(call);
+    if (dials && !isEmpty && !form.isReopened) withNumber(call);
   });
   useEffect(() => callOnOpening(), []);
 

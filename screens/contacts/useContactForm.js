@@ -50,6 +50,7 @@ export function useContactForm() {
 
   const plainForm = useForm({
     route,
+    opening: dials && { isDialled: true, startedOn: context.today },
     incidental: "startedOn",
     // A new call has its id from the start, so saving it twice makes one.
     readSaved(state, values) {

@@ -19,7 +19,8 @@ import { useFormErrors } from "./useFormErrors";
  * A form that loses nothing: it is copied to the database as it changes, asks
  * before Back discards it, and stays open when a write fails.
  *
- * `route` is from `useFormRoute`; its `typed` param starts the form changed.
+ * `route` is from `useFormRoute`; its `typed` param, and `opening`, are values
+ * that the form starts changed to.
  * `readSaved(state, values)` gives what is stored, and `check(values, saved)`
  * its `{ clean, errors }`. A change to an `incidental` value is not an edit.
  */
@@ -27,6 +28,7 @@ export function useForm({
   route: { screen, params, formKey },
   readSaved,
   check,
+  opening,
   incidental,
   discardQuestion,
 }) {
@@ -37,13 +39,14 @@ export function useForm({
   const keptCopy = () => selectUnsavedForms(store.getState())[formKey];
 
   const [shown, setShown] = useState(() => {
-    const typed = { ...params.typed, ...keptCopy()?.values };
+    const typed = { ...opening, ...params.typed, ...keptCopy()?.values };
     const saved = readSaved(store.getState(), typed);
     return { saved, values: { ...saved, ...typed } };
   });
   const { errors, showErrors, showOversized, clearErrors } = useFormErrors(
     keptCopy()?.refused,
   );
+  const [isReopened] = useState(() => keptCopy() !== undefined);
   const [failure, setFailure] = useState(null);
   const [isWriting, setWriting] = useState(false);
   // Handlers read these, as two taps can arrive before the next render.
@@ -70,9 +73,11 @@ export function useForm({
     const refused = Object.keys(patch).filter((n) => isOversized(patch[n]));
     if (refused.length > 0) return showOversized(refused);
     const { saved, values } = live.current;
-    live.current = { saved, values: { ...values, ...patch } };
-    setShown(live.current);
-    clearErrors(patch);
+    if (Object.keys(changesFrom(values, patch)).length > 0) {
+      live.current = { saved, values: { ...values, ...patch } };
+      setShown(live.current);
+      clearErrors(patch);
+    }
     updateKeptCopy();
   }
 
@@ -141,6 +146,7 @@ export function useForm({
   return {
     ...shown,
     isEdited: isEdited(shown),
+    isReopened,
     failure,
     isWriting,
     change,

@@ -35,7 +35,8 @@ function Checklist() {
       <FlatList
         data={checklistItems(useSelector(selectOffices))}
         renderItem={({ item }) => <Item {...item} />}
-        initialNumToRender={12}
+        initialNumToRender={9}
+        windowSize={3}
         contentContainerStyle={[styles.column, { paddingBottom: PAGE_PADDING }]}
       />
     </View>

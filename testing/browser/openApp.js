@@ -11,6 +11,13 @@ const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
 
 const openApps = [];
 
+// Runs in the page. Chromium's "Open this app?" would take every later tap.
+function refuseDialling() {
+  window.navigation.addEventListener("navigate", (event) => {
+    if (event.destination.url.startsWith("tel:")) event.preventDefault();
+  });
+}
+
 /** The production web export in Chromium. See `testing/owner.js`. */
 async function openApp({ now, zone, locale = "en-US", databaseFile, browser }) {
   const server = await serve(WEB_EXPORT);
@@ -43,12 +50,7 @@ async function openApp({ now, zone, locale = "en-US", databaseFile, browser }) {
       if (!isLocal && !/^(data|tel|about):/.test(url))
         faults.push(`Sent: ${url}`);
     });
-    // Chromium's own "Open this app?" prompt would take every later tap.
-    await context.addInitScript(() =>
-      window.navigation.addEventListener("navigate", (event) => {
-        if (event.destination.url.startsWith("tel:")) event.preventDefault();
-      }),
-    );
+    await context.addInitScript(refuseDialling);
     await context.clock.install({ time });
     [app.page] = context.pages();
   }
@@ -181,4 +183,4 @@ async function closeApps() {
   return faults.flat();
 }
 
-module.exports = { closeApps, openApp, PHONE, WEB_EXPORT };
+module.exports = { closeApps, openApp, PHONE, refuseDialling, WEB_EXPORT };
