@@ -36,7 +36,7 @@ test("the Japanese poster reads well with facts missing", () => {
     marks: "短い尾。",
   };
   expect(templateOf(pet, "poster", "ja")).toEqual({
-    headline: "迷子の猫「もち」を探しています",
+    headline: "迷子の猫「もち」",
     description:
       "1月12日(火) 18:20ごろから行方がわかりません。\n最後に見た場所は駅の近くです。\n特徴：短い尾。\n見かけても追いかけず、時刻と場所をお知らせください。",
     contact: "",

@@ -57,7 +57,7 @@ test("a call is logged, falls due and is made again in Japanese", async () => {
   await comeBack(app, "2027-01-15T09:00");
   await app.expectText("3日前、2027年1月12日(火)");
   await openTab(app, "やること");
-  await app.expectText("電話の予定日から1日たちました");
+  await app.expectText("電話が1日遅れています");
   await app.tap("北保健所に電話する");
   await app.tap("似た子がいる", "radio");
   await app.tap("保存");
@@ -79,7 +79,7 @@ test("the script and the post are Japanese on a Japanese phone", async () => {
   for (const name of ["戻る", "投稿文を作る（有料）", "購入する"])
     await app.tap(name);
   await app.expectText("すべての機能を使えるようになりました");
-  await app.expectValue("見出し", "迷子の猫「もち」を探しています");
+  await app.expectValue("見出し", "迷子の猫「もち」");
 });
 
 test("on a French phone the app is English, and one choice turns what others read", async () => {
