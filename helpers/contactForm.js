@@ -31,7 +31,7 @@ export const NEW_CONTACT = {
   isDialled: false,
 };
 
-export function carriedOver({ id, name, phone, referenceNo }) {
+function carriedOver({ id, name, phone, referenceNo }) {
   return { officeId: id, officeName: name, phone, referenceNo };
 }
 

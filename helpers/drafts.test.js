@@ -38,7 +38,7 @@ test("the Japanese poster reads well with facts missing", () => {
   expect(templateOf(pet, "poster", "ja")).toEqual({
     headline: "迷子の猫「もち」",
     description:
-      "1月12日(火) 18:20ごろから行方がわかりません。\n最後に見た場所は駅の近くです。\n特徴：短い尾。\n見かけても追いかけず、時刻と場所をお知らせください。",
+      "1月12日(火) 18:20ごろから迷子です。\n最後に見た場所は駅の近くです。\n特徴：短い尾。\n見かけたら追わずに、時刻と場所をご連絡ください。",
     contact: "",
   });
 });
