@@ -1,5 +1,5 @@
 const { getDefaultConfig } = require("expo/metro-config");
-const withCompileHint = require("./scripts/withCompileHint");
+const { withCompileHint } = require("./scripts/withCompileHint");
 
 const config = getDefaultConfig(__dirname);
 

@@ -1,6 +1,7 @@
 import { createContext, use, useCallback, useEffect, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { QuestionDialog } from "./QuestionDialog";
+import { hideToast } from "./Toasts";
 
 const ConfirmContext = createContext(null);
 
@@ -15,6 +16,8 @@ export function ConfirmProvider({ language, children }) {
 
   const confirm = useCallback((question) => {
     Keyboard.dismiss();
+    // A toast would lie over the dialog's buttons on a small screen.
+    hideToast();
     return new Promise((resolve) => setAsked({ question, resolve }));
   }, []);
 

@@ -19,6 +19,8 @@ export function showToast(message) {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export const hideToast = () => Toast.hide();
+
 export const showWriteFailure = (error) =>
   showToast(writeFailureMessage(error));
 

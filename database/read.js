@@ -25,7 +25,7 @@ const EVERYTHING = `SELECT json_object(
     FROM offices)),
   'contacts', json((
     SELECT json_group_array(json_object(${columnsOf(`id caseId officeId
-      officeType contactDate orderDay officeName phone referenceNo notes outcome
+      officeType contactDate position officeName phone referenceNo notes outcome
       nextDay updatedAt`)}, ${flag("isRuledOut")}) ORDER BY addedOrder)
     FROM contactRecords)),
   'drafts', json((

@@ -1,6 +1,9 @@
 import { AppState } from "react-native";
+import { dayOf } from "../helpers/days";
 
 export const currentTime = () => Date.now();
+
+export const currentDay = () => dayOf(currentTime());
 
 export const currentInstant = () => new Date(currentTime()).toISOString();
 

@@ -36,11 +36,26 @@ export const asPlan = (office, day) => ({
   nextDay: null,
 });
 
-/** Latest first; within a day, the one added last comes first. */
-export function latestFirst(callsAsAdded) {
-  return [...callsAsAdded].reverse().sort((a, b) => {
-    if (a.orderDay === b.orderDay) return 0;
-    return a.orderDay < b.orderDay ? 1 : -1;
+export const latestFirst = (calls) =>
+  [...calls].sort((a, b) => b.position - a.position);
+
+/**
+ * Gives `call`, one of `calls`, its position: by date, then as added. A date
+ * that travel or a wrong clock put after `today` never stays above it.
+ */
+export function withPosition(calls, call, today) {
+  const addedBefore = new Set(calls.slice(0, calls.indexOf(call)));
+  const isBelow = (other) =>
+    other.contactDate === call.contactDate
+      ? addedBefore.has(other)
+      : other.contactDate < call.contactDate || other.contactDate > today;
+  const below = latestFirst(calls.filter((c) => c !== call)).find(isBelow);
+  const position = (below?.position ?? 0) + 1;
+  return calls.map((each) => {
+    if (each === call) return { ...call, position };
+    return each.position < position
+      ? each
+      : { ...each, position: each.position + 1 };
   });
 }
 

@@ -133,6 +133,16 @@ export function checkContact(values, saved, context) {
   });
 }
 
+/**
+ * Whether ringing from a saved call goes on in that record. If it is old, holds
+ * a match that a new outcome would erase, or its number has been replaced, it
+ * gets a new one.
+ */
+export const mayRedial = (saved, { offices }, today) =>
+  saved.contactDate === today &&
+  saved.outcome !== "match" &&
+  (!saved.phone || findById(offices, saved.officeId)?.phone === saved.phone);
+
 /** The change that turns a plan into a call; none for one that is a call. */
 export const withCallMade = ({ outcome }) =>
   outcome === NOT_CALLED ? { outcome: "spoke", nextDay: null } : {};

@@ -21,4 +21,10 @@ export function daysSince(day, today) {
   return differenceInCalendarDays(noonOf(today), noonOf(day));
 }
 
+// No two zones are further apart, so a later day came from a wrong clock.
+const MOST_DAYS_TRAVELLED = 2;
+
+export const isFromWrongClock = (day, today) =>
+  day > today && daysSince(today, day) > MOST_DAYS_TRAVELLED;
+
 export const earlierDay = (a, b) => (a < b ? a : b);

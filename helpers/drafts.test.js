@@ -1,13 +1,8 @@
-import {
-  checkEdits,
-  editSection,
-  staleSections,
-  withEdits,
-  withNewFacts,
-} from "./drafts";
+import { checkEdits, editSection, withEdits } from "./drafts";
 import { wordsIn } from "./language";
 import { EMPTY_PET } from "./petForm";
 import { posterText } from "./posterText";
+import { staleSections, withNewFacts } from "./staleFacts";
 
 const sourceOf = (facts, draftType = "poster", language = "en") => ({
   draftType,
@@ -112,6 +107,47 @@ describe("an edited section", () => {
     ).toBeNull();
   });
 });
+
+test.each([
+  [
+    "contact",
+    "090-1111-222",
+    "Ring 090-1111-2222",
+    "090-1111-2222",
+    "Ring 090-1111-2222",
+  ],
+  ["contact", "090-1111-222", "Ring 090-1111-2223", "080-3333-4444", null],
+  [
+    "contact",
+    "090-1111-2222",
+    "090-1111-2222 (Ken)",
+    "090-1111-222",
+    "090-1111-222 (Ken)",
+  ],
+  [
+    "contact",
+    "090-1111-2222",
+    "090-1111-2222 or 080-3333-4444",
+    "080-3333-4444",
+    null,
+  ],
+  ["contact", "", "090-1111-2222", "080-3333-4444", null],
+  [
+    "headline",
+    "090-1111-2222",
+    "Ring 090-1111-2222",
+    "080-3333-4444",
+    "Ring 080-3333-4444",
+  ],
+])(
+  "a %s written beside %j as %j, after a change to %j, becomes %j",
+  (name, old, typed, now, updated) => {
+    const edits = editSection(sourceOf({ ownerContact: old }), {}, name, typed);
+    const source = sourceOf({ ownerContact: now });
+    expect(staleSections(source, edits)).toEqual([name]);
+    expect(withNewFacts(source, edits, name)).toBe(updated);
+  },
+);
 
 test("a poster keeps a few lines and runs many together", () => {
   expect(posterText("a\n\n\n b\n", "JP")).toBe("a\nb");

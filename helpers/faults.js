@@ -5,6 +5,8 @@ const SIGNS = {
   full: /disk is full|SQLITE_FULL|quota|no space/i,
   otherTab: /another open Access Handle|NoModificationAllowed/i,
   newer: /newer version/,
+  damaged:
+    /malformed|corrupt|not a database|no such (table|column)|constraint/i,
 };
 
 export function causeOf(error) {

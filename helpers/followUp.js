@@ -1,6 +1,6 @@
 import officeKinds from "../content/offices.json";
 import { gotThrough, isIdentified, NOT_CALLED } from "./callLog";
-import { earlierDay, shiftDay } from "./days";
+import { earlierDay, isFromWrongClock, shiftDay } from "./days";
 import { isClosedDay, openDayFrom } from "./officeHours";
 
 /** The day to ring again by the app's own rule, or null if there is no need. */
@@ -30,8 +30,10 @@ function nextCallOf(office, { today, inJapan }) {
     return { dueDay: call.nextDay, isOwnersDay: true };
   }
   const day = usualNextDay(call, inJapan);
-  // "The same day" is today at the latest, whatever the clock once said.
-  const dueDay = day === call.contactDate ? earlierDay(day, today) : day;
+  // "The same day" is today at the latest, and an unknown day is not waited on.
+  const isAtOnce =
+    day === call.contactDate || isFromWrongClock(call.contactDate, today);
+  const dueDay = day && isAtOnce ? earlierDay(day, today) : day;
   return { dueDay, isOwnersDay: false };
 }
 

@@ -127,3 +127,8 @@ test.each([
 ])("%j waits for opening time: %s", (office, waits) => {
   expect(waitsForOpening(office)).toBe(waits);
 });
+
+test("a call that only a wrong clock can have dated ahead is due at once", () => {
+  expect(followUpOn(15, { outcome: "spoke" }).dueDay).toBe("2027-01-15");
+  expect(followUpOn(17, { outcome: "spoke" }).dueDay).toBe("2027-01-20");
+});

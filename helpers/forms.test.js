@@ -84,3 +84,13 @@ test("a field holds 20,000 code points before Save, and no more", () => {
   const texts = ["🐈".repeat(20_000), "a".repeat(20_001), "a".repeat(1e7)];
   expect(texts.map(isOversized)).toEqual([false, true, true]);
 });
+
+test("yesterday is not offered if it is after the pet was found", () => {
+  const times = {
+    now: Date.parse("2027-01-12T00:15+09:00"),
+    foundAt: "2027-01-05T00:00Z",
+  };
+  expect(checkMissingAt("2027-01-12T23:30+09:00", times).error.offers).toEqual(
+    [],
+  );
+});

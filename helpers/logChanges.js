@@ -5,6 +5,7 @@ import {
   hasCalls,
   isIdentified,
   NOT_CALLED,
+  withPosition,
 } from "./callLog";
 import { detailsOf, originOf } from "./placement";
 import { joinLines } from "./wording";
@@ -24,9 +25,13 @@ function withoutIfEmpty(log, officeId) {
 function officeTaking(entry, origin, { target, isConfirmed, newOfficeId }) {
   const typed = detailsOf(entry);
   if (target) {
-    const renames = isConfirmed || target === origin.office;
+    // A detail that only came along from another office is not this one's.
+    const isOrigin = target === origin.office;
+    const offered = isOrigin ? typed : origin.changed;
     const detail = (field) =>
-      (renames && origin.changed[field]) || target[field] || typed[field];
+      ((isOrigin || isConfirmed) && origin.changed[field]) ||
+      target[field] ||
+      (offered[field] ?? "");
     return { ...target, name: detail("name"), phone: detail("phone") };
   }
   if (origin.isOnlyEntry && isIdentified(typed)) {
@@ -37,14 +42,16 @@ function officeTaking(entry, origin, { target, isConfirmed, newOfficeId }) {
 }
 
 /** A reference that the origin supplied does not follow to another office. */
-function referenceAt(office, { referenceNo }, origin, { calls }) {
-  if (!origin.office || origin.office.id === office.id) return referenceNo;
+function referenceAt(office, { referenceNo }, origin, log) {
+  // Naming the nameless office is no move, but joining a known one is.
+  const source = findById(log.offices, office.id) ? origin.home : origin.office;
+  if (!source || source.id === office.id) return referenceNo;
   const earlier = origin.call
-    ? calls.slice(0, calls.indexOf(origin.call))
-    : calls;
+    ? log.calls.slice(0, log.calls.indexOf(origin.call))
+    : log.calls;
   const suppliers = [
-    ...(origin.plan ? [] : [origin.office]),
-    ...earlier.filter((call) => call.officeId === origin.office.id),
+    ...(origin.plan ? [] : [source]),
+    ...earlier.filter((call) => call.officeId === source.id),
   ];
   const isCarried = suppliers.some((s) => s.referenceNo === referenceNo);
   return isCarried ? "" : referenceNo;
@@ -64,16 +71,23 @@ function planAt(office, entry, isOwn) {
 function callsWith(calls, entry, saved, today) {
   const call = {
     ...entry,
-    orderDay:
-      saved?.contactDate === entry.contactDate
-        ? saved.orderDay
-        : entry.contactDate,
+    position: saved?.position,
     isRuledOut: entry.outcome === "match" && Boolean(saved?.isRuledOut),
   };
-  // Travel or a wrong clock must not leave a call above those made since.
-  const notAhead = (each) =>
-    each.orderDay > today ? { ...each, orderDay: today } : each;
-  return put(calls, call).map(notAhead);
+  return saved?.contactDate === entry.contactDate
+    ? put(calls, call)
+    : withPosition(put(calls, call), call, today);
+}
+
+/** What was typed for a plan moves into its first call, unless it was in view. */
+function withPlanned(entry, office, origin) {
+  if (origin.plan?.id === office.id) return entry;
+  const wasShown = origin.office?.id === office.id;
+  return {
+    ...entry,
+    notes: joinLines([office.notes, entry.notes]),
+    referenceNo: entry.referenceNo || (wasShown ? "" : office.referenceNo),
+  };
 }
 
 /**
@@ -98,9 +112,13 @@ export function withEntry(log, entry, { officeId, isConfirmed, newId, today }) {
   const next = isPlan
     ? { ...log, offices: put(log.offices, planAt(office, placed, isOwnPlan)) }
     : {
-        // What a plan held has moved into the call that it became.
-        offices: put(log.offices, isOwnPlan ? asPlan(office, null) : office),
-        calls: callsWith(log.calls, placed, origin.call, today),
+        offices: put(log.offices, asPlan(office, null)),
+        calls: callsWith(
+          log.calls,
+          withPlanned(placed, office, origin),
+          origin.call,
+          today,
+        ),
       };
   const left = origin.call?.officeId ?? origin.plan?.id;
   return left === office.id ? next : withoutIfEmpty(next, left);

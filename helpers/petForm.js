@@ -26,9 +26,10 @@ export const EMPTY_PET = {
 };
 
 // 23:30 picked at 00:15 means last night.
-function yesterdayOffers(picked, now) {
-  if (dayOf(picked) !== dayOf(now)) return [];
+function yesterdayOffers(picked, times) {
+  if (dayOf(picked) !== dayOf(times.now)) return [];
   const missingAt = addDays(picked, -1).toISOString();
+  if (checkMissingAt(missingAt, times).error) return [];
   return [{ label: t("pet.useYesterday"), change: { missingAt } }];
 }
 
@@ -39,7 +40,7 @@ export function checkMissingAt(missingAt, { now, savedMissingAt, foundAt }) {
   if (missingAt === savedMissingAt) return { value: missingAt };
   const picked = new Date(missingAt);
   if (picked > now) {
-    return refusal("pet.futureTime", yesterdayOffers(picked, now));
+    return refusal("pet.futureTime", yesterdayOffers(picked, { now, foundAt }));
   }
   if (foundAt && picked > new Date(foundAt)) {
     return { error: { message: t("pet.afterFound"), isAfterFound: true } };

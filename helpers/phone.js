@@ -20,12 +20,17 @@ function parse(phone, region) {
   return parsePhoneNumberFromString(plus + digitsOf(phone), region);
 }
 
+// The small metadata lets any Japanese number be a digit short or long. Only
+// those that start 0x0 have eleven digits, and none ends in a lone digit.
+const JAPANESE_LENGTHS = /^([25-9]0\d{8}|(?![25789]0)\d{9})$/;
+const fitsJapan = (phone, { nationalNumber }) =>
+  JAPANESE_LENGTHS.test(nationalNumber) && !/\D\d\)?$/.test(phone);
+
 /** Whether this can be dialled as it stands, area code and all. */
 function isWhole(phone, region) {
   const number = parse(phone, region);
   if (!number?.isValid()) return false;
-  // The small metadata takes a Japanese landline plus one digit for a mobile.
-  if (number.country === "JP" && /\D\d\)?$/.test(phone)) return false;
+  if (number.country === "JP" && !fitsJapan(phone, number)) return false;
   return (
     isInternational(phone) ||
     digitsOf(phone).endsWith(digitsOf(number.formatNational()))

@@ -7,7 +7,7 @@ const FULL_WIDTH_OFFSET = 0xfee0;
 const DASHES = /(?![〜〰⁓])[\p{Dash}ーｰ⁃˗➖─━┄┅┈┉╌╍═╴╶╸╺╼╾]/gu;
 const INVISIBLE = /(?!\s)[\p{Default_Ignorable_Code_Point}\p{Cc}]|\uFEFF/gu;
 
-const FAX = /f\.?a\.?x|ファッ?ク[スシ]|℻|📠/i;
+const FAX = /f\.?a\.?x|\bf\b|ファッ?ク[スシ]|℻|📠/i;
 const PHONE = /\btel|phone|電話|☎|📞/i;
 const LIST_MARK = /^\s*[・、,]\s*$/;
 const SHARED_LINE = /(tel|phone|電話)(番号)?\s*[/・&,、兼]\s*(fax|ファ)|兼用/i;
@@ -42,7 +42,8 @@ export function withoutFaxes(text, numbers) {
     // A number that only follows another in a list shares its label.
     if (!LIST_MARK.test(between)) label = between;
     // "03-… (FAX)" is a fax, but in "TEL 03-… (FAX) 03-…" the next one is.
-    const isLabelled = PHONE.test(label.normalize("NFKC")) || isFaxLabel(label);
+    const isLabelled =
+      PHONE.test(between.normalize("NFKC")) || isFaxLabel(label);
     const note = (!isLabelled && NOTE_AFTER.exec(text.slice(end))?.[0]) || "";
     labelStart = end + note.length;
     return !isFaxLabel(label) && !isFaxLabel(note);

@@ -13,8 +13,9 @@ export const detailsOf = ({ officeName, phone }) => ({
 });
 
 /**
- * Where an entry came from: its saved `call` or `plan`, its named or numbered
- * `office`, whether it `isOnlyEntry` there, and the details `changed` since.
+ * Where an entry came from: its saved `call` or `plan`, its `home` (which is its
+ * `office` if named or numbered), whether it `isOnlyEntry` there, and the
+ * details `changed` since.
  */
 export function originOf(log, entry) {
   const call = findById(log.calls, entry.id);
@@ -29,6 +30,7 @@ export function originOf(log, entry) {
   return {
     call,
     plan,
+    home,
     office,
     isOnlyEntry: Boolean(office && (call || plan)) && !isShared,
     changed: Object.fromEntries(

@@ -1,9 +1,9 @@
 // What an unsaved form or a draft may hold. Anything else found in the database
 // is left out, so that no stored row can keep a screen from opening.
 import { CALL_OUTCOMES, NOT_CALLED, OFFICE_TYPES } from "./callLog";
-import { basisKey } from "./drafts";
 import { pickEntries } from "./forms";
 import { PET_RULES, SIZES, SPECIES } from "./petForm";
+import { basisKey } from "./staleFacts";
 import { SECTIONS } from "./templates";
 import { isOversized } from "./text";
 

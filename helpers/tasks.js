@@ -1,13 +1,11 @@
 // A task's `id` is its job, and has one tick across stages and species.
 import stages from "../content/stages.json";
-import { dayOf, shiftDay } from "./days";
+import { dayOf, isFromWrongClock, shiftDay } from "./days";
 import { t } from "./language";
 
 // A search that runs past midnight still belongs to the evening before.
 const DAILY_RESET_HOUR = 4;
 const DAYS_UNTIL_OPEN = { daily: 1, weekly: 7 };
-// No two zones are further apart, so a later tick came from a wrong clock.
-const MOST_DAYS_TRAVELLED = 2;
 
 /** A stage's tasks for one pet. An unset species gets the neutral versions. */
 export function tasksFor(stage, species) {
@@ -41,7 +39,7 @@ export function isTicked(task, tick, searchDay) {
   if (!tick || !task.repeats) return Boolean(tick);
   return (
     searchDay < reopeningDay(task, tick) &&
-    tick.doneDay <= shiftDay(searchDay, MOST_DAYS_TRAVELLED)
+    !isFromWrongClock(tick.doneDay, searchDay)
   );
 }
 

@@ -69,13 +69,13 @@ export const SECTIONS = {
 export const sentencesOf = (parts, facts, words) =>
   parts.flatMap((part) => part.write(facts, words));
 
-export function templateOf(draftType, facts, words) {
-  const lineOf = (part) =>
+export function templateOf({ draftType, facts, words }) {
+  const textOf = (part) =>
     joinParts(part.write(facts, words), words("grammar.space"));
   return Object.fromEntries(
     Object.entries(SECTIONS[draftType]).map(([name, parts]) => [
       name,
-      joinLines(parts.map(lineOf)),
+      joinLines(parts.map(textOf)),
     ]),
   );
 }

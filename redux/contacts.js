@@ -1,10 +1,9 @@
 // The stored log. What follows from it is in followUp.js.
 import { createSelector, createSlice, isAnyOf } from "@reduxjs/toolkit";
 import { putLog } from "../database/write";
-import { currentInstant, currentTime } from "../device/clock";
+import { currentDay, currentInstant } from "../device/clock";
 import { newId } from "../device/ids";
 import { EMPTY_LOG, forEachKind, gotThrough } from "../helpers/callLog";
-import { dayOf } from "../helpers/days";
 import {
   withEntry,
   withMatchRuledOut,
@@ -82,7 +81,7 @@ export const saveEntry = (formKey, entry, place) =>
       withEntry(
         log,
         { ...entry, caseId: selectCaseId(state), updatedAt: currentInstant() },
-        { ...place, newId: newId(), today: dayOf(currentTime()) },
+        { ...place, newId: newId(), today: currentDay() },
       ),
     ),
   );

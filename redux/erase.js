@@ -5,10 +5,9 @@ import {
   removeRecords,
   removeUnsavedFormsExcept,
 } from "../database/write";
-import { currentTime } from "../device/clock";
+import { currentDay } from "../device/clock";
 import { removeAllPhotos } from "../device/photos";
 import { asPlan, EMPTY_LOG, isIdentified } from "../helpers/callLog";
-import { dayOf } from "../helpers/days";
 import { isCallForm } from "../helpers/storedForms";
 import { selectLogs } from "./contacts";
 import { removeUnusedPhotos, selectDraft, writeDraft } from "./drafts";
@@ -53,7 +52,7 @@ export const deleteEverything = () => async (dispatch) => {
 };
 
 const restartSearch = (form) => async (db, state) => {
-  const today = dayOf(currentTime());
+  const today = currentDay();
   const offices = Object.values(selectLogs(state))
     .flatMap((log) => log.offices.filter(isIdentified))
     .map((office) => asPlan(office, today));

@@ -84,3 +84,13 @@ export const settleForms =
   };
 
 export const settleForm = (formKey, change) => settleForms([formKey], change);
+
+/** Forgets a form even if its row cannot be removed, so it does not come back. */
+export const discardForm =
+  (formKey) =>
+  (dispatch, _, { pendingForms }) =>
+    dispatch(settleForm(formKey)).catch((error) => {
+      cancelPending(pendingForms, formKey);
+      dispatch(actions.settled([formKey]));
+      throw error;
+    });

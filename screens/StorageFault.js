@@ -31,7 +31,7 @@ export function StorageFault({ cause }) {
       action={t("faults.tryAgain")}
       onPress={() => restartApp()}
     >
-      {cause === "unreadable" && (
+      {cause === "damaged" && (
         <Button look="plain" label={t("faults.erase.label")} onPress={erase} />
       )}
     </FaultPage>

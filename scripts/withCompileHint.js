@@ -10,7 +10,7 @@ function withHint(prelude) {
 }
 
 /** Starts a Metro config's production web bundle with the hint. */
-module.exports = function withCompileHint(config) {
+function withCompileHint(config) {
   const serialize = config.serializer.customSerializer;
   config.serializer.customSerializer = (entry, modules, graph, options) => {
     const { platform, dev } = graph.transformOptions;
@@ -20,4 +20,6 @@ module.exports = function withCompileHint(config) {
     return serialize(entry, preModules, graph, options);
   };
   return config;
-};
+}
+
+module.exports = { HINT, withCompileHint };

@@ -77,7 +77,7 @@ function logOf({ callCount, hoursMissing, now, hasMatch }, { offices, notes }) {
         updatedAt,
       },
       contactDate: updatedAt.slice(0, 10),
-      orderDay: updatedAt.slice(0, 10),
+      position: index + 1,
       officeName: name,
       referenceNo: `${204 + (index % length)}`,
       notes: notes[index % 4].repeat(1 + (index % 7 === 6) * 5),

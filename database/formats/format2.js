@@ -2,7 +2,7 @@
 import { dayOf } from "../../helpers/days";
 import { searchDayOf } from "../../helpers/tasks";
 import { upgradeDrafts, upgradeForms } from "./format2Forms";
-import { officesOfFormat1 } from "./format2Offices";
+import { officesOfFormat1, positionsOf } from "./format2Offices";
 
 const NEW_TABLES = `
   CREATE TABLE offices (
@@ -28,7 +28,7 @@ const NEW_TABLES = `
     officeType TEXT NOT NULL
       CHECK (officeType IN ('health', 'welfare', 'police', 'microchip')),
     contactDate TEXT NOT NULL,
-    orderDay TEXT NOT NULL,
+    position INTEGER NOT NULL,
     officeName TEXT NOT NULL,
     phone TEXT NOT NULL,
     referenceNo TEXT NOT NULL,
@@ -56,13 +56,13 @@ const FILL_OFFICES = `
 
 const FILL_RECORDS = `
   INSERT INTO contactRecords (addedOrder, id, caseId, officeId, officeType,
-    contactDate, orderDay, officeName, phone, referenceNo, notes, outcome,
+    contactDate, position, officeName, phone, referenceNo, notes, outcome,
     updatedAt)
-  SELECT addedOrder, old.id, caseId, placed.value, officeType, contactDate,
-    min(contactDate, ?), officeName, phone, referenceNo, notes, outcome,
-    updatedAt
-  FROM json_each(?) AS placed CROSS JOIN oldRecords AS old
-    ON old.id = placed.key`;
+  SELECT addedOrder, old.id, caseId, value ->> 'officeId', officeType,
+    contactDate, value ->> 'position', officeName, phone, referenceNo, notes,
+    outcome, updatedAt
+  FROM json_each(?) CROSS JOIN oldRecords AS old
+    ON old.id = value ->> 'id'`;
 
 // A kind's one checklist tick covered each office that the kind had.
 const FINISH = `
@@ -97,18 +97,17 @@ async function upgradeTicks(db) {
 }
 
 export async function toFormat2(db) {
-  const offices = officesOfFormat1(
-    await db.getAllAsync("SELECT * FROM contactRecords ORDER BY addedOrder"),
+  const records = await db.getAllAsync(
+    "SELECT * FROM contactRecords ORDER BY addedOrder",
   );
-  const officeIds = Object.fromEntries(
-    offices.flatMap(({ id, callIds }) => callIds.map((call) => [call, id])),
+  const offices = officesOfFormat1(records);
+  const positions = positionsOf(records, dayOf(Date.now()));
+  const placed = offices.flatMap(({ id: officeId, callIds }) =>
+    callIds.map((id) => ({ id, officeId, position: positions.get(id) })),
   );
   await db.execAsync(NEW_TABLES);
   await db.runAsync(FILL_OFFICES, [JSON.stringify(offices)]);
-  await db.runAsync(FILL_RECORDS, [
-    dayOf(Date.now()),
-    JSON.stringify(officeIds),
-  ]);
+  await db.runAsync(FILL_RECORDS, [JSON.stringify(placed)]);
   await db.execAsync(FINISH);
   await upgradeTicks(db);
 

@@ -1,36 +1,26 @@
-// Drafts and unsaved forms, from format 1. A row that cannot be understood is
-// left as it is, for the reader to pass over.
-import { basisKey, basisOf, factsUsed } from "../../helpers/drafts";
+// Drafts and unsaved forms, from format 1.
+import { basisKey, basisOf } from "../../helpers/staleFacts";
 import { wordsIn } from "../../helpers/language";
-import { asClause } from "../../helpers/sentences";
 import { parseObject } from "../../helpers/storedForms";
 import { templateOf } from "../../helpers/templates";
-import { formatMoment } from "../../helpers/wording";
 
 const DRAFT_TYPES = { Post: "post", Poster: "poster" };
 
 /**
- * Format 1 did not keep the facts behind an edit. One that holds all of
- * today's is taken as up to date, and any other is left for the owner to check.
+ * Format 1 did not keep the facts behind an edit, so the owner is asked to check
+ * each, except a headline that has the pet's name and no other animal.
  */
 function withBases(draftType, edits, facts) {
-  const words = wordsIn("en");
-  const asWritten = {
-    ...facts,
-    species: "",
-    missingAt: formatMoment(facts.missingAt, words),
-  };
   const upgraded = { ...edits };
-  const template = templateOf(draftType, facts, words);
-  for (const name of Object.keys(template)) {
-    if (typeof edits[name] !== "string") continue;
-    const isUpToDate = factsUsed(draftType, name).every((fact) =>
-      edits[name].includes(asClause(asWritten[fact], words)),
-    );
-    if (edits[name].trim() === template[name]) delete upgraded[name];
-    else if (isUpToDate) {
-      upgraded[basisKey(name)] = basisOf({ draftType, facts }, name);
-    }
+  const template = templateOf({ draftType, facts, words: wordsIn("en") });
+  for (const [name, text] of Object.entries(template)) {
+    if (String(edits[name]).trim() === text) delete upgraded[name];
+  }
+  const headline = String(upgraded.headline ?? "");
+  const animal = /\b(dog|cat)\b/i.exec(headline)?.[0].toLowerCase();
+  const isOtherAnimal = animal && animal !== facts.species;
+  if (facts.name && headline.includes(facts.name) && !isOtherAnimal) {
+    upgraded[basisKey("headline")] = basisOf({ facts });
   }
   return upgraded;
 }
@@ -54,15 +44,21 @@ function upgradedForm(form, { facts, offices, drafts }) {
     const name = params.next.params?.params?.screen;
     return { ...form, params: { next: { name } } };
   }
-  if (params?.carried) {
+  if (screen === "ContactEditor" && params && !params.id) {
     const { officeType, carried } = params;
     const officeId = offices.find(
       (office) =>
         office.officeType === officeType &&
-        office.name === carried.officeName &&
+        office.name === carried?.officeName &&
         office.phone === carried.phone,
     )?.id;
-    return { ...form, params: { officeType, officeId } };
+    // The date stands until Call is tapped, as a new call's now does.
+    const { contactDate: startedOn, ...typed } = values ?? {};
+    return {
+      screen,
+      params: { officeType, officeId },
+      values: { ...typed, startedOn },
+    };
   }
   if (facts && (screen === "Post" || screen === "Poster")) {
     // A form now lies over its draft, so what it took out must say so.

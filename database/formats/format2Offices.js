@@ -1,6 +1,6 @@
 // Format 1 stored no offices. Its release worked them out from each call's
 // text by the rules here, which must therefore stay as they are.
-import { groupBy, latestFirst } from "../../helpers/callLog";
+import { groupBy } from "../../helpers/callLog";
 import { nameKey } from "../../helpers/text";
 
 function numberKey(phone) {
@@ -44,10 +44,24 @@ function splitByName(group) {
   }));
 }
 
+/** Each call's place from the earliest, by id. None dated ahead stays on top. */
+export function positionsOf(records, today) {
+  const ordered = [];
+  for (const record of records) {
+    const below = ordered.findLastIndex(
+      ({ contactDate }) =>
+        contactDate <= record.contactDate || contactDate > today,
+    );
+    ordered.splice(below + 1, 0, record);
+  }
+  return new Map(ordered.map(({ id }, index) => [id, index + 1]));
+}
+
 export function officesOfFormat1(records) {
-  const calls = latestFirst(
-    records.map((record) => ({ ...record, orderDay: record.contactDate })),
-  );
+  // Latest first; within a day, the one added last.
+  const calls = [...records]
+    .reverse()
+    .sort((a, b) => Date.parse(b.contactDate) - Date.parse(a.contactDate));
   return [...groupBy(calls, (call) => call.officeType).values()].flatMap(
     (ofKind) => [...groupsAsShown(ofKind)].flatMap(splitByName),
   );

@@ -46,7 +46,7 @@ export const CallPrompts = memo(function CallPrompts({
     script: () => <ReadAloud />,
     ask: () => <Questions officeType={officeType} />,
     ...(calls.length > 0 && {
-      earlier: () => <EarlierCalls {...{ office, calls }} />,
+      earlier: () => <EarlierCalls calls={calls} />,
     }),
   };
   const names = Object.keys(panels);

@@ -48,11 +48,13 @@ export function OutcomeFields({ form, context, mayPlan }) {
     ...CALL_OUTCOMES,
     ...(mayPlan || isPlan ? [NOT_CALLED] : []),
   ];
-  // A stored plan's date was for its first call, not for the one after.
+  // A date set for a visit, or for a plan's first call, means nothing after it.
   const wasPlanned = isPlan && form.saved.outcome === NOT_CALLED;
-  const choose = (chosen) =>
-    chosen !== outcome &&
-    form.change({ outcome: chosen, ...(wasPlanned && { nextDay: null }) });
+  function choose(chosen) {
+    if (chosen === outcome) return;
+    const dropsDate = wasPlanned || [outcome, chosen].includes("match");
+    form.change({ outcome: chosen, ...(dropsDate && { nextDay: null }) });
+  }
   return (
     <>
       <ChoiceField

@@ -5,10 +5,13 @@ import { Button } from "../../components/Button";
 import { IconLine } from "../../components/IconLine";
 import { TextField } from "../../components/TextField";
 import { Wrap } from "../../components/Wrap";
-import { currentTime } from "../../device/clock";
+import { currentDay } from "../../device/clock";
 import { dial } from "../../device/dialler";
-import { checkContactPhone, withCallMade } from "../../helpers/contactForm";
-import { dayOf } from "../../helpers/days";
+import {
+  checkContactPhone,
+  mayRedial,
+  withCallMade,
+} from "../../helpers/contactForm";
 import { changesFrom } from "../../helpers/forms";
 import { t } from "../../helpers/language";
 import { checkPhone, diallable } from "../../helpers/phone";
@@ -19,7 +22,9 @@ import { copyWithToast } from "../shared/copyWithToast";
 const KEYBOARD =
   Platform.OS === "ios" ? "numbers-and-punctuation" : "phone-pad";
 
-export function PhoneField({ editor: { form, mode, context, dials } }) {
+export function PhoneField({
+  editor: { form, mode, context, dials, currentLog },
+}) {
   const navigation = useNavigation();
   const { officeType, region } = context;
   const { values, saved } = form;
@@ -46,7 +51,7 @@ export function PhoneField({ editor: { form, mode, context, dials } }) {
   }
 
   async function call(phone) {
-    const today = dayOf(currentTime());
+    const today = currentDay();
     if (mode !== "saved") {
       // From here a new call is worth keeping even with nothing typed.
       form.change({
@@ -54,7 +59,7 @@ export function PhoneField({ editor: { form, mode, context, dials } }) {
         isDialled: true,
         startedOn: today,
       });
-    } else if (saved.contactDate !== today) {
+    } else if (!mayRedial(saved, currentLog(), today)) {
       return openNewCall();
     }
     await form.flush();

@@ -35,21 +35,16 @@ export function LastNotes({ office, calls }) {
   );
 }
 
-export function EarlierCalls({ office, calls }) {
+export function EarlierCalls({ calls }) {
   const headingOf = (call) =>
     joinParts([
       formatNearDay(call.contactDate),
       outcomeLine(call),
       referenceLine(call.referenceNo),
     ]);
-  return (
-    <>
-      {calls.slice(0, MOST_CALLS).map((call) => (
-        <Said key={call.id} heading={headingOf(call)} notes={call.notes} />
-      ))}
-      {Boolean(office.notes) && (
-        <Said heading={t("editor.yourNote")} notes={office.notes} />
-      )}
-    </>
-  );
+  return calls
+    .slice(0, MOST_CALLS)
+    .map((call) => (
+      <Said key={call.id} heading={headingOf(call)} notes={call.notes} />
+    ));
 }

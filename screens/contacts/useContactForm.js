@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useSelector, useStore } from "react-redux";
 import { useConfirm } from "../../components/Confirm";
-import { currentTime } from "../../device/clock";
+import { currentDay } from "../../device/clock";
 import { newId } from "../../device/ids";
 import { hasCalls, NOT_CALLED } from "../../helpers/callLog";
 import { checkContact, contactValues } from "../../helpers/contactForm";
-import { dayOf } from "../../helpers/days";
 import { t } from "../../helpers/language";
 import { officeTitle } from "../../helpers/logWording";
 import { placeEntry } from "../../helpers/placement";
@@ -58,7 +57,7 @@ export function useContactForm() {
       return contactValues(selectLog(state, officeType), { id, officeId });
     },
     check: (values, saved) =>
-      checkContact(values, saved, { ...context, today: dayOf(currentTime()) }),
+      checkContact(values, saved, { ...context, today: currentDay() }),
     discardQuestion: ({ isDialled }) =>
       isDialled && {
         title: t("editor.unlogged.title"),
@@ -69,7 +68,8 @@ export function useContactForm() {
   // The first edit dates the call, unless the owner sets the date.
   const change = (patch) =>
     plainForm.change({
-      ...(!plainForm.isEdited && { startedOn: dayOf(currentTime()) }),
+      ...(!plainForm.isEdited &&
+        !plainForm.isReopened && { startedOn: currentDay() }),
       ...patch,
     });
   const field = (name) => ({

@@ -8,6 +8,7 @@ import { changesFrom } from "../../helpers/forms";
 import { t } from "../../helpers/language";
 import { isOversized } from "../../helpers/text";
 import {
+  discardForm,
   flushForms,
   keepForm,
   selectUnsavedForms,
@@ -109,9 +110,10 @@ export function useForm({
       live.current = { saved, values: { ...saved, ...typedSince } };
     }
     updateKeptCopy();
-    if (isWritten && leave && !isEdited(live.current)) {
+    const isFinished = isWritten && !isEdited(live.current);
+    if (isFinished && leave && navigation.isFocused()) {
       phase.current = "closed";
-      if (navigation.isFocused()) leave();
+      leave();
     } else {
       phase.current = "editing";
       setShown(live.current);
@@ -138,7 +140,7 @@ export function useForm({
       if (!isDiscarded) return;
       phase.current = "closed";
       // A full disk must not trap the owner on this screen.
-      await dispatch(settleForm(formKey)).catch(showWriteFailure);
+      await dispatch(discardForm(formKey)).catch(showWriteFailure);
     }
     if (phase.current === "closed") navigation.dispatch(data.action);
   });

@@ -2,16 +2,18 @@ import { useSelector } from "react-redux";
 import { useConfirm } from "../../components/Confirm";
 import { showToast } from "../../components/Toasts";
 import {
-  basisKey,
-  basisOf,
   checkEdits,
   editSection,
   sectionRules,
-  staleSections,
   withEdits,
-  withNewFacts,
 } from "../../helpers/drafts";
 import { t } from "../../helpers/language";
+import {
+  basisKey,
+  basisOf,
+  staleSections,
+  withNewFacts,
+} from "../../helpers/staleFacts";
 import { joinParts } from "../../helpers/wording";
 import { saveDraft, selectDraft } from "../../redux/drafts";
 import { selectMissingAt, selectPet } from "../../redux/search";
@@ -39,11 +41,11 @@ export function useDraft(draftType) {
     confirm({
       title: t(`draft.${question}.title`),
       text: t(`draft.${question}.text`),
-      yes: t("common.discard"),
+      yes: t(`draft.${question}.yes`),
     });
 
   const keep = (name, text = values[name]) =>
-    form.change({ [name]: text, [basisKey(name)]: basisOf(source, name) });
+    form.change({ [name]: text, [basisKey(name)]: basisOf(source) });
 
   async function update(name) {
     const merged = withNewFacts(source, values, name);

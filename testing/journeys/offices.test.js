@@ -155,6 +155,14 @@ test("the next date follows the call until the owner sets it", async () => {
   expect(await callButtons(app)).toEqual(["Call Kita"]);
 });
 
+test("a date for calling again does not become the date for a visit", async () => {
+  const app = await startOnMonday();
+  await openNewCall(app, HEALTH);
+  await app.pick("Call again on", "2027-01-25");
+  await app.tap("Possible match", "radio");
+  await app.expectDay("Go by", "2027-01-18");
+});
+
 test("four unanswered kinds are plainly not reached, and fold at night", async () => {
   const app = await startOnMonday();
   const kinds = [
@@ -213,6 +221,18 @@ test("a possible match stays pinned until it is ruled out", async () => {
   await app.tap("Not my pet");
   await app.restart();
   await app.expectNoText(pinned);
+});
+
+test("ringing again from today's match leaves it pinned", async () => {
+  const app = await startOnMonday();
+  await logCall(app, HEALTH, { ...KITA, outcome: "Possible match" });
+  await openList(app);
+  await app.tap(/^Edit call/);
+  await app.tap("Call");
+  await app.tap("No answer", "radio");
+  await app.tap("Save");
+  await openTab(app, "Now");
+  await app.expectText("Possible match at Kita");
 });
 
 describe("a number looked up for later", () => {

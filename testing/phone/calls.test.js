@@ -142,18 +142,21 @@ test("on Android a toast moves out from behind the keyboard", async () => {
   );
 });
 
-test("Call in an old record dials the office's corrected number", async () => {
-  const app = await startSearch();
-  const kita = { "Office name": "Kita", "Phone number": "03-0123-4567" };
-  await logCall(app, "Police", { ...kita, Notes: "first" });
-  await logCall(app, "Police", { ...kita, "Phone number": "03-0123-9999" });
-  await app.tap("Same office");
-  await comeBack(app, "2027-01-15T10:00");
-  await app.tap(/^Police/);
-  await app.tap(/first$/);
-  await app.tap("Call");
-  expect(system.opened).toEqual(["tel:0301239999"]);
-});
+test.each(["2027-01-12T19:00", "2027-01-15T10:00"])(
+  "at %s, Call in an earlier record dials the corrected number",
+  async (time) => {
+    const app = await startSearch();
+    const kita = { "Office name": "Kita", "Phone number": "03-0123-4567" };
+    await logCall(app, "Police", { ...kita, Notes: "first" });
+    await logCall(app, "Police", { ...kita, "Phone number": "03-0123-9999" });
+    await app.tap("Same office");
+    await comeBack(app, time);
+    await app.tap(/^Police/);
+    await app.tap(/first$/);
+    await app.tap("Call");
+    expect(system.opened).toEqual(["tel:0301239999"]);
+  },
+);
 
 test("a change of language does not dial again", async () => {
   const app = await startSearch();

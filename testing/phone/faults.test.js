@@ -46,6 +46,8 @@ test("a failing disk does not trap the owner in a form", async () => {
   await app.tap("Back");
   await app.tap("Discard");
   await app.expectText("Contacted: 0/4 offices");
+  await openNewCall(app, "Police");
+  await app.expectValue("Notes", "");
 });
 
 test("a tick shows before it is written, and rolls back if that fails", async () => {
@@ -161,6 +163,24 @@ describe("during a slow Save", () => {
     await app.tap("Save");
     expect(disk.query("SELECT notes FROM contactRecords")).toEqual([
       { notes: "Ring at nine" },
+    ]);
+  });
+
+  test("a form covered by another screen still works afterwards", async () => {
+    let release;
+    const app = await startSearch();
+    await openNewCall(app, "Police");
+    await app.tap("Phone script");
+    disk.held = new Promise((resolve) => (release = resolve));
+    await app.tap("Save");
+    await app.tap("Edit details");
+    release();
+    await app.wait(500);
+    await app.tap("Back");
+    await app.type("Notes", "Later");
+    await app.tap("Save");
+    expect(disk.query("SELECT notes FROM contactRecords")).toEqual([
+      { notes: "Later" },
     ]);
   });
 

@@ -66,6 +66,23 @@ describe("a format 1 file", () => {
     ]);
   });
 
+  test("lets no call dated ahead outrank one logged since", async () => {
+    const app = await upgradeWith(() => {
+      storeCall("a", 28, "Shelter", "03-0123-1111", "finished");
+      storeCall("b", 11, "Shelter", "03-0123-1111");
+    });
+    await app.expectControl("button", "Call Shelter");
+  });
+
+  test("that fails to upgrade for a passing reason is not offered for erasing", async () => {
+    const app = await upgradeWith(() => (disk.failing = /INTO offices/));
+    await app.expectControl("heading", "Your search could not be opened");
+    await app.expectNoText("Erase and start again");
+    disk.failing = null;
+    await app.kill();
+    await app.expectText("Contacted: 3/4 offices");
+  });
+
   test("keeps the meaning of ticks whose ids changed", async () => {
     const app = await upgradeWith(() => {
       for (const [id, done] of [
@@ -110,6 +127,8 @@ describe("a format 1 file", () => {
     );
     await app.expectDay("Contact date", "2027-01-12");
     await app.type("Phone number", "03-0123-0000");
+    await app.tap("Call");
+    await app.expectDay("Contact date", "2027-01-13");
     await app.tap("Save");
     await app.tap("Same office");
     await openTab(app, "Contacts");
@@ -130,7 +149,10 @@ describe("a format 1 file", () => {
       Contact: values.contact,
       Where: values.where,
     });
-    expect(await app.namesOf("button", /^Update/)).toEqual(["Update Contact"]);
+    expect(await app.namesOf("button", /^Update/)).toEqual([
+      "Update Where",
+      "Update Contact",
+    ]);
   });
 
   test("goes on from an unsaved Setup to its tool", async () => {
