@@ -35,7 +35,9 @@ function officeTaking(entry, origin, { target, isConfirmed, newOfficeId }) {
     return { ...target, name: detail("name"), phone: detail("phone") };
   }
   if (origin.isOnlyEntry && isIdentified(typed)) {
-    return { ...origin.office, ...origin.changed };
+    const { name, phone } = origin.office;
+    const known = { name: name || typed.name, phone: phone || typed.phone };
+    return { ...origin.office, ...known, ...origin.changed };
   }
   const { caseId, officeType } = entry;
   return asPlan({ id: newOfficeId, caseId, officeType, ...typed }, null);

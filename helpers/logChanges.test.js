@@ -119,6 +119,15 @@ describe("editing a saved call", () => {
     expect([log.asked, summary(log)]).toEqual(["Kita", [`Kita|${A}|K|2`]]);
   });
 
+  test("clearing the name leaves the office its call's number", () => {
+    const log = logOf(KITA);
+    const before = { ...log, offices: [{ ...log.offices[0], phone: "" }] };
+    const from = fromLastCall(before);
+    expect(summary(save(before, { officeName: "" }, { from }))).toEqual([
+      `|${A}|K|1`,
+    ]);
+  });
+
   test("an old call's old number does not undo a correction", () => {
     const before = save(logOf(KITA), call("Kita", B), { isSame: true });
     const from = { id: before.calls[0].id };

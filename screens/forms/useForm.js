@@ -22,6 +22,7 @@ import { useFormErrors } from "./useFormErrors";
  *
  * `route` is from `useFormRoute`; its `typed` param, and `opening`, are values
  * that the form starts changed to.
+ *
  * `readSaved(state, values)` gives what is stored, and `check(values, saved)`
  * its `{ clean, errors }`. A change to an `incidental` value is not an edit.
  */
