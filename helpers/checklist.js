@@ -1,13 +1,9 @@
 import checklist from "../content/checklist.json";
-import { t } from "./language";
+import { itemWording, t } from "./language";
 import { kindTitle, referenceLine } from "./logWording";
 import { joinParts } from "./wording";
 
-const bundledItem = (id) => ({
-  id,
-  text: t(`checklist.${id}.text`),
-  how: t(`checklist.${id}.how`),
-});
+const bundledItem = (id) => ({ id, ...itemWording(`checklist.${id}`) });
 
 function officeItem({ id, officeType, name, phone, referenceNo }) {
   const details = [

@@ -81,12 +81,13 @@ function checkNextDay(values, saved, context) {
   if (outcome === "finished") return { value: null };
   if (!nextDay) {
     // A match keeps the day that was shown; other dates follow the rule.
+    if (outcome !== "match") return { value: null };
     const shown = defaultNextDay(values, saved, context);
-    return { value: outcome === "match" && shown > contactDate ? shown : null };
+    return { value: shown > contactDate ? shown : null };
   }
-  const isOverduePlan = outcome === NOT_CALLED && nextDay === saved.nextDay;
+  const isPlan = outcome === NOT_CALLED;
+  const isOverduePlan = isPlan && nextDay === saved.nextDay;
   if (nextDay < contactDate && !isOverduePlan) {
-    const isPlan = outcome === NOT_CALLED;
     return refusal(isPlan ? "editor.beforeToday" : "editor.beforeCall");
   }
   return daysSince(contactDate, nextDay) > FURTHEST_NEXT_DAY

@@ -1,9 +1,9 @@
 // A draft holds only the sections that the owner edited. `source` is what fills
 // the rest: `{ draftType, facts, words }`.
-import { checkTexts, gatherChecks } from "./forms";
+import { gatherChecks } from "./forms";
 import { basisKey, basisOf, staleSections } from "./staleFacts";
 import { HEADLINE_LIMIT, templateOf } from "./templates";
-import { cleanText, countCharacters } from "./text";
+import { checkText, cleanText, countCharacters } from "./text";
 import { joinParts } from "./wording";
 
 const SECTION_LIMIT = 500;
@@ -42,9 +42,8 @@ export function checkEdits(source, edits, saved) {
   const checks = edits.photo ? { photo: { value: edits.photo } } : {};
   for (const [name, text] of Object.entries(templateOf(source))) {
     if (cleanText(edits[name] ?? text, rules[name]) === text) continue;
-    Object.assign(checks, checkTexts(edits, { [name]: rules[name] }), {
-      [basisKey(name)]: { value: edits[basisKey(name)] ?? "" },
-    });
+    checks[name] = checkText(edits[name], rules[name]);
+    checks[basisKey(name)] = { value: edits[basisKey(name)] ?? "" };
   }
   return gatherChecks(checks);
 }

@@ -33,3 +33,9 @@ export const t = (key, values) => wordsIn(appLanguage)(key, values);
 /** Labels by value, for a group of choices whose wording is under `scope`. */
 export const labelsOf = (scope, values) =>
   Object.fromEntries(values.map((value) => [value, t(`${scope}.${value}`)]));
+
+/** What a task or a checklist item under `scope` asks for, and how to do it. */
+export const itemWording = (scope) => ({
+  text: t(`${scope}.text`),
+  how: t(`${scope}.how`),
+});

@@ -1,7 +1,7 @@
 // A task's `id` is its job, and has one tick across stages and species.
 import stages from "../content/stages.json";
 import { dayOf, isFromWrongClock, shiftDay } from "./days";
-import { t } from "./language";
+import { itemWording } from "./language";
 
 // A search that runs past midnight still belongs to the evening before.
 const DAILY_RESET_HOUR = 4;
@@ -15,8 +15,8 @@ export function tasksFor(stage, species) {
 }
 
 export function taskWording({ id, wording = id, versions }, species) {
-  const key = `tasks.${wording}${versions ? `.${species ?? "other"}` : ""}`;
-  return { text: t(`${key}.text`), how: t(`${key}.how`) };
+  const version = versions ? `.${species ?? "other"}` : "";
+  return itemWording(`tasks.${wording}${version}`);
 }
 
 /** The day whose 04:00 most recently passed. */
@@ -43,10 +43,12 @@ export function isTicked(task, tick, searchDay) {
   );
 }
 
+const allReached = (offices, reachedKinds) =>
+  offices.every((officeType) => reachedKinds[officeType]);
+
 /** A report that was ticked by hand is not done until a call gets through. */
 export const isAwaitingCall = (task, reachedKinds) =>
-  Boolean(task.needsCall) &&
-  !task.offices.every((officeType) => reachedKinds[officeType]);
+  Boolean(task.needsCall) && !allReached(task.offices, reachedKinds);
 
 /**
  * How the tick of the task for one kind of office follows a change in which
@@ -56,8 +58,7 @@ export function tickFollowingLog(officeType, reachedBefore, reachedAfter) {
   const { id, offices } = stages
     .at(-1)
     .tasks.find((task) => task.offices?.includes(officeType));
-  const [wasDone, isDone] = [reachedBefore, reachedAfter].map((reached) =>
-    offices.every((type) => reached[type]),
-  );
+  const wasDone = allReached(offices, reachedBefore);
+  const isDone = allReached(offices, reachedAfter);
   return wasDone === isDone ? null : { id, isDone };
 }

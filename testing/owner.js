@@ -30,6 +30,10 @@ export async function startSearch({ since, species, name, ...options } = {}) {
   return app;
 }
 
+export async function tapAll(app, ...names) {
+  for (const name of names) await app.tap(name);
+}
+
 export const openTab = (app, name) => app.tap(name, "tab");
 
 export async function openTool(app, name) {

@@ -8,11 +8,8 @@ import {
   openTool,
   saveProfile,
   startUnlocked,
+  tapAll,
 } from "../owner";
-
-async function tapAll(app, ...names) {
-  for (const name of names) await app.tap(name);
-}
 
 /** A search that ended in January, seen on a Monday morning in May. */
 async function foundMonthsAgo() {

@@ -8,6 +8,7 @@ import {
   openTab,
   openTool,
   startUnlocked,
+  tapAll,
 } from "../owner";
 
 async function startInJapanese() {
@@ -30,14 +31,13 @@ test("the timeline runs in Japanese, from the start to found and back", async ()
   await comeBack(app, "2027-01-28T16:30");
   await expectStage(app, "24時間以降");
   await app.expectText(/捕獲器/);
-  for (const name of [
+  await tapAll(
+    app,
     "見つかった",
     "キャンセル",
     "まだ探している",
     "捜索中に戻す",
-  ]) {
-    await app.tap(name);
-  }
+  );
   await app.expectText("もちがいなくなってから");
 });
 
@@ -76,8 +76,7 @@ test("the script and the post are Japanese on a Japanese phone", async () => {
   expect(await app.clipboard()).toBe(
     "飼っている猫が迷子になりました。届け出をお願いします。いなくなったのは1月12日(火) 15:30ごろで、場所は多摩川の近くです。ペットの名前は「もち」です。毛色は白です。",
   );
-  for (const name of ["戻る", "投稿文を作る（有料）", "購入する"])
-    await app.tap(name);
+  await tapAll(app, "戻る", "投稿文を作る（有料）", "購入する");
   await app.expectText("すべての機能を使えるようになりました");
   await app.expectValue("見出し", "迷子の猫「もち」");
 });

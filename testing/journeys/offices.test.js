@@ -6,6 +6,7 @@ import {
   openNewCall,
   openTab,
   startSearch,
+  tapAll,
 } from "../owner";
 
 const HEALTH = "Public health centre";
@@ -102,7 +103,7 @@ test.each([
   await openNewCall(app, HEALTH);
   await fillIn(app, texts);
   await comeBack(app, "2027-01-21T10:00");
-  for (const name of [...taps, "Save"]) await app.tap(name);
+  await tapAll(app, ...taps, "Save");
   await app.expectControl("button", new RegExp(`^${HEALTH}, 1 record, ${ago}`));
 });
 
@@ -211,11 +212,9 @@ test("a possible match stays pinned until it is ruled out", async () => {
   await comeBack(app, "2027-01-21T09:00");
   await app.restart();
   await app.expectText(/^The date was Wed 20 Jan/);
-  for (const name of ["Pet found", "Cancel"]) await app.tap(name);
+  await tapAll(app, "Pet found", "Cancel");
   await app.expectNoText(pinned);
-  for (const name of ["Still searching", "Resume", "Not my pet", "Cancel"]) {
-    await app.tap(name);
-  }
+  await tapAll(app, "Still searching", "Resume", "Not my pet", "Cancel");
   await app.expectText(pinned);
   await app.tap("Not my pet");
   await app.tap("Not my pet");

@@ -8,6 +8,7 @@ import {
   openNewCall,
   openTab,
   startSearch,
+  tapAll,
 } from "../owner";
 import { disk } from "./sqlite";
 import { system } from "./system";
@@ -197,9 +198,7 @@ test("a new search that fails part-way loses nothing of the first", async () => 
   const app = await startSearch({ since: "2027-01-12T14:00" });
   await logCall(app, "Police", { "Office name": "Kita", Notes: "Keep me" });
   await openTab(app, "Now");
-  for (const name of ["Pet found", "Cancel", "Missing again", "New search"]) {
-    await app.tap(name);
-  }
+  await tapAll(app, "Pet found", "Cancel", "Missing again", "New search");
   const before = disk.query(
     "SELECT * FROM cases, contactRecords, offices, taskTicks",
   );

@@ -4,7 +4,13 @@ import { Image, PixelRatio, Platform } from "react-native";
 import { photoFolder } from "../../device/photos";
 import { FittedText } from "../../screens/tools/poster/FittedText";
 import { PosterSheet } from "../../screens/tools/poster/PosterSheet";
-import { openTab, openTool, saveProfile, startUnlocked } from "../owner";
+import {
+  openTab,
+  openTool,
+  saveProfile,
+  startUnlocked,
+  tapAll,
+} from "../owner";
 import { pickedPhoto } from "./photos";
 import { disk } from "./sqlite";
 import { system } from "./system";
@@ -98,16 +104,15 @@ test("the export asks before old facts go out", async () => {
 test("Reset to template keeps the saved photo, even one just removed", async () => {
   const app = await openPoster();
   await choosePhoto(app, "PHOTO-1");
-  for (const name of [
+  await tapAll(
+    app,
     "Save draft",
     "Remove photo",
     "Reset to template",
     "Discard",
     "Back",
     "Poster template",
-  ]) {
-    await app.tap(name);
-  }
+  );
   await app.expectControl("button", "Change photo");
   expect(storedPhotos()).toEqual(["PHOTO-1"]);
 });
@@ -118,15 +123,7 @@ test("Missing again keeps the photo and drops the wording", async () => {
   await app.type("Headline", "Old words");
   await app.tap("Save draft");
   await openTab(app, "Now");
-  for (const name of [
-    "Pet found",
-    "Back",
-    "Missing again",
-    "New search",
-    "Save",
-  ]) {
-    await app.tap(name);
-  }
+  await tapAll(app, "Pet found", "Back", "Missing again", "New search", "Save");
   await app.restart();
   await openTool(app, "Poster template");
   await app.expectValue("Headline", "Lost pet");

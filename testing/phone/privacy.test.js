@@ -1,4 +1,4 @@
-import { install, openTab } from "../owner";
+import { install, openTab, tapAll } from "../owner";
 import { system } from "./system";
 
 const URL = "https://example.com/privacy";
@@ -13,12 +13,11 @@ jest.mock("expo-constants", () => ({
 test("the privacy policy links to the publisher's copy once that is set", async () => {
   const app = await install();
   await openTab(app, "Settings");
-  for (const name of [
+  await tapAll(
+    app,
     "About",
     "Privacy policy",
     "Read it on the publisher’s site",
-  ]) {
-    await app.tap(name);
-  }
+  );
   expect(system.opened).toEqual([URL]);
 });
