@@ -45,6 +45,22 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ["database/formats/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            {
+              regex: "^(?!\\./)",
+              message: "A migration imports nothing that could later change.",
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: ["App.js", "{components,lifecycle,navigation,screens}/**"],
     ignores: TESTS,
     rules: {

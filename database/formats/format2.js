@@ -1,8 +1,7 @@
 // Format 2 stores offices, the day of each tick, and the basis of a draft.
-import { dayOf } from "../../helpers/days";
-import { searchDayOf } from "../../helpers/tasks";
-import { upgradeDrafts, upgradeForms } from "./format2Forms";
+import { upgradedForm, withBases } from "./format2Forms";
 import { officesOfFormat1, positionsOf } from "./format2Offices";
+import { dayOf, searchDayOf, upgradeDrafts, upgradeForms } from "./frozen";
 
 const NEW_TABLES = `
   CREATE TABLE offices (
@@ -101,7 +100,7 @@ export async function toFormat2(db) {
     "SELECT * FROM contactRecords ORDER BY addedOrder",
   );
   const offices = officesOfFormat1(records);
-  const positions = positionsOf(records, dayOf(Date.now()));
+  const positions = positionsOf(records, dayOf(new Date()));
   const placed = offices.flatMap(({ id: officeId, callIds }) =>
     callIds.map((id) => ({ id, officeId, position: positions.get(id) })),
   );
@@ -112,6 +111,8 @@ export async function toFormat2(db) {
   await upgradeTicks(db);
 
   const facts = await db.getFirstAsync("SELECT * FROM pets, cases");
-  const drafts = await upgradeDrafts(db, facts);
-  await upgradeForms(db, { facts, offices, drafts });
+  const drafts = await upgradeDrafts(db, (edits) => withBases(edits, facts));
+  await upgradeForms(db, (form) =>
+    upgradedForm(form, { facts, offices, drafts }),
+  );
 }

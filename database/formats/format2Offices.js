@@ -1,7 +1,21 @@
 // Format 1 stored no offices. Its release worked them out from each call's
 // text by the rules here, which must therefore stay as they are.
-import { groupBy } from "../../helpers/callLog";
-import { nameKey } from "../../helpers/text";
+
+const nameKey = (name) =>
+  name
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/[\s\p{Default_Ignorable_Code_Point}]/gu, "");
+
+function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
 
 function numberKey(phone) {
   const isInternational = /^\D*\+/.test(phone);
@@ -30,19 +44,14 @@ function groupsAsShown(calls) {
 
 const latest = (calls, field) => calls.find((c) => c[field])?.[field] ?? "";
 
-// That release hid every name on a shared number but the latest.
-function splitByName(group) {
-  const shownName = latest(group, "officeName");
-  const named = groupBy(group, (c) => nameKey(c.officeName || shownName));
-  return Array.from(named.values(), (calls) => ({
-    id: calls.at(-1).id,
-    caseId: calls[0].caseId,
-    officeType: calls[0].officeType,
-    name: latest(calls, "officeName"),
-    phone: latest(calls, "phone") || latest(group, "phone"),
-    callIds: calls.map((call) => call.id),
-  }));
-}
+const officeOf = (calls) => ({
+  id: calls.at(-1).id,
+  caseId: calls[0].caseId,
+  officeType: calls[0].officeType,
+  name: latest(calls, "officeName"),
+  phone: latest(calls, "phone"),
+  callIds: calls.map((call) => call.id),
+});
 
 /** Each call's place from the earliest, by id. None dated ahead stays on top. */
 export function positionsOf(records, today) {
@@ -63,6 +72,6 @@ export function officesOfFormat1(records) {
     .reverse()
     .sort((a, b) => Date.parse(b.contactDate) - Date.parse(a.contactDate));
   return [...groupBy(calls, (call) => call.officeType).values()].flatMap(
-    (ofKind) => [...groupsAsShown(ofKind)].flatMap(splitByName),
+    (ofKind) => [...groupsAsShown(ofKind)].map(officeOf),
   );
 }

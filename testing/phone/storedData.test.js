@@ -42,7 +42,7 @@ describe("a format 1 file", () => {
       [id, `2027-01-${date}`, name, phone, outcome],
     );
 
-  test("is grouped as its release showed it, with every name in view", async () => {
+  test("is grouped as its release showed it", async () => {
     await upgradeWith(() => {
       storeCall("a", 10, "Kita", "03-0123-1111");
       storeCall("b", 11, "ＫＩＴＡ", "");
@@ -58,12 +58,33 @@ describe("a format 1 file", () => {
       FROM offices JOIN contactRecords AS calls ON officeId = offices.id
       WHERE offices.officeType = 'welfare' GROUP BY offices.id ORDER BY ids`);
     expect(offices.map(Object.values)).toEqual([
-      ["ＫＩＴＡ", "03-0123-1111", "ab"],
-      ["Minami", "0301231111", "cd"],
+      ["Minami", "0301231111", "abcd"],
       ["Higashi", "03-0123-2222", "e"],
       ["Higashi", "03-0123-3333", "f"],
       ["", "", "gh"],
     ]);
+  });
+
+  test("keeps a finished office finished when its name was corrected", async () => {
+    const app = await upgradeWith(() => {
+      storeCall("a", 10, "Kita polce", "03-0123-1111");
+      storeCall("b", 11, "Kita polce", "03-0123-1111", "spoke");
+      storeCall("c", 12, "Kita police", "03-0123-1111", "finished");
+    });
+    expect(await app.namesOf("button", /Kita pol/)).toEqual([]);
+    await openTab(app, "Contacts");
+    await app.tap(/^Animal welfare centre, 3 records/);
+    expect(await app.namesOf("heading", /^Kita/)).toEqual(["Kita police"]);
+    await app.expectText("Kita polce");
+  });
+
+  test("keeps the later of two ticks that now share a job", async () => {
+    const app = await upgradeWith(() =>
+      disk.query(`INSERT INTO taskTicks
+        SELECT id, '5-vets', 1, '2027-01-11T18:30:00.000Z' FROM cases UNION ALL
+        SELECT id, '2-vets', 1, '2027-01-02T03:00:00.000Z' FROM cases`),
+    );
+    await expectTicked(app, /^Ring nearby vets.*Mon 18 Jan/);
   });
 
   test("lets no call dated ahead outrank one logged since", async () => {
