@@ -9,8 +9,10 @@ const INVISIBLE = /(?!\s)[\p{Default_Ignorable_Code_Point}\p{Cc}]|\uFEFF/gu;
 
 const FAX = /f\.?a\.?x|\bf\b|ファッ?ク[スシ]|℻|📠/i;
 const PHONE = /\btel|phone|電話|☎|📞/i;
+const HEADS = new RegExp(`${FAX.source}|\\btelephone|${PHONE.source}`, "gi");
 const LIST_MARK = /^\s*[・、,]\s*$/;
-const SHARED_LINE = /(tel|phone|電話)(番号)?\s*[/・&,、兼]\s*(fax|ファ)|兼用/i;
+const SHARED_LINE = /(tel|phone|電話)(番号)?[\s/・&,、兼]*(fax|ファ)|兼用/i;
+const SHARED_NOTE = /兼|共[通用]|同じ|\b(same|shared|also)\b/i;
 const NOTE_AFTER = /^\s*\([^()\d]*\)/;
 
 /** Plain digits, brackets and hyphens, with every character in its place. */
@@ -35,6 +37,16 @@ function isFaxLabel(label) {
 
 /** Leaves out the `{ start, end }` numbers that `text` labels as a fax. */
 export function withoutFaxes(text, numbers) {
+  // A table's row: "Phone Fax 03-… 03-…" has its labels first, in order.
+  const heads = text.slice(0, numbers[0]?.start).normalize("NFKC").match(HEADS);
+  const isRow = numbers.every(
+    ({ start }, i) =>
+      i === 0 || !/\p{L}/u.test(text.slice(numbers[i - 1].end, start)),
+  );
+  if (isRow && numbers.length > 1 && heads?.length === numbers.length) {
+    return numbers.filter((_, index) => !FAX.test(heads[index]));
+  }
+
   let labelStart = 0;
   let label = "";
   return numbers.filter(({ start, end }) => {
@@ -46,6 +58,6 @@ export function withoutFaxes(text, numbers) {
       PHONE.test(between.normalize("NFKC")) || isFaxLabel(label);
     const note = (!isLabelled && NOTE_AFTER.exec(text.slice(end))?.[0]) || "";
     labelStart = end + note.length;
-    return !isFaxLabel(label) && !isFaxLabel(note);
+    return !isFaxLabel(label) && (!isFaxLabel(note) || SHARED_NOTE.test(note));
   });
 }
