@@ -5,7 +5,7 @@ import { Wrap } from "./Wrap";
 
 /**
  * One of `options`, an object of labels by value. If it `isOptional`, a second
- * tap on the chosen one clears it.
+ * tap on the chosen one clears it. Each is at `least` that wide.
  */
 export function Choices({
   label,
@@ -13,7 +13,7 @@ export function Choices({
   value,
   onChange,
   isOptional,
-  isInPairs,
+  least,
 }) {
   return (
     <Wrap role="radiogroup" collapsable={false} aria-label={label}>
@@ -24,7 +24,7 @@ export function Choices({
           aria-checked={option === value}
           isSelected={option === value}
           label={optionLabel}
-          style={isInPairs ? styles.half : styles.growing}
+          style={[styles.growing, least && { minWidth: least }]}
           onPress={() =>
             onChange(isOptional && option === value ? null : option)
           }
@@ -34,9 +34,9 @@ export function Choices({
   );
 }
 
-export function ChoiceField({ icon, error, ...choices }) {
+export function ChoiceField({ icon, error, wanted, footer, ...choices }) {
   return (
-    <Field {...{ icon, error }} label={choices.label}>
+    <Field {...{ icon, error, wanted, footer }} label={choices.label}>
       <Choices {...choices} />
     </Field>
   );
@@ -44,5 +44,4 @@ export function ChoiceField({ icon, error, ...choices }) {
 
 const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
-  half: { flexGrow: 1, minWidth: "40%" },
 });

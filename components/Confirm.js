@@ -6,8 +6,9 @@ import { hideToast } from "./Toasts";
 const ConfirmContext = createContext(null);
 
 /**
- * Gives `confirm({ title, text, yes, other, cancel, extra })`. It resolves to
- * true for `yes`, false for the `other` answer, and null if it is dismissed.
+ * Gives `confirm({ title, text, yes, other, cancel, Body })`. It resolves to
+ * true for `yes`, false for the `other` answer, null if it is dismissed, or
+ * whatever `Body` passes to its `onAnswer`.
  */
 export const useConfirm = () => use(ConfirmContext);
 

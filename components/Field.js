@@ -8,17 +8,25 @@ import { RevealContext } from "./Page";
 import { Problem } from "./Problem";
 
 /**
- * A control under its icon and label. An `error` is `{ message, offers,
- * isFirst }`; the page scrolls to the first, and `onOffer` takes an offer up.
+ * A control under its icon and label. An `error` is `{ message, offers }`, and
+ * `onOffer` takes an offer up. The page scrolls here for each new `wanted`.
  */
-export function Field({ icon, label, error, onOffer, footer, children }) {
+export function Field({
+  icon,
+  label,
+  error,
+  wanted,
+  onOffer,
+  footer,
+  children,
+}) {
   const styles = useFieldStyles();
   const reveal = use(RevealContext);
   const view = useRef(null);
 
   useEffect(() => {
-    if (error?.isFirst) reveal(view.current);
-  }, [error, reveal]);
+    if (wanted) reveal(view.current);
+  }, [wanted, reveal]);
 
   return (
     <View ref={view} collapsable={false} style={styles.field}>

@@ -17,7 +17,7 @@ export function QuestionDialog({
   yes,
   other,
   cancel = t("common.cancel"),
-  extra,
+  Body,
   onAnswer,
 }) {
   const styles = useStyles();
@@ -33,11 +33,9 @@ export function QuestionDialog({
         contentContainerStyle={styles.dialog}
       >
         <ScrollView contentContainerStyle={styles.content}>
-          <Heading variant="title" style={styles.title}>
-            {title}
-          </Heading>
-          <Text>{text}</Text>
-          {extra}
+          <Heading variant="question">{title}</Heading>
+          {text && <Text>{text}</Text>}
+          {Body && <Body onAnswer={onAnswer} />}
         </ScrollView>
         <Actions style={styles.actions}>
           <Button look="plain" label={cancel} onPress={dismiss} />
@@ -49,11 +47,13 @@ export function QuestionDialog({
             />
           )}
           {/* Between two real answers, neither is the one to press by habit. */}
-          <Button
-            look={other ? "outlined" : "filled"}
-            label={yes}
-            onPress={() => onAnswer(true)}
-          />
+          {yes && (
+            <Button
+              look={other ? "outlined" : "filled"}
+              label={yes}
+              onPress={() => onAnswer(true)}
+            />
+          )}
         </Actions>
       </Modal>
     </View>
@@ -70,6 +70,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.dialog,
   },
   content: { gap: 16, padding: 24, paddingBottom: 0 },
-  title: { fontWeight: "600" },
   actions: { justifyContent: "flex-end", gap: 8, padding: 16 },
 }));

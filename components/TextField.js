@@ -53,13 +53,14 @@ export function TextField({
   icon,
   label,
   error,
+  wanted,
   onOffer,
   footer,
   onChange,
   ...props
 }) {
   return (
-    <Field {...{ icon, label, error, onOffer, footer }}>
+    <Field {...{ icon, label, error, wanted, onOffer, footer }}>
       <Input
         aria-label={label}
         isInvalid={Boolean(error)}

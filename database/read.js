@@ -1,8 +1,12 @@
+import { ROW_FIELDS } from "../helpers/entryFields";
 import { readDraft, readForm } from "../helpers/storedForms";
 
 const columnsOf = (names) => names.split(/\s+/).map((n) => `'${n}', ${n}`);
 const objectOf = (names) => `json_object(${columnsOf(names)})`;
 const flag = (name) => `'${name}', json(iif(${name}, 'true', 'false'))`;
+const ENTRY = Object.entries(ROW_FIELDS).map(([name, kind]) =>
+  kind === "flag" ? flag(name) : columnsOf(name),
+);
 
 // One row of JSON, because each query and each row costs a trip to native code.
 // Newer SQLite forgets that a subquery gave JSON, hence json() around each.
@@ -20,13 +24,11 @@ const EVERYTHING = `SELECT json_object(
     SELECT json_group_object(itemId, json('true'))
     FROM checklistTicks WHERE done)),
   'offices', json((
-    SELECT json_group_array(${objectOf(`id caseId officeType name phone
-      referenceNo notes plannedOn nextDay`)} ORDER BY addedOrder)
+    SELECT json_group_array(${objectOf("id caseId officeType name phone")}
+      ORDER BY addedOrder)
     FROM offices)),
-  'contacts', json((
-    SELECT json_group_array(json_object(${columnsOf(`id caseId officeId
-      officeType contactDate position officeName phone referenceNo notes outcome
-      nextDay updatedAt`)}, ${flag("isRuledOut")}) ORDER BY addedOrder)
+  'entries', json((
+    SELECT json_group_array(json_object(${ENTRY}) ORDER BY addedOrder)
     FROM contactRecords)),
   'drafts', json((
     SELECT json_group_array(json_array(kind, CAST(sections AS TEXT)))

@@ -50,8 +50,8 @@ async function removeMissing(db, table, before, after) {
 /** Stores the difference between two logs. A call's office must outlast it. */
 export async function putLog(db, before, after) {
   await putChanged(db, "offices", before.offices, after.offices);
-  await putChanged(db, "contactRecords", before.calls, after.calls);
-  await removeMissing(db, "contactRecords", before.calls, after.calls);
+  await putChanged(db, "contactRecords", before.entries, after.entries);
+  await removeMissing(db, "contactRecords", before.entries, after.entries);
   await removeMissing(db, "offices", before.offices, after.offices);
 }
 

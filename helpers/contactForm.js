@@ -1,161 +1,125 @@
-import { findById, findPlan, NOT_CALLED, officesWithCalls } from "./callLog";
+// The editor's values and their checks. A `draft` is its `values` beside what
+// was `saved`, the kind's `log`, and `{ officeType, today, inJapan, region, isFound }`.
+import { entriesAt, findById, withEntries } from "./callLog";
 import { daysSince, earlierDay, noonOf } from "./days";
-import { usualNextDay } from "./followUp";
-import { checkTexts, checkYear, gatherChecks, refusal } from "./forms";
+import { blankOf, CONTACT_RULES, FORM_FIELDS } from "./entryFields";
+import { followUpOf } from "./followUp";
+import { checkTexts, checkYear, pickEntries, refusal } from "./forms";
 import { t } from "./language";
+import { shownDetails, typeDetail } from "./officeDetails";
+import { isCall, isMatch, isPlan, meaningOf } from "./outcomes";
 import { checkPhone } from "./phone";
-import { cleanText } from "./text";
+import { cleanText, countCharacters } from "./text";
 import { joinLines } from "./wording";
-
-export const CONTACT_RULES = {
-  officeName: { limit: 100 },
-  referenceNo: { limit: 50 },
-  notes: { limit: 2000, multiline: true },
-};
 
 const FURTHEST_NEXT_DAY = 366;
 
-// Both dates are null until the owner sets them. `startedOn` is the day on
-// which they last tapped Call, or else first typed.
-export const NEW_CONTACT = {
-  id: null,
-  officeId: null,
-  officeName: "",
-  phone: "",
-  referenceNo: "",
-  notes: "",
-  outcome: "spoke",
-  nextDay: null,
-  contactDate: null,
-  startedOn: null,
-  isDialled: false,
-};
-
-function carriedOver({ id, name, phone, referenceNo }) {
-  return { officeId: id, officeName: name, phone, referenceNo };
+/** The form for the entry `id`, or else for a new call to `officeId`. */
+export function contactValues(log, { id, officeId = null }) {
+  const entry = findById(log.entries, id);
+  if (!entry) return { ...blankOf(FORM_FIELDS), id, officeId };
+  const { date } = meaningOf(entry);
+  return {
+    ...blankOf(FORM_FIELDS),
+    ...pickEntries(entry, (name) => name in FORM_FIELDS),
+    ...(date && { [date]: entry.nextDay }),
+    officeName: null,
+    phone: null,
+    contactDate: isCall(entry) ? entry.contactDate : null,
+  };
 }
 
-/** The form for the call or plan `id`, or else a new call to `officeId`. */
-export function contactValues(log, { id, officeId }) {
-  const call = findById(log.calls, id);
-  if (call) {
-    const names = Object.keys(NEW_CONTACT);
-    return Object.fromEntries(names.map((n) => [n, call[n] ?? NEW_CONTACT[n]]));
+/** A plan is dated the day it was made, and has no such field. */
+export function contactDateOf({ log, saved, values, today }) {
+  if (!isPlan(values)) {
+    return values.contactDate ?? earlierDay(values.startedOn ?? today, today);
   }
-  const plan = findPlan(log, id);
-  if (plan) {
-    const { notes, nextDay } = plan;
-    const typed = { id, notes, nextDay, outcome: NOT_CALLED };
-    return { ...NEW_CONTACT, ...carriedOver(plan), ...typed };
-  }
-  const office = officeId && findById(officesWithCalls(log), officeId);
-  return { ...NEW_CONTACT, id, ...(office && carriedOver(office)) };
+  return isPlan(saved) ? findById(log.entries, saved.id).contactDate : today;
 }
 
-export function contactDateOf({ contactDate, startedOn, outcome }, today) {
-  if (outcome === NOT_CALLED) return today;
-  return contactDate ?? earlierDay(startedOn ?? today, today);
+/** The office with all its entries but the one being edited. */
+export const besideDraft = ({ log, values }, office) =>
+  withEntries(
+    office,
+    entriesAt(log, office.id).filter(({ id }) => id !== values.id),
+  );
+
+/** The next call if the owner sets no date, as the log will show it; "" for none. */
+export function suggestedDay(draft, office) {
+  const { log, values, officeType } = draft;
+  const contactDate = contactDateOf(draft);
+  if (!contactDate || isMatch(values)) return "";
+  const entries = entriesAt(log, office?.id);
+  const earlier = entries
+    .slice(entries.findIndex(({ id }) => id === values.id) + 1)
+    .filter((entry) => isCall(entry) && entry.contactDate <= contactDate);
+  const entry = { outcome: values.outcome, contactDate };
+  return (
+    followUpOf(withEntries({ officeType }, [entry, ...earlier]), draft)
+      .dueDay ?? ""
+  );
 }
 
-/** The editor's second date while the owner has not set it; "" for none. */
-export function defaultNextDay(values, saved, { officeType, today, inJapan }) {
-  const { outcome } = values;
-  const contactDate = contactDateOf(values, today);
-  if (outcome === "match") {
-    return saved.outcome === "match" ? contactDate : today;
-  }
-  if (!contactDate) return "";
-  return usualNextDay({ officeType, contactDate, outcome }, inJapan) ?? "";
-}
-
-function checkContactDate(day, today, savedDay) {
+function checkContactDate(draft) {
+  const day = contactDateOf(draft);
   if (!day) return refusal("editor.noDate");
   // Travel can put a saved date in the future; that must not block an edit.
-  if (day > today && day !== savedDay) return refusal("editor.futureDate");
+  const isSaved = day === draft.saved.contactDate || isPlan(draft.values);
+  if (day > draft.today && !isSaved) return refusal("editor.futureDate");
   return checkYear(noonOf(day), day);
 }
 
-function checkNextDay(values, saved, context) {
-  const { outcome, nextDay } = values;
-  const contactDate = contactDateOf(values, context.today);
-  if (outcome === "finished") return { value: null };
-  if (!nextDay) {
-    // A match keeps the day that was shown; other dates follow the rule.
-    if (outcome !== "match") return { value: null };
-    const shown = defaultNextDay(values, saved, context);
-    return { value: shown > contactDate ? shown : null };
+function checkNextDay(draft, name) {
+  const { values, saved, today, isFound } = draft;
+  const day = values[name] || null;
+  const isOldPlan = isPlan(values) && day === saved[name];
+  if (!day || isFound || isOldPlan) return { value: day };
+  const earliest = isPlan(values) ? today : contactDateOf(draft);
+  if (day < earliest) {
+    return refusal(isPlan(values) ? "editor.beforeToday" : "editor.beforeCall");
   }
-  const isPlan = outcome === NOT_CALLED;
-  const isOverduePlan = isPlan && nextDay === saved.nextDay;
-  if (nextDay < contactDate && !isOverduePlan) {
-    return refusal(isPlan ? "editor.beforeToday" : "editor.beforeCall");
-  }
-  return daysSince(contactDate, nextDay) > FURTHEST_NEXT_DAY
+  return daysSince(earliest, day) > FURTHEST_NEXT_DAY
     ? refusal("editor.tooFarAhead")
-    : { value: nextDay };
+    : { value: day };
 }
 
 /** The phone's check, with a one-tap offer for each number in refused text. */
-export function checkContactPhone({ phone, notes }, region) {
-  const { value, error } = checkPhone(phone, region);
+export function checkContactPhone(draft) {
+  const pasted = shownDetails(draft).phone;
+  const { value, error } = checkPhone(pasted, draft.region);
   if (!error) return { value };
-  // The pasted text goes to Notes, so that an extension survives.
-  const withPasted = joinLines([notes.trimEnd(), cleanText(phone)]);
-  const offers = error.numbers.map((number) => ({
-    label: t("phone.use", { phone: number }),
-    change: { phone: number, notes: withPasted },
+  const offers = error.numbers.map((phone) => ({
+    label: t("phone.use", { phone }),
+    // The pasted text joins Notes as they then are, so an extension survives.
+    change: ({ notes }) => ({
+      ...typeDetail(draft, "phone", phone),
+      notes: joinLines([notes.trimEnd(), cleanText(pasted)]),
+    }),
   }));
   return { error: { message: error.message, offers } };
 }
 
-/**
- * `context` is `{ officeType, today, inJapan, region }`. Errors come in the
- * order of the fields on screen.
- */
-export function checkContact(values, saved, context) {
-  const { today, region } = context;
-  const { officeName, referenceNo, notes } = checkTexts(values, CONTACT_RULES);
-  const phone = checkContactPhone(values, region);
-  const isBlankPlan =
-    values.outcome === NOT_CALLED && officeName.value + phone.value === "";
-  return gatherChecks({
-    officeId: { value: values.officeId },
-    officeName: isBlankPlan ? refusal("editor.blankPlan") : officeName,
-    phone,
-    notes,
-    referenceNo,
-    outcome: { value: values.outcome },
-    nextDay: checkNextDay(values, saved, context),
-    contactDate: checkContactDate(
-      contactDateOf(values, today),
-      today,
-      saved.contactDate,
-    ),
-  });
-}
-
-/**
- * Whether ringing from a saved call goes on in that record. If it is old, holds
- * a match that a new outcome would erase, or its number has been replaced, it
- * gets a new one.
- */
-export const mayRedial = (saved, { offices }, today) =>
-  saved.contactDate === today &&
-  saved.outcome !== "match" &&
-  (!saved.phone || findById(offices, saved.officeId)?.phone === saved.phone);
-
-/** The change that turns a plan into a call; none for one that is a call. */
-export const withCallMade = ({ outcome }) =>
-  outcome === NOT_CALLED ? { outcome: "spoke", nextDay: null } : {};
-
-/** The change for picking a known office. A typed reference is kept. */
-export function pickOffice(office, values, offices) {
-  const { referenceNo } = values;
-  const carried = findById(offices, values.officeId)?.referenceNo;
-  const isTyped = referenceNo && referenceNo !== carried;
+/** The check of each field, in their order on screen. */
+export function contactChecks(draft) {
+  const { values, saved } = draft;
+  const { date } = meaningOf(values);
+  // Notes that an earlier release let grow past the limit can still be edited.
+  const limit = Math.max(
+    CONTACT_RULES.notes.limit,
+    countCharacters(saved.notes),
+  );
+  const { officeName, referenceNo, notes } = checkTexts(
+    { ...values, officeName: shownDetails(draft).name },
+    { ...CONTACT_RULES, notes: { ...CONTACT_RULES.notes, limit } },
+  );
+  const phone = checkContactPhone(draft);
   return {
-    ...carriedOver(office),
-    ...(isTyped && { referenceNo }),
-    ...(office.calls.length > 0 && withCallMade(values)),
+    officeName,
+    phone,
+    outcome: { value: values.outcome },
+    notes,
+    ...(date && { [date]: checkNextDay(draft, date) }),
+    referenceNo,
+    contactDate: checkContactDate(draft),
   };
 }

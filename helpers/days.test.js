@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 import cases from "../testing/cases/days.json";
-import { checkContact, NEW_CONTACT } from "./contactForm";
+import { fill, openEditor } from "../testing/editor";
+import { decideSave } from "./decideSave";
 import { dayOf, daysSince, shiftDay } from "./days";
 import { setAppLanguage } from "./language";
 import { formatDay, formatDuration, formatMoment } from "./wording";
@@ -9,10 +10,8 @@ test.each(cases)("$zone: $why", ({ zone, now, contactDate, days }) => {
   global.setProcessTimeZone(zone);
   const today = dayOf(Date.parse(now));
   expect(daysSince(contactDate, today)).toBe(days);
-  const { errors } = checkContact(
-    { ...NEW_CONTACT, contactDate },
-    NEW_CONTACT,
-    { officeType: "police", today },
+  const { errors } = decideSave(
+    fill(openEditor(undefined, {}, today), { contactDate }),
   );
   expect(errors.contactDate?.message).toBe(
     days < 0 ? "Date cannot be in the future" : undefined,

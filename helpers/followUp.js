@@ -1,13 +1,12 @@
 import officeKinds from "../content/offices.json";
-import { gotThrough, isIdentified, NOT_CALLED } from "./callLog";
 import { earlierDay, isFromWrongClock, shiftDay } from "./days";
 import { isClosedDay, openDayFrom } from "./officeHours";
+import { gotThrough, isMatch, meaningOf } from "./outcomes";
 
-/** The day to ring again by the app's own rule, or null if there is no need. */
-export function usualNextDay({ officeType, contactDate, outcome }, inJapan) {
-  if (outcome === "noAnswer" || outcome === NOT_CALLED) return contactDate;
+/** The day to ring again after a conversation, or null if there is no need. */
+export function usualNextDay({ officeType, contactDate }, inJapan) {
   const { followUpDays } = officeKinds[officeType];
-  if (outcome === "finished" || followUpDays === null) return null;
+  if (followUpDays === null) return null;
 
   // The holding time may run on while an office is closed, so ring before.
   for (let days = followUpDays; days > 0; days--) {
@@ -17,54 +16,61 @@ export function usualNextDay({ officeType, contactDate, outcome }, inJapan) {
   return openDayFrom(shiftDay(contactDate, followUpDays), inJapan);
 }
 
-export const goByDay = (match) => match.nextDay ?? match.contactDate;
-
-function nextCallOf(office, { today, inJapan }) {
-  const call = office.calls[0] ?? {
-    ...office,
-    outcome: NOT_CALLED,
-    contactDate: office.plannedOn,
-  };
+/** The latest day that the owner set for a call, until a call meets or ends it. */
+function ownersDayIn(entries) {
   // A match's own date is for the visit.
-  if (call.nextDay && call.outcome !== "match") {
-    return { dueDay: call.nextDay, isOwnersDay: true };
+  const setsDay = (entry) => entry.nextDay && !isMatch(entry);
+  const index = entries.findIndex((e) => setsDay(e) || !meaningOf(e).due);
+  const day = entries[index]?.nextDay;
+  const since = entries.slice(0, index);
+  return day && since.every((e) => e.contactDate < day) ? day : null;
+}
+
+/** Police take a first report at any hour. */
+const isAlwaysOpen = ({ officeType, isNotReached }) =>
+  officeType === "police" && isNotReached;
+
+/** An office's `dueDay`, and whether it `isDue`, `isNotReached` or `isOwnersDay`. */
+export function followUpOf({ officeType, calls, entries }, { today, inJapan }) {
+  const deciding = calls.length > 0 ? calls : entries;
+  const { contactDate } = deciding[0];
+  const { due } = meaningOf(deciding[0]);
+  const isNotReached = !calls.some(gotThrough);
+  const ownersDay = ownersDayIn(deciding);
+  const on = (dueDay, isDue = dueDay !== null && dueDay <= today) => ({
+    ...{ dueDay, isDue, isNotReached },
+    isOwnersDay: ownersDay !== null,
+  });
+
+  if (ownersDay || !due) return on(ownersDay);
+  if (due === "atOnce") {
+    const day = earlierDay(contactDate, today);
+    const isOpen = isAlwaysOpen({ officeType, isNotReached });
+    return on(isOpen ? day : openDayFrom(day, inJapan), true);
   }
-  const day = usualNextDay(call, inJapan);
-  // "The same day" is today at the latest, and an unknown day is not waited on.
-  const isAtOnce =
-    day === call.contactDate || isFromWrongClock(call.contactDate, today);
-  const dueDay = day && isAtOnce ? earlierDay(day, today) : day;
-  return { dueDay, isOwnersDay: false };
+  const day = usualNextDay({ officeType, contactDate }, inJapan);
+  // A call whose real day is unknown is not waited on.
+  return on(day && isFromWrongClock(contactDate, today) ? today : day);
 }
 
 /** Longest waiting first. Offices that need no call keep their order, last. */
 export function byUrgency(a, b) {
+  if (a.isDue !== b.isDue) return b.isDue - a.isDue;
   if (a.dueDay === b.dueDay) return b.isNotReached - a.isNotReached;
   if (!a.dueDay || !b.dueDay) return a.dueDay ? -1 : 1;
   return a.dueDay < b.dueDay ? -1 : 1;
 }
 
-/**
- * Adds `dueDay`, `isDue`, `isNotReached` and `isOwnersDay` to one kind's
- * offices, given latest first, and sorts them by urgency.
- */
-export function withFollowUp(offices, { today, inJapan, isFound }) {
-  return offices
-    .map((office, index) => {
-      // A nameless call may have been to any of the offices rung since.
-      const isFollowed = !isFound && (index === 0 || isIdentified(office));
-      const next = isFollowed
-        ? nextCallOf(office, { today, inJapan })
-        : { dueDay: null, isOwnersDay: false };
-      return {
-        ...office,
-        ...next,
-        isDue: next.dueDay !== null && next.dueDay <= today,
-        isNotReached: isFollowed && !office.calls.some(gotThrough),
-      };
-    })
+const NOTHING_DUE = { dueDay: null, isDue: false, isNotReached: false };
+
+/** Adds its follow-up to each of a kind's offices, and sorts them by urgency. */
+export const withFollowUp = (offices, when) =>
+  offices
+    .map((office) => ({
+      ...office,
+      ...(when.isFound ? NOTHING_DUE : followUpOf(office, when)),
+    }))
     .sort(byUrgency);
-}
 
 export function countWaiting(offices) {
   const count = (isCounted) => offices.filter(isCounted).length;
@@ -74,6 +80,6 @@ export function countWaiting(offices) {
   };
 }
 
-/** Police take a first report at any hour, and an office's word stands. */
-export const waitsForOpening = ({ officeType, isNotReached, isOwnersDay }) =>
-  !isOwnersDay && !(officeType === "police" && isNotReached);
+/** An office's own word on when to ring stands, whatever the hour. */
+export const waitsForOpening = (office) =>
+  !office.isOwnersDay && !isAlwaysOpen(office);

@@ -1,6 +1,7 @@
 import holidayList from "@holiday-jp/holiday_jp";
 import * as fc from "fast-check";
 import cases from "../testing/cases/next-calls.json";
+import { withEntries } from "./callLog";
 import { daysSince, noonOf, shiftDay } from "./days";
 import { usualNextDay, waitsForOpening, withFollowUp } from "./followUp";
 import { isClosedDay, nextOpeningDay } from "./officeHours";
@@ -49,10 +50,20 @@ test("from 2026 to 2050 the rule names an open day, and skips none in time", () 
 });
 
 // 18 January 2027 is a Monday.
-function followUpOn(date, call, { isFound = false, name = "Kita" } = {}) {
-  const calls = [{ officeType: "health", contactDate: "2027-01-18", ...call }];
-  const today = `2027-01-${date}`;
-  return withFollowUp([{ name, calls }], { today, inJapan: true, isFound })[0];
+function followUpOn(date, call, { isFound = false, earlier = [] } = {}) {
+  const entries = [call, ...earlier].map((e) => ({
+    contactDate: "2027-01-18",
+    ...e,
+  }));
+  const office = withEntries(
+    { officeType: call.officeType ?? "health" },
+    entries,
+  );
+  return withFollowUp([office], {
+    today: `2027-01-${date}`,
+    inJapan: true,
+    isFound,
+  })[0];
 }
 
 test.each([
@@ -86,27 +97,69 @@ test.each([
   });
 });
 
-test("the longest waiting is first, and a nameless office only while latest", () => {
-  const office = (name, date, outcome) => ({
-    name,
-    calls: [{ officeType: "health", contactDate: `2027-01-${date}`, outcome }],
-  });
+test("the longest waiting is first, and on one day those not reached", () => {
+  const office = (name, date, outcome) =>
+    withEntries({ name, officeType: "health" }, [
+      { contactDate: `2027-01-${date}`, outcome },
+    ]);
   const offices = [
     office("done", 19, "finished"),
     office("later", 19, "spoke"),
+    office("again", 11, "spoke"),
     office("", 13, "noAnswer"),
-    office("unanswered", 13, "noAnswer"),
     office("oldest", "06", "spoke"),
   ];
   const sorted = withFollowUp(offices, { today: "2027-01-19", isFound: false });
   expect(sorted.map(({ name, isDue }) => [name, isDue])).toEqual([
     ["oldest", true],
-    ["unanswered", true],
+    ["", true],
+    ["again", true],
     ["later", false],
     ["done", false],
-    ["", false],
   ]);
 });
+
+test.each([
+  [{ outcome: "spoke", contactDate: "2027-01-22" }, "2027-01-26"],
+  [{ outcome: "noAnswer", contactDate: "2027-01-22" }, "2027-01-26"],
+  [{ outcome: "match", nextDay: "2027-01-20" }, "2027-01-26"],
+  [{ outcome: "spoke", nextDay: "2027-01-20" }, "2027-01-20"],
+  [{ outcome: "spoke", contactDate: "2027-01-26" }, "2027-01-28"],
+  [{ outcome: "finished" }, null],
+])("told to ring on the 26th, after %j it is due on %s", (call, dueDay) => {
+  const earlier = [
+    { outcome: "noAnswer" },
+    { outcome: "spoke", nextDay: "2027-01-26" },
+  ];
+  expect(followUpOn(26, call, { earlier }).dueDay).toBe(dueDay);
+});
+
+test("a date does not come back from beyond No need to call again", () => {
+  const earlier = [
+    { outcome: "finished" },
+    { outcome: "spoke", nextDay: "2027-01-26" },
+  ];
+  expect(followUpOn(19, { outcome: "spoke" }, { earlier }).dueDay).toBe(
+    "2027-01-20",
+  );
+});
+
+// The 9th is a Saturday, and the 11th a holiday.
+test.each([
+  ["health", "noAnswer", [], "2027-01-12"],
+  ["health", "notCalled", [], "2027-01-12"],
+  ["police", "noAnswer", [{ outcome: "spoke" }], "2027-01-12"],
+  ["police", "noAnswer", [], "2027-01-09"],
+])(
+  "%s, %s on a closed day after %j, waits at once and is dated %s",
+  (officeType, outcome, earlier, dueDay) => {
+    const call = { officeType, outcome, contactDate: "2027-01-09" };
+    expect(followUpOn("09", call, { earlier })).toMatchObject({
+      dueDay,
+      isDue: true,
+    });
+  },
+);
 
 test.each([
   ["2027-01-18T08:29", "2027-01-18"],

@@ -1,15 +1,14 @@
 import { t } from "./language";
 import { checkText } from "./text";
 
-/** The check of each text field in `rules`, by field name. */
-export function checkTexts(values, rules) {
-  return Object.fromEntries(
-    Object.entries(rules).map(([name, rule]) => [
-      name,
-      checkText(values[name], rule),
-    ]),
+export const mapValues = (object, valueOf) =>
+  Object.fromEntries(
+    Object.entries(object).map(([name, value]) => [name, valueOf(value, name)]),
   );
-}
+
+/** The check of each text field in `rules`, by field name. */
+export const checkTexts = (values, rules) =>
+  mapValues(rules, (rule, name) => checkText(values[name], rule));
 
 /**
  * Gathers `{ value }` or `{ error }` for each field into `{ clean, errors }`.

@@ -1,16 +1,17 @@
 import * as fc from "fast-check";
-import { checkContact, NEW_CONTACT } from "./contactForm";
+import { fill, openEditor } from "../testing/editor";
+import { decideSave } from "./decideSave";
 import { checkMissingAt } from "./petForm";
 import { checkText, cleanText, isOversized } from "./text";
 
 const today = "2027-01-12";
-const context = { officeType: "health", today, inJapan: true, region: "JP" };
-const checked = (change, saved) =>
-  checkContact(
-    { ...NEW_CONTACT, ...change },
-    { ...NEW_CONTACT, ...saved },
-    context,
-  );
+function checked(change, saved) {
+  const draft = fill(openEditor(undefined, {}, today), {
+    outcome: "spoke",
+    ...change,
+  });
+  return decideSave({ ...draft, saved: { ...draft.saved, ...saved } });
+}
 const contactErrors = (change, contactDate) =>
   checked(change, { contactDate }).errors;
 
@@ -64,20 +65,28 @@ test("yesterday is offered only for a later time today", () => {
 });
 
 test.each([
-  [{ nextDay: "2027-01-11" }, "This date cannot be before the call."],
+  [{ callAgainOn: "2027-01-11" }, "This date cannot be before the call."],
   [
-    { nextDay: "2207-01-14" },
+    { callAgainOn: "2207-01-14" },
     "Check the year. This date is more than a year away.",
   ],
-  [{ nextDay: today }, undefined],
-  [{ nextDay: "2027-01-11", outcome: "finished" }, undefined],
+  [{ callAgainOn: today }, undefined],
+  [{ callAgainOn: "2027-01-11", outcome: "finished" }, undefined],
 ])("the next date in %j gives %s", (change, message) => {
-  expect(contactErrors(change).nextDay?.message).toBe(message);
+  expect(contactErrors(change).callAgainOn?.message).toBe(message);
 });
 
-test("a match logged late is to be seen today, not on the day of the call", () => {
+test("a match with no date is stored with none", () => {
   const { clean } = checked({ outcome: "match", contactDate: "2027-01-10" });
-  expect(clean.nextDay).toBe(today);
+  expect(clean.entry.nextDay).toBeNull();
+});
+
+test("notes that an earlier release stored too long do not block an edit", () => {
+  const notes = "n".repeat(3000);
+  expect(checked({ notes }, { notes }).errors).toEqual({});
+  expect(checked({ notes: `${notes}n` }, { notes }).errors).toHaveProperty(
+    "notes",
+  );
 });
 
 test("a field holds 20,000 code points before Save, and no more", () => {

@@ -2,16 +2,16 @@
 const FOLD_ABOVE = 5;
 const SHOWN_WHEN_FOLDED = 3;
 
-/** A kind's list: each `office`, then a row with each `call` or a `foldedCount`. */
+/** A kind's list: each `office`, then a row with each `entry` or a `foldedCount`. */
 export function listRows(offices, unfoldedIds) {
   return offices.flatMap((office) => {
-    const { id, calls } = office;
-    const isFolded = calls.length > FOLD_ABOVE && !unfoldedIds.includes(id);
-    const shown = isFolded ? calls.slice(0, SHOWN_WHEN_FOLDED) : calls;
-    const foldedCount = calls.length - shown.length;
+    const { id, entries } = office;
+    const isFolded = entries.length > FOLD_ABOVE && !unfoldedIds.includes(id);
+    const shown = isFolded ? entries.slice(0, SHOWN_WHEN_FOLDED) : entries;
+    const foldedCount = entries.length - shown.length;
     return [
       { key: `office:${id}`, office },
-      ...shown.map((call) => ({ key: call.id, office, call })),
+      ...shown.map((entry) => ({ key: entry.id, office, entry })),
       ...(isFolded ? [{ key: `more:${id}`, office, foldedCount }] : []),
     ];
   });

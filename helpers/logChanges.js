@@ -1,13 +1,10 @@
 // Each change gives a new log, in which untouched rows are the same objects.
-import {
-  asPlan,
-  findById,
-  hasCalls,
-  isIdentified,
-  NOT_CALLED,
-  withPosition,
-} from "./callLog";
-import { detailsOf, originOf } from "./placement";
+import { entriesAt, findById, isIdentified, latestFirst, NEW } from "./callLog";
+import { blankOf, CONTACT_RULES, ROW_FIELDS } from "./entryFields";
+import { referenceLine } from "./logWording";
+import { officesWithout } from "./officeDetails";
+import { isPlan } from "./outcomes";
+import { countCharacters } from "./text";
 import { joinLines } from "./wording";
 
 const put = (items, item) =>
@@ -15,127 +12,111 @@ const put = (items, item) =>
     ? items.map((each) => (each.id === item.id ? item : each))
     : [...items, item];
 
-/** An office goes with its last call. */
-function withoutIfEmpty(log, officeId) {
-  if (hasCalls(log, officeId)) return log;
-  return { ...log, offices: log.offices.filter(({ id }) => id !== officeId) };
-}
-
-/** The office that takes the entry, with the name and number it now has. */
-function officeTaking(entry, origin, { target, isConfirmed, newOfficeId }) {
-  const typed = detailsOf(entry);
-  if (target) {
-    // A detail that only came along from another office is not this one's.
-    const isOrigin = target === origin.office;
-    const offered = isOrigin ? typed : origin.changed;
-    const detail = (field) =>
-      ((isOrigin || isConfirmed) && origin.changed[field]) ||
-      target[field] ||
-      (offered[field] ?? "");
-    return { ...target, name: detail("name"), phone: detail("phone") };
-  }
-  if (origin.isOnlyEntry && isIdentified(typed)) {
-    const { name, phone } = origin.office;
-    const known = { name: name || typed.name, phone: phone || typed.phone };
-    return { ...origin.office, ...known, ...origin.changed };
-  }
-  const { caseId, officeType } = entry;
-  return asPlan({ id: newOfficeId, caseId, officeType, ...typed }, null);
-}
-
-/** A reference that the origin supplied does not follow to another office. */
-function referenceAt(office, { referenceNo }, origin, log) {
-  // Naming the nameless office is no move, but joining a known one is.
-  const source = findById(log.offices, office.id) ? origin.home : origin.office;
-  if (!source || source.id === office.id) return referenceNo;
-  const earlier = origin.call
-    ? log.calls.slice(0, log.calls.indexOf(origin.call))
-    : log.calls;
-  const suppliers = [
-    ...(origin.plan ? [] : [source]),
-    ...earlier.filter((call) => call.officeId === source.id),
-  ];
-  const isCarried = suppliers.some((s) => s.referenceNo === referenceNo);
-  return isCarried ? "" : referenceNo;
-}
-
-function planAt(office, entry, isOwn) {
-  const kept = isOwn ? asPlan(office, null) : office;
-  return {
-    ...office,
-    referenceNo: entry.referenceNo || kept.referenceNo,
-    notes: joinLines([kept.notes, entry.notes]),
-    plannedOn: office.plannedOn ?? entry.contactDate,
-    nextDay: entry.nextDay ?? kept.nextDay,
-  };
-}
-
-function callsWith(calls, entry, saved, today) {
-  const call = {
-    ...entry,
-    position: saved?.position,
-    isRuledOut: entry.outcome === "match" && Boolean(saved?.isRuledOut),
-  };
-  return saved?.contactDate === entry.contactDate
-    ? put(calls, call)
-    : withPosition(put(calls, call), call, today);
-}
-
-/** What was typed for a plan moves into its first call, unless it was in view. */
-function withPlanned(entry, office, origin) {
-  if (origin.plan?.id === office.id) return entry;
-  const wasShown = origin.office?.id === office.id;
-  return {
-    ...entry,
-    notes: joinLines([office.notes, entry.notes]),
-    referenceNo: entry.referenceNo || (wasShown ? "" : office.referenceNo),
-  };
-}
+const changeWhere = (entries, isChanged, change) =>
+  entries.map((entry) => (isChanged(entry) ? { ...entry, ...change } : entry));
 
 /**
- * Saves an entry in the office `officeId`, or without one in its own.
- * `isConfirmed` means that the owner answered "Same office".
+ * Gives `call`, one of `entries`, its position: by date, then as added. A date
+ * that travel or a wrong clock put after `today` never stays above it.
  */
-export function withEntry(log, entry, { officeId, isConfirmed, newId, today }) {
-  const origin = originOf(log, entry);
-  const isPlan = entry.outcome === NOT_CALLED;
-  const office = officeTaking(entry, origin, {
-    target: findById(log.offices, officeId),
-    isConfirmed,
-    newOfficeId: isPlan ? entry.id : newId,
+function withPosition(entries, call, today) {
+  const addedBefore = new Set(entries.slice(0, entries.indexOf(call)));
+  const isBelow = (other) =>
+    other.contactDate === call.contactDate
+      ? addedBefore.has(other)
+      : other.contactDate < call.contactDate || other.contactDate > today;
+  const below = latestFirst(entries.filter((e) => e !== call)).find(isBelow);
+  const position = (below?.position ?? 0) + 1;
+  return entries.map((each) => {
+    if (each === call) return { ...call, position };
+    return each.position < position
+      ? each
+      : { ...each, position: each.position + 1 };
   });
-  const placed = {
-    ...entry,
+}
+
+/** An office's plan goes into its entry, or if that is too full stays beside it. */
+function withPlanJoined(entries, entry) {
+  const plan = entriesAt({ entries }, entry.officeId).find(
+    (e) => isPlan(e) && e.id !== entry.id,
+  );
+  if (!plan) return entries;
+  const referenceNo = entry.referenceNo || plan.referenceNo;
+  const spare =
+    plan.referenceNo !== referenceNo && referenceLine(plan.referenceNo);
+  const notes = joinLines([entry.notes, plan.notes, spare]);
+  if (countCharacters(notes) > CONTACT_RULES.notes.limit) return entries;
+  const rest = entries.filter((each) => each !== plan);
+  return changeWhere(rest, ({ id }) => id === entry.id, { referenceNo, notes });
+}
+
+/** Stores what `decideSave` gave. `newId` goes to a new office or animal. */
+export function withEntry(log, decided, { newId, today, region }) {
+  const idOf = (id) => (id === NEW ? newId : id);
+  const saved = findById(log.entries, decided.entry.id);
+  const office = { ...decided.office, id: idOf(decided.office.id) };
+  const isMoved = saved && saved.officeId !== office.id;
+  const isInPlace = saved?.contactDate === decided.entry.contactDate;
+  const entry = {
+    ...decided.entry,
     officeId: office.id,
-    referenceNo: referenceAt(office, entry, origin, log),
+    animalId: idOf(decided.entry.animalId),
+    // Plans lie beneath every call, at 0.
+    position: isInPlace && !isPlan(decided.entry) ? saved.position : 0,
   };
-  const isOwnPlan = origin.plan?.id === office.id;
 
-  const next = isPlan
-    ? { ...log, offices: put(log.offices, planAt(office, placed, isOwnPlan)) }
-    : {
-        offices: put(log.offices, asPlan(office, null)),
-        calls: callsWith(
-          log.calls,
-          withPlanned(placed, office, origin),
-          origin.call,
-          today,
-        ),
-      };
-  const left = origin.call?.officeId ?? origin.plan?.id;
-  return left === office.id ? next : withoutIfEmpty(next, left);
+  // Calls from earlier releases hold copies of their office's reference.
+  const isCopy = ({ officeId, referenceNo }) =>
+    !isMoved &&
+    entry.referenceNo &&
+    officeId === office.id &&
+    referenceNo &&
+    referenceNo === saved?.referenceNo &&
+    referenceNo !== entry.referenceNo;
+  const entries = put(
+    changeWhere(log.entries, isCopy, { referenceNo: entry.referenceNo }),
+    entry,
+  );
+  const isPlaced = entry.position > 0 || isPlan(entry);
+  return {
+    offices: put(
+      isMoved ? officesWithout(log, saved, region) : log.offices,
+      office,
+    ),
+    entries: withPlanJoined(
+      isPlaced ? entries : withPosition(entries, entry, today),
+      entry,
+    ),
+  };
 }
 
-/** Removes the call, or the plan, that has this id. */
-export function withoutEntry(log, id) {
-  const call = findById(log.calls, id);
-  const calls = log.calls.filter((each) => each !== call);
-  return withoutIfEmpty({ ...log, calls }, call?.officeId ?? id);
-}
+export const withoutEntry = (log, id, region) => ({
+  offices: officesWithout(log, findById(log.entries, id), region),
+  entries: log.entries.filter((entry) => entry.id !== id),
+});
 
-export const withMatchRuledOut = (log, id) => ({
+/** "Not my pet", or its undoing, for every call about the same animal as `call`. */
+export const withRuling = (log, call, isRuledOut) => ({
   ...log,
-  calls: log.calls.map((call) =>
-    call.id === id ? { ...call, isRuledOut: true } : call,
+  entries: changeWhere(
+    log.entries,
+    (e) => e.officeId === call.officeId && e.animalId === call.animalId,
+    { isRuledOut },
   ),
 });
+
+/** For a new search: each named or numbered office, as "Not called yet". */
+export function asPlans(known, stamp) {
+  const offices = known.filter(isIdentified);
+  const entries = offices.map(({ id, name, ...shared }) => ({
+    ...blankOf(ROW_FIELDS),
+    ...shared,
+    ...stamp,
+    id,
+    officeId: id,
+    officeName: name,
+    outcome: "notCalled",
+    isOwnPhone: true,
+  }));
+  return { offices, entries };
+}

@@ -1,102 +1,160 @@
-import * as fc from "fast-check";
+import { fill, openEditor, save, tapChip } from "../testing/editor";
 import {
+  animalsIn,
   EMPTY_LOG,
-  findById,
-  hasCalls,
-  isIdentified,
   latestFirst,
-  officesWithCalls,
+  NEW,
+  officesWithEntries,
 } from "./callLog";
-import { contactValues } from "./contactForm";
-import { usualNextDay, withFollowUp } from "./followUp";
-import { withEntry, withoutEntry } from "./logChanges";
-import { placeEntry } from "./placement";
+import { decideSave } from "./decideSave";
+import { withoutEntry, withRuling } from "./logChanges";
+import { shownDetails } from "./officeDetails";
 
 const TODAY = "2027-01-19";
 const [A, B, C] = ["03-0123-4567", "03-0123-9999", "03-0123-0000"];
-let lastId = 0;
+const KITA = { name: "Kita", phone: A, referenceNo: "K" };
+const MINAMI = { name: "Minami", phone: B };
 
-/** Opens the editor `from` an office or entry, types, saves and answers. */
-function save(log, typed, { from = {}, isSame = false, today = TODAY } = {}) {
-  const saved = contactValues(log, { id: `entry-${++lastId}`, ...from });
-  const contactDate = saved.contactDate ?? today;
-  const entry = { ...saved, officeType: "health", contactDate, ...typed };
-  const { office, isCertain } = placeEntry(log, entry, "JP");
-  const officeId = isCertain || isSame ? office?.id : null;
-  const asked = isCertain ? null : office.name || office.phone;
-  const isCalled = saved.contactDate || hasCalls(log, officeId);
-  if (entry.outcome === "notCalled" && isCalled) return { ...log, asked };
-  const place = { officeId, isConfirmed: !isCertain, today };
-  const next = withEntry(log, entry, { ...place, newId: `office-${lastId}` });
-  return { ...next, asked, entry };
+const idOf = (log, name) => log.offices.find((o) => o.name === name)?.id ?? NEW;
+
+/** Saves what is `typed`. Asked, it names the `office` and the `animal`. */
+function enter(log, typed, { from, office, animal = NEW, today } = {}) {
+  const opened = openEditor(log, from, today);
+  const draft = fill(opened, {
+    outcome: opened.values.outcome ?? "spoke",
+    ...typed,
+  });
+  const result = save(draft, (field) =>
+    field === "officeId" ? idOf(log, office) : animal,
+  );
+  return { ...result.log, asked: result.asked.join(), errors: result.errors };
 }
 
-const call = (officeName, phone, more) => ({ officeName, phone, ...more });
-const logOf = (...calls) => calls.reduce((log, c) => save(log, c), EMPTY_LOG);
+const logOf = (...calls) => calls.reduce((log, c) => enter(log, c), EMPTY_LOG);
 const fromOffice = (log) => ({ officeId: log.offices[0].id });
-const fromLastCall = (log) => ({ id: log.calls.at(-1).id });
+const fromCall = (log, index = -1) => ({ id: log.entries.at(index).id });
 const summary = (log) =>
-  officesWithCalls(log)
+  officesWithEntries(log)
     .map((o) => [o.name, o.phone, o.referenceNo, o.calls.length].join("|"))
     .sort();
-
-const KITA = call("Kita", A, { referenceNo: "K" });
-const MINAMI = call("Minami", B);
+const result = (log) => [log.asked, summary(log)];
 
 describe("from +", () => {
   test.each([
-    [call("ＫＩ ta", "+81 3 0123 4567"), null, [`Kita|${A}|K|2`]],
-    [call("", A), null, [`Kita|${A}|K|2`]],
-    [call("kita", ""), null, [`Kita|${A}|K|2`]],
-    [MINAMI, null, [`Kita|${A}|K|1`, `Minami|${B}||1`]],
-    [call("", ""), null, [`Kita|${A}|K|1`, "|||1"]],
-    [call("Minami", A), "Kita", [`Kita|${A}|K|1`, `Minami|${A}||1`]],
-    [call("Kita", B), "Kita", [`Kita|${A}|K|1`, `Kita|${B}||1`]],
-  ])("%j asks about %s", (typed, asked, offices) => {
-    const log = save(logOf(KITA), typed);
-    expect([log.asked, summary(log)]).toEqual([asked, offices]);
+    [
+      { name: "ＫＩ ta", phone: "０３（０１２３）４５６７" },
+      "",
+      ["Kita|03(0123)4567|K|2"],
+    ],
+    [{ phone: A }, "", [`Kita|${A}|K|2`]],
+    [{ name: "kita" }, "", [`Kita|${A}|K|2`]],
+    [MINAMI, "officeId", [`Kita|${A}|K|1`, `Minami|${B}||1`]],
+    [{}, "officeId", [`Kita|${A}|K|1`, "|||1"]],
+    [
+      { name: "Minami", phone: A },
+      "officeId",
+      [`Kita|${A}|K|1`, `Minami|${A}||1`],
+    ],
+    [{ name: "Kita", phone: B }, "officeId", [`Kita|${A}|K|1`, `Kita|${B}||1`]],
+  ])("%j asks %j", (typed, asked, offices) => {
+    expect(result(enter(logOf(KITA), typed))).toEqual([asked, offices]);
   });
 
-  test("Same office gives it the new number, and leaves old records as typed", () => {
-    const log = save(logOf(KITA), call("Kita", B), { isSame: true });
+  test("the chosen office takes a typed number and keeps its name; old records keep theirs", () => {
+    const log = enter(
+      logOf(KITA),
+      { name: "Kitta", phone: B },
+      { office: "Kita" },
+    );
     expect(summary(log)).toEqual([`Kita|${B}|K|2`]);
-    expect(log.calls.map(({ phone }) => phone)).toEqual([A, B]);
-  });
-
-  test("a blank is filled without a question", () => {
-    const log = logOf(call("Kita", ""), call("Kita", A));
-    expect([log.asked, summary(log)]).toEqual([null, [`Kita|${A}||2`]]);
+    expect(log.entries.map(({ phone }) => phone)).toEqual([A, B]);
   });
 
   test("on a shared number the name decides, and without one it asks", () => {
-    const shared = logOf(KITA, call("Minami", A));
-    expect(save(shared, call("Minami", A)).asked).toBeNull();
-    expect(save(shared, call("", A)).asked).toBe("Kita");
+    const shared = logOf(KITA, { name: "Minami", phone: A });
+    expect(enter(shared, { name: "Minami", phone: A }).asked).toBe("");
+    expect(enter(shared, { phone: A }).asked).toBe("officeId");
+  });
+
+  test("a nameless office is not taken for a name that another office has", () => {
+    const log = logOf({ phone: B }, KITA);
+    expect(enter(log, { name: "Kita", phone: B }).asked).toBe("officeId");
+  });
+
+  test("beside one blank office, only a blank call goes unasked", () => {
+    expect(result(enter(logOf({}), {}))).toEqual(["", ["|||2"]]);
+    expect(result(enter(logOf({}), KITA, { office: "" }))).toEqual([
+      "officeId",
+      [`Kita|${A}|K|2`],
+    ]);
+  });
+
+  test("no chip erases what was typed, and none carries what another filled in", () => {
+    const log = logOf(KITA, { name: "Minami" });
+    const [kita, minami] = log.offices.map(({ id }) => id);
+    const after = (typed, ...ids) =>
+      shownDetails(ids.reduce(tapChip, fill(openEditor(log), typed)));
+    expect(after({ phone: A }, kita, minami)).toEqual({
+      name: "Minami",
+      phone: A,
+    });
+    expect(after({}, kita, minami)).toEqual({ name: "Minami", phone: "" });
+    expect(after({ name: "Nishi" }, kita, NEW)).toEqual({
+      name: "Nishi",
+      phone: "",
+    });
   });
 });
 
 describe("from an office", () => {
   test.each([
-    [false, call("Higashi", C), "Kita", `Higashi|${C}||1`],
-    [true, MINAMI, "Minami", `Minami|${B}||2`],
-    [true, { officeName: "Minami" }, "Minami", `Minami|${B}||2`],
-  ])(
-    "typed over, its reference stays behind: %s, %j",
-    (isSame, typed, asked, office) => {
-      const before = logOf(KITA, MINAMI);
-      const log = save(before, typed, { from: fromOffice(before), isSame });
-      expect(log.asked).toBe(asked);
-      expect(summary(log)).toEqual(
-        expect.arrayContaining([`Kita|${A}|K|1`, office]),
-      );
-    },
-  );
+    [{ phone: C }, undefined, "", [`Kita|${C}|K|2`, `Minami|${B}||1`]],
+    [{ phone: "" }, undefined, "", ["Kita||K|2", `Minami|${B}||1`]],
+    [
+      { name: "Kita-ku" },
+      "Kita",
+      "officeId",
+      [`Kita-ku|${A}|K|2`, `Minami|${B}||1`],
+    ],
+    [
+      { name: "Minami" },
+      "Minami",
+      "officeId",
+      [`Kita|${A}|K|1`, `Minami|${B}||2`],
+    ],
+    [
+      { name: "Nishi" },
+      undefined,
+      "officeId",
+      [`Kita|${A}|K|1`, `Minami|${B}||1`, "Nishi|||1"],
+    ],
+  ])("%j, answered with %s, asks %j", (typed, office, asked, offices) => {
+    const log = logOf(KITA, MINAMI);
+    expect(
+      result(enter(log, typed, { from: fromOffice(log), office })),
+    ).toEqual([asked, offices]);
+  });
 
-  test("a reference typed for the other office is kept", () => {
-    const before = logOf(KITA);
-    const typed = { ...MINAMI, referenceNo: "M" };
-    const log = save(before, typed, { from: fromOffice(before) });
-    expect(summary(log)).toContain(`Minami|${B}|M|1`);
+  test.each([
+    [{ phone: C }, "officeId"],
+    [{ name: "Minami" }, "officeId"],
+    [{ name: "Nishi" }, ""],
+  ])("with no name, %j asks %j", (typed, asked) => {
+    const log = logOf({ phone: A }, MINAMI);
+    expect(enter(log, typed, { from: fromOffice(log) }).asked).toBe(asked);
+  });
+
+  test("it comes first among the answers, and New office last", () => {
+    const log = logOf(KITA, MINAMI);
+    const { questions } = decideSave(
+      fill(openEditor(log, fromOffice(log)), { name: "x" }),
+    );
+    expect(Object.values(questions.officeId)).toEqual([
+      `Kita, ${A}`,
+      `Minami, ${B}`,
+      "New office",
+    ]);
+    expect(Object.keys(questions.outcome)).toHaveLength(5);
   });
 });
 
@@ -105,174 +163,210 @@ describe("editing a saved call", () => {
     [{ phone: B }, `Kita|${B}|K|1`],
     [{ phone: "" }, "Kita||K|1"],
     [MINAMI, `Minami|${B}|K|1`],
-  ])("the only one is a correction: %j", (typed, office) => {
+  ])("the kind's only one is a correction: %j", (typed, office) => {
     const before = logOf(KITA);
-    const log = save(before, typed, { from: fromLastCall(before) });
-    expect([log.asked, summary(log)]).toEqual([null, [office]]);
+    const log = enter(before, typed, { from: fromCall(before) });
+    expect(result(log)).toEqual(["", [office]]);
     expect(log.offices[0].id).toBe(before.offices[0].id);
   });
 
-  test("one that now matches another office can join it", () => {
-    const before = logOf(KITA, call("Kitta", ""));
-    const from = fromLastCall(before);
-    const log = save(before, { officeName: "Kita" }, { from, isSame: true });
-    expect([log.asked, summary(log)]).toEqual(["Kita", [`Kita|${A}|K|2`]]);
+  test("a police box corrected to its station's line stays one police box", () => {
+    const before = logOf(MINAMI, KITA, KITA);
+    expect(
+      result(enter(before, { phone: B }, { from: fromCall(before) })),
+    ).toEqual(["", [`Kita|${B}|K|2`, `Minami|${B}||1`]]);
   });
 
-  test("clearing the name leaves the office its call's number", () => {
-    const log = logOf(KITA);
-    const before = { ...log, offices: [{ ...log.offices[0], phone: "" }] };
-    const from = fromLastCall(before);
-    expect(summary(save(before, { officeName: "" }, { from }))).toEqual([
-      `|${A}|K|1`,
+  test.each([{ notes: "x" }, { phone: "" }])(
+    "%j in an old record does not undo a correction",
+    (typed) => {
+      const before = enter(logOf(KITA), { phone: B }, { office: "Kita" });
+      expect(
+        summary(enter(before, typed, { from: fromCall(before, 0) })),
+      ).toEqual([`Kita|${B}|K|2`]);
+    },
+  );
+
+  test("deleting or moving the call that gave a number brings back the earlier one", () => {
+    const log = enter(
+      logOf(KITA, { name: "Minami" }),
+      { phone: B },
+      { office: "Kita" },
+    );
+    const from = fromCall(log);
+    expect(summary(withoutEntry(log, from.id, "JP"))).toEqual([
+      `Kita|${A}|K|1`,
+      "Minami|||1",
+    ]);
+    expect(
+      summary(enter(log, { name: "Minami" }, { from, office: "Minami" })),
+    ).toEqual([`Kita|${A}|K|1`, `Minami|${B}||2`]);
+  });
+
+  test("a moved call takes no number that came from its office, even as its last", () => {
+    const both = logOf({ name: "Minami" }, KITA, { name: "Kita" });
+    const log = withoutEntry(both, both.entries[1].id, "JP");
+    expect(
+      summary(
+        enter(
+          log,
+          { name: "Minami" },
+          { from: fromCall(log), office: "Minami" },
+        ),
+      ),
+    ).toEqual(["Minami|||2"]);
+  });
+
+  test("a corrected reference reaches its copies, and a cleared one does not", () => {
+    const log = logOf(KITA, KITA, { ...MINAMI, referenceNo: "K" });
+    const after = (referenceNo) =>
+      enter(log, { referenceNo }, { from: fromCall(log, 0) }).entries.map(
+        (e) => e.referenceNo,
+      );
+    expect(after("K2")).toEqual(["K2", "K2", "K"]);
+    expect(after("")).toEqual(["", "K", "K"]);
+  });
+
+  test.each([
+    [-1, `Minami|${B}||2`],
+    [1, `Minami|${B}|K|2`],
+  ])(
+    "moved, call %i leaves only a copied reference behind",
+    (index, office) => {
+      const log = logOf(MINAMI, KITA, KITA);
+      expect(
+        summary(
+          enter(
+            log,
+            { name: "Minami" },
+            { from: fromCall(log, index), office: "Minami" },
+          ),
+        ),
+      ).toContain(office);
+    },
+  );
+});
+
+describe("the order of calls", () => {
+  const datesOf = (log) =>
+    latestFirst(log.entries).map((c) => c.contactDate.slice(8));
+  const ahead = () => enter(EMPTY_LOG, KITA, { today: "2027-01-29" });
+
+  test("a call dated ahead never outranks one made since, even once it is edited", () => {
+    const log = enter(enter(ahead(), KITA), {
+      ...KITA,
+      contactDate: "2027-01-15",
+    });
+    expect(datesOf(log)).toEqual(["19", "15", "29"]);
+    const edited = enter(
+      log,
+      { notes: "x" },
+      { from: fromCall(log, 0), today: "2027-01-30" },
+    );
+    expect(datesOf(edited)).toEqual(["19", "15", "29"]);
+  });
+
+  test("a save with the clock behind leaves the other calls in order", () => {
+    const before = logOf(KITA, { ...KITA, contactDate: "2027-01-15" });
+    expect(datesOf(enter(before, MINAMI, { today: "2027-01-08" }))).toEqual([
+      "08",
+      "19",
+      "15",
     ]);
   });
+});
 
-  test("an old call's old number does not undo a correction", () => {
-    const before = save(logOf(KITA), call("Kita", B), { isSame: true });
-    const from = { id: before.calls[0].id };
-    const log = save(before, { notes: "x" }, { from });
-    expect([log.asked, summary(log)]).toEqual([null, [`Kita|${B}|K|2`]]);
+describe("a plan", () => {
+  const PLAN = { ...KITA, notes: "Ext. 2", outcome: "notCalled" };
+
+  test.each([
+    ["", { referenceNo: "K", notes: "None\nExt. 2" }],
+    ["K2", { referenceNo: "K2", notes: "None\nExt. 2\nReference K" }],
+  ])("goes into its first call, whose reference is %j", (referenceNo, call) => {
+    expect(
+      logOf(PLAN, { name: "Kita", notes: "None", referenceNo }).entries,
+    ).toMatchObject([call]);
   });
 
-  test("naming a nameless call moves only that call", () => {
-    const before = logOf(KITA, call("", ""), call("", ""));
-    const log = save(
-      before,
-      { officeName: "Kita" },
-      { from: fromLastCall(before) },
+  test("that would pass the limit stays beside the call, and both can be edited", () => {
+    const [planned, said] = ["p".repeat(1500), "s".repeat(1500)];
+    const log = logOf(
+      { ...PLAN, notes: planned },
+      { name: "Kita", notes: said },
     );
-    expect(summary(log)).toEqual([`Kita|${A}|K|2`, "|||1"]);
-  });
-});
-
-test("a call dated ahead never outranks one made since, but a later one does", () => {
-  const ahead = save(EMPTY_LOG, KITA, { today: "2027-01-29" });
-  const since = save(ahead, { ...KITA, outcome: "noAnswer" });
-  const backdated = save(since, { ...KITA, contactDate: "2027-01-15" });
-  expect(
-    officesWithCalls(backdated)[0].calls.map((c) => c.contactDate),
-  ).toEqual([TODAY, "2027-01-15", "2027-01-29"]);
-});
-
-const datesOf = (log) =>
-  latestFirst(log.calls).map((c) => c.contactDate.slice(8));
-
-test("a call saved a day late still outranks one dated ahead", () => {
-  const ahead = save(EMPTY_LOG, KITA, { today: "2027-01-29" });
-  const log = save(ahead, { ...KITA, contactDate: "2027-01-18" });
-  expect(datesOf(log)).toEqual(["18", "29"]);
-});
-
-test("a save with the clock behind leaves the other calls in order", () => {
-  const before = logOf(KITA, { ...KITA, contactDate: "2027-01-15" });
-  const log = save(before, MINAMI, { today: "2027-01-08" });
-  expect(datesOf(log)).toEqual(["08", "19", "15"]);
-});
-
-test("an office takes neither a number nor a reference that only came along", () => {
-  const before = logOf(
-    KITA,
-    call("Minami", "", { referenceNo: "M" }),
-    call("", "", { referenceNo: "N" }),
-  );
-  for (const { id: officeId } of [before.offices[0], before.offices[2]]) {
-    const log = save(
-      before,
-      { officeName: "Minami" },
-      { from: { officeId }, isSame: true },
-    );
-    expect(summary(log)).toContain("Minami||M|2");
-  }
-});
-
-test("a plan's notes move into its first call, and a cleared reference stays cleared", () => {
-  const planned = logOf({ ...KITA, notes: "Ext. 2", outcome: "notCalled" });
-  const log = save(
-    planned,
-    { referenceNo: "", notes: "None" },
-    { from: fromOffice(planned) },
-  );
-  expect(log.calls[0].notes).toBe("Ext. 2\nNone");
-  expect([log.offices[0].notes, summary(log)]).toEqual(["", [`Kita|${A}||1`]]);
-});
-
-test("through calls, corrections, answers and deletes nothing is lost or hidden", () => {
-  const typed = fc.record(
-    {
-      officeName: fc.constantFrom("", "Kita", "kita ", "Minami", "Higashi"),
-      phone: fc.constantFrom("", A, "+81 3 0123 4567", B, C),
-      outcome: fc.constantFrom(
-        "spoke",
-        "noAnswer",
-        "match",
-        "finished",
-        "notCalled",
-      ),
-      contactDate: fc.constantFrom("2027-01-12", "2027-01-15", TODAY),
-      notes: fc.constantFrom("", "a", "b"),
-    },
-    { requiredKeys: [] },
-  );
-  const step = fc.record({
-    action: fc.constantFrom("add", "add", "again", "edit", "edit", "delete"),
-    pick: fc.nat(),
-    isSame: fc.boolean(),
-    typed,
-  });
-
-  function take(log, { action, pick, isSame, typed: change }, expected) {
-    const plans = log.offices.filter(({ id }) => !hasCalls(log, id));
-    const among = (items) => items[pick % items.length]?.id;
-    const id = among([...log.calls, ...plans]);
-    if (action === "delete") {
-      expected.delete(id);
-      return withoutEntry(log, id);
+    expect(log.entries.map(({ notes }) => notes)).toEqual([planned, said]);
+    expect(summary(log)).toEqual([`Kita|${A}|K|1`]);
+    for (const index of [0, 1]) {
+      expect(
+        enter(log, { referenceNo: "R" }, { from: fromCall(log, index) }).errors,
+      ).toEqual({});
     }
-    const from = {
-      again: { officeId: among(log.offices) },
-      edit: id && { id },
-    }[action];
-    const { entry, asked, ...next } = save(log, change, { from, isSame });
-    if (!entry) return log;
-    if (entry.outcome !== "notCalled") expected.set(entry.id, entry);
-    else if (!entry.officeName && !entry.phone) return log;
-    return next;
+  });
+
+  test("can be made of an office's only call, and not of one of two", () => {
+    const toPlan = (log) =>
+      enter(log, { outcome: "notCalled" }, { from: fromCall(log) });
+    expect(summary(toPlan(logOf(KITA)))).toEqual([`Kita|${A}|K|0`]);
+    expect(toPlan(logOf(KITA, KITA)).errors.outcome.message).toMatch(
+      /already has a call/,
+    );
+  });
+
+  test("edited into a call is dated today, and not the day it was made", () => {
+    const log = enter(EMPTY_LOG, PLAN, { today: "2027-01-12" });
+    expect(
+      enter(log, { outcome: "spoke" }, { from: fromCall(log) }).entries,
+    ).toMatchObject([{ contactDate: TODAY, position: 1 }]);
+  });
+});
+
+describe("an animal", () => {
+  const MATCH = { name: "Kita", outcome: "match" };
+  const animalsOf = (log) =>
+    animalsIn(latestFirst(log.entries)).map((a) => [
+      a.calls.length,
+      a.goBy,
+      a.isRuledOut,
+    ]);
+  function linked() {
+    const log = logOf({ ...MATCH, goBy: "2027-01-21" });
+    return enter(log, MATCH, { animal: log.entries[0].animalId });
   }
 
-  fc.assert(
-    fc.property(fc.array(step, { maxLength: 30, size: "max" }), (steps) => {
-      const expected = new Map();
-      const log = steps.reduce((each, s) => take(each, s, expected), EMPTY_LOG);
-      const offices = withFollowUp(officesWithCalls(log), {
-        today: TODAY,
-        inJapan: true,
-        isFound: false,
-      });
-      const shown = offices.flatMap((office) => office.calls);
-      expect(shown).toHaveLength(expected.size);
-      for (const [id, { officeName, phone, notes, outcome }] of expected) {
-        expect(findById(shown, id)).toMatchObject({
-          officeName,
-          phone,
-          notes: expect.stringContaining(notes),
-          outcome,
-        });
-      }
-      expect(offices.filter((o) => !isIdentified(o)).length).toBeLessThan(2);
-      for (const office of offices) {
-        expect(office.calls.length > 0 || office.plannedOn !== null).toBe(true);
-        for (const { officeName, phone } of office.calls) {
-          expect(Boolean(officeName || phone)).toBe(isIdentified(office));
-        }
-        if (!isIdentified(office)) continue;
-        const latest = log.calls
-          .filter(({ officeId }) => officeId === office.id)
-          .reduce((a, b) => (a?.contactDate > b.contactDate ? a : b), null);
-        const dueDay = latest ? usualNextDay(latest, true) : office.plannedOn;
-        expect(office.isDue).toBe(dueDay !== null && dueDay <= TODAY);
-      }
-    }),
-    { numRuns: 600 },
+  test("keeps the last date given, until one of its calls is no longer a match", () => {
+    const log = linked();
+    expect([log.asked, animalsOf(log)]).toEqual([
+      "animalId",
+      [[2, "2027-01-21", false]],
+    ]);
+    expect(
+      animalsOf(enter(log, { outcome: "spoke" }, { from: fromCall(log, 0) })),
+    ).toEqual([[1, null, false]]);
+  });
+
+  test.each([0, 1])(
+    "stays ruled out when call %i is edited, unless it is another",
+    (index) => {
+      const both = linked();
+      const log = withRuling(both, both.entries[0], true);
+      const edit = (typed) => enter(log, typed, { from: fromCall(log, index) });
+      expect(animalsOf(edit({ notes: "x" }))).toEqual([
+        [2, "2027-01-21", true],
+      ]);
+      expect(
+        animalsOf(edit({ animalId: NEW }))
+          .map(([, , isOut]) => isOut)
+          .sort(),
+      ).toEqual([false, true]);
+    },
   );
+
+  test("with one call stays ruled out through an edit, and is not offered again", () => {
+    const one = logOf(MATCH);
+    const log = withRuling(one, one.entries[0], true);
+    expect(
+      animalsOf(enter(log, { goBy: TODAY }, { from: fromCall(log) })),
+    ).toEqual([[1, TODAY, true]]);
+    expect(enter(log, MATCH).asked).toBe("");
+  });
 });

@@ -1,7 +1,9 @@
 import { isIdentified } from "./callLog";
 import { daysSince } from "./days";
-import { goByDay } from "./followUp";
 import { t } from "./language";
+import { isMatch, isPlan } from "./outcomes";
+import { digitsOf } from "./phoneText";
+import { excerpt, nameKey } from "./text";
 import { formatDay, formatNearDay, joinLines, joinParts } from "./wording";
 
 export const kindTitle = (officeType) => t(`kinds.${officeType}.title`);
@@ -16,18 +18,54 @@ export const officeOrKindTitle = (office) =>
 export const referenceLine = (referenceNo) =>
   referenceNo && t("call.reference", { referenceNo });
 
-export function outcomeLine(call) {
-  if (call.outcome !== "match") return t(`outcome.${call.outcome}`);
-  return call.isRuledOut
-    ? t("match.ruledOut")
-    : t("match.withDay", { day: formatNearDay(goByDay(call)) });
+/** Enough to tell an office from another of its name. */
+export function officeLabel(office) {
+  const { name, phone, entries } = office;
+  return joinParts([
+    officeTitle(office),
+    phone ? name && phone : formatNearDay(entries[0].contactDate),
+  ]);
 }
 
+export function animalLabel({ calls }) {
+  const notes = joinParts(
+    calls.map((call) => call.notes),
+    " · ",
+  );
+  return t("editor.sameAnimal", {
+    animal:
+      excerpt(notes, 80) ||
+      t("match.loggedOn", { day: formatNearDay(calls[0].contactDate) }),
+  });
+}
+
+export function outcomeLine(entry) {
+  if (entry.isRuledOut) return t("match.ruledOut");
+  return isMatch(entry) && entry.nextDay
+    ? t("match.withDay", { day: formatNearDay(entry.nextDay) })
+    : t(`outcome.${entry.outcome}`);
+}
+
+export function goByLine(goBy, today) {
+  if (!goBy) return t("match.goToday");
+  if (goBy === today) return t("match.lastDay");
+  return t(goBy > today ? "match.goBy" : "match.pastDay", {
+    day: formatNearDay(goBy),
+  });
+}
+
+/** The name and number that an entry holds, where they are not its office's. */
+export const ownDetails = ({ officeName, phone }, office) =>
+  joinParts([
+    nameKey(officeName) !== nameKey(office.name) && officeName,
+    digitsOf(phone) !== digitsOf(office.phone) && phone,
+  ]);
+
 /** Why an office is to be rung now, or else when; null if it needs nothing. */
-export function followUpLine({ dueDay, isDue, isNotReached }, today) {
+export function followUpLine({ dueDay, isNotReached }, today) {
   if (!dueDay) return null;
   const notReached = isNotReached && t("office.notReached");
-  if (!isDue) {
+  if (dueDay > today) {
     const next = t("office.nextCall", { day: formatNearDay(dueDay) });
     return joinParts([notReached, next], " · ");
   }
@@ -46,26 +84,25 @@ export function waitingLine({ notReachedCount, againCount }) {
 
 const indented = (text) => text && text.replace(/^/gm, "  ");
 
-function callText(call, office) {
+function entryText(entry, office) {
   const line = joinParts([
-    formatDay(call.contactDate),
-    outcomeLine(call),
-    call.officeName !== office.name && call.officeName,
-    call.referenceNo !== office.referenceNo && referenceLine(call.referenceNo),
+    !isPlan(entry) && formatDay(entry.contactDate),
+    outcomeLine(entry),
+    ownDetails(entry, office),
+    entry.referenceNo !== office.referenceNo &&
+      referenceLine(entry.referenceNo),
   ]);
-  return joinLines([`- ${line}`, indented(call.notes)]);
+  return joinLines([`- ${line}`, indented(entry.notes)]);
 }
 
 function officeText(office) {
-  const { officeType, name, phone, calls, dueDay } = office;
+  const { officeType, name, phone, entries, dueDay } = office;
   return joinLines([
     joinParts([kindTitle(officeType), name], t("grammar.colon")),
     phone,
     referenceLine(office.referenceNo),
-    calls.length === 0 && t("outcome.notCalled"),
-    office.notes,
-    ...calls.map((call) => callText(call, office)),
     dueDay && t("office.nextCall", { day: formatDay(dueDay) }),
+    ...entries.map((entry) => entryText(entry, office)),
   ]);
 }
 

@@ -65,7 +65,8 @@ export function findNumbers(text, region) {
 }
 
 /** Equal for one line however it is written, from abroad or at home. */
-export function lineOf(phone, region) {
+export function lineOf(typed, region) {
+  const phone = tidyPhone(typed);
   return parse(phone, region)?.number ?? digitsOf(phone);
 }
 

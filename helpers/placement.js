@@ -1,97 +1,72 @@
-// Which office an entry belongs to. An entry is what the contact editor saves:
-// a call or a plan, whose `officeId` is the office that it was opened from.
-import { findById, findPlan, isIdentified } from "./callLog";
+// Which office an entry belongs to. A `draft` is the editor's `values` beside
+// what was `saved`, the kind's `log` and the phone's `region`.
+import { findById, isIdentified, NEW } from "./callLog";
 import { lineOf } from "./phone";
-import { nameKey } from "./text";
+import { cleanText, nameKey } from "./text";
 
-const FIELDS = ["name", "phone"];
-const NO_DETAILS = { name: "", phone: "" };
+export const NEW_OFFICE = { id: NEW, name: "", phone: "" };
 
-export const detailsOf = ({ officeName, phone }) => ({
-  name: officeName,
-  phone,
+const KEYS = { name: nameKey, phone: lineOf };
+
+/** Whether two names, or two numbers, agree. A blank agrees with nothing. */
+export const isSame = (detail, a, b, region) =>
+  Boolean(a && b) &&
+  (a === b || KEYS[detail](a, region) === KEYS[detail](b, region));
+
+/** The office that the entry came from or whose chip was tapped, if any. */
+export const pickedOffice = ({ log, values }) =>
+  findById([...log.offices, NEW_OFFICE], values.officeId);
+
+/** The change for picking an office. A field that was emptied is filled again. */
+export const pickOffice = ({ officeName, phone }, officeId) => ({
+  officeId,
+  officeName: officeName?.trim() ? officeName : null,
+  phone: phone?.trim() ? phone : null,
+  isNameFresh: false,
+  isPhoneFresh: false,
 });
 
-/**
- * Where an entry came from: its saved `call` or `plan`, its `home` (which is its
- * `office` if named or numbered), whether it `isOnlyEntry` there, and the
- * details `changed` since.
- */
-export function originOf(log, entry) {
-  const call = findById(log.calls, entry.id);
-  const plan = call ? undefined : findPlan(log, entry.id);
-  const home = plan ?? findById(log.offices, (call ?? entry).officeId);
-  const office = home && isIdentified(home) ? home : undefined;
-  const isShared = log.calls.some(
-    (other) => other !== call && other.officeId === office?.id,
+const typedIn = ({ officeName, phone }) => ({
+  name: cleanText(officeName ?? ""),
+  phone: cleanText(phone ?? ""),
+});
+
+export function chosenOffice(draft) {
+  const { log, values, region } = draft;
+  const typed = typedIn(values);
+  const agrees = (office, detail) =>
+    isSame(detail, typed[detail], office[detail], region);
+  const differs = (office, detail) =>
+    typed[detail] && office[detail] && !agrees(office, detail);
+
+  const picked = pickedOffice(draft);
+  if (picked) {
+    const isTakenBack = picked.name
+      ? values.isNameFresh && differs(picked, "name")
+      : (values.isPhoneFresh && differs(picked, "phone")) ||
+        (values.isNameFresh && log.offices.some((o) => agrees(o, "name")));
+    return isTakenBack ? undefined : picked;
+  }
+
+  const near = log.offices.filter(
+    (o) => agrees(o, "name") || agrees(o, "phone"),
   );
-  const before = call ? detailsOf(call) : (office ?? NO_DETAILS);
-  const typed = Object.entries(detailsOf(entry));
-  return {
-    call,
-    plan,
-    home,
-    office,
-    isOnlyEntry: Boolean(office && (call || plan)) && !isShared,
-    changed: Object.fromEntries(
-      typed.filter(([field, text]) => text !== before[field]),
-    ),
-  };
+  const fitting = near.filter(
+    (o) => !differs(o, "name") && !differs(o, "phone"),
+  );
+  // On a shared switchboard, only the name tells the offices apart.
+  const isAlone =
+    fitting.length === 1 && (near.length === 1 || agrees(fitting[0], "name"));
+  return isAlone ? fitting[0] : undefined;
 }
 
-/**
- * Gives `{ office, isCertain }`. With no office, the entry gets its own. If it
- * is not certain, the owner is asked whether this is the same office.
- */
-export function placeEntry(log, entry, region) {
-  const typed = detailsOf(entry);
-  const certain = (office) => ({ office, isCertain: true });
-  const ask = (office) => ({ office, isCertain: false });
-  if (!isIdentified(typed)) {
-    return certain(log.offices.find((office) => !isIdentified(office)));
-  }
-
-  const keyOf = { name: nameKey, phone: (phone) => lineOf(phone, region) };
-  const typedKey = {
-    name: keyOf.name(typed.name),
-    phone: keyOf.phone(typed.phone),
-  };
-  const isFilled = (office, field) => typed[field] && office[field];
-  const agrees = (office, field) =>
-    isFilled(office, field) &&
-    (typed[field] === office[field] ||
-      typedKey[field] === keyOf[field](office[field]));
-  const differs = (office, field) =>
-    isFilled(office, field) && !agrees(office, field);
-  // A shared name says more than a shared switchboard.
-  const score = (office) =>
-    2 * Boolean(agrees(office, "name")) + Boolean(agrees(office, "phone"));
-  const matchesOn = (fields) =>
-    log.offices
-      .filter((office) => fields.some((field) => agrees(office, field)))
-      .sort((a, b) => score(b) - score(a));
-
-  const origin = originOf(log, entry);
-  if (origin.office) {
-    const differing = Object.keys(origin.changed).filter((field) =>
-      differs(origin.office, field),
-    );
-    const [other] = matchesOn(differing);
-    if (other) return ask(other);
-    if (origin.isOnlyEntry) return certain(undefined);
-    return differing.length > 0 ? ask(origin.office) : certain(origin.office);
-  }
-
-  const matches = matchesOn(FIELDS);
-  const agreeing = matches.filter(
-    (office) => !FIELDS.some((field) => differs(office, field)),
-  );
-  // An office that agrees in full outranks those that only lack a detail.
-  const exact = agreeing.filter((office) =>
-    FIELDS.every((field) => !typed[field] || office[field]),
-  );
-  const fitting = exact.length > 0 ? exact : agreeing;
-  if (fitting.length === 1) return certain(fitting[0]);
-  const best = fitting[0] ?? matches[0];
-  return best ? ask(best) : certain(undefined);
+/** The chosen office, or the only one that it can be. Without one, Save asks. */
+export function officeOf(draft) {
+  const { offices, entries } = draft.log;
+  const chosen = chosenOffice(draft);
+  if (chosen || offices.length > 1) return chosen;
+  const [only = NEW_OFFICE] = offices;
+  const holdsNoOther = entries.every(({ id }) => id === draft.values.id);
+  const isBlank = !isIdentified(only) && !isIdentified(typedIn(draft.values));
+  return holdsNoOther || isBlank ? only : undefined;
 }

@@ -1,7 +1,9 @@
 // What an unsaved form or a draft may hold. Anything else found in the database
 // is left out, so that no stored row can keep a screen from opening.
-import { CALL_OUTCOMES, NOT_CALLED, OFFICE_TYPES } from "./callLog";
-import { pickEntries } from "./forms";
+import { KINDS } from "./callLog";
+import { FORM_FIELDS } from "./entryFields";
+import { mapValues, pickEntries } from "./forms";
+import { OUTCOMES } from "./outcomes";
 import { PET_RULES, SIZES, SPECIES } from "./petForm";
 import { basisKey } from "./staleFacts";
 import { SECTIONS } from "./templates";
@@ -49,24 +51,25 @@ function petForm() {
   };
   const next = (route) =>
     route?.name === "ContactEditor"
-      ? OFFICE_TYPES.includes(route.params?.officeType) &&
+      ? KINDS.includes(route.params?.officeType) &&
         fits(callForm().params)(route.params)
       : SCREENS_AFTER_SETUP.includes(route?.name) && !route.params;
   return { values, params: { next, isNewSearch: isFlag, typed: fits(values) } };
 }
 
+const FIELD_KINDS = {
+  text: isText,
+  textOrNull: isEmptyOr(isText),
+  day: isEmptyOr(isTyped(isDay)),
+  flag: isFlag,
+  outcome: isEmptyOr(isAmong(OUTCOMES)),
+};
+
 function callForm() {
-  const values = {
-    ...each(["officeName", "phone", "referenceNo", "notes"], isText),
-    ...each(["id", "officeId"], isEmptyOr(isText)),
-    ...each(["contactDate", "nextDay"], isEmptyOr(isTyped(isDay))),
-    startedOn: isEmptyOr(isDay),
-    outcome: isAmong([...CALL_OUTCOMES, NOT_CALLED]),
-    isDialled: isFlag,
-  };
+  const values = mapValues(FORM_FIELDS, (kind) => FIELD_KINDS[kind]);
   const params = {
-    officeType: isAmong(OFFICE_TYPES),
-    ...each(["id", "officeId"], isText),
+    officeType: isAmong(KINDS),
+    ...each(["id", "officeId", "animalId"], isText),
     typed: fits(values),
   };
   return { values, params };
@@ -91,7 +94,7 @@ const FORMS = new Map([
 export const isCallForm = ({ screen }) => FORMS.get(screen) === callForm;
 
 /** The object that `json` holds, or an empty one. */
-export function parseObject(json) {
+function parseObject(json) {
   try {
     const parsed = JSON.parse(json);
     return isObject(parsed) ? parsed : {};

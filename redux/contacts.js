@@ -3,12 +3,9 @@ import { createSelector, createSlice, isAnyOf } from "@reduxjs/toolkit";
 import { putLog } from "../database/write";
 import { currentDay, currentInstant } from "../device/clock";
 import { newId } from "../device/ids";
-import { EMPTY_LOG, forEachKind, gotThrough } from "../helpers/callLog";
-import {
-  withEntry,
-  withMatchRuledOut,
-  withoutEntry,
-} from "../helpers/logChanges";
+import { EMPTY_LOG, forEachKind } from "../helpers/callLog";
+import { withEntry, withoutEntry, withRuling } from "../helpers/logChanges";
+import { gotThrough, isCall } from "../helpers/outcomes";
 import { tickFollowingLog } from "../helpers/tasks";
 import { commit } from "./commit";
 import {
@@ -17,15 +14,19 @@ import {
   searchRestarted,
   storageOpened,
 } from "./events";
+import { selectRegion } from "./locale";
 import { selectCaseId } from "./search";
 import { taskTicks } from "./ticks";
 import { settleForm } from "./unsavedForms";
 
 // Frozen here, so that Immer does not walk every call to do it.
-const byKind = ({ offices, contacts = [] }) =>
+const byKind = ({ offices, entries }) =>
   forEachKind((type) => {
     const ofKind = (rows) => rows.filter((row) => row.officeType === type);
-    return Object.freeze({ offices: ofKind(offices), calls: ofKind(contacts) });
+    return Object.freeze({
+      offices: ofKind(offices),
+      entries: ofKind(entries),
+    });
   });
 
 const emptyLogs = () => forEachKind(() => EMPTY_LOG);
@@ -52,12 +53,13 @@ export const selectLogs = (state) => state.contacts;
 export const selectLog = (state, officeType) => state.contacts[officeType];
 
 const reachedKinds = (logs) =>
-  forEachKind((type) => logs[type].calls.some(gotThrough));
+  forEachKind((type) => logs[type].entries.some(gotThrough));
 
 export const selectReachedKinds = createSelector(selectLogs, reachedKinds);
 
 export const selectContactedCount = (state) =>
-  Object.values(state.contacts).filter(({ calls }) => calls.length > 0).length;
+  Object.values(state.contacts).filter(({ entries }) => entries.some(isCall))
+    .length;
 
 /** Stores `change(log, state)`, with the task's tick if that follows it. */
 const logChange = (officeType, change) => async (db, state) => {
@@ -73,24 +75,33 @@ const logChange = (officeType, change) => async (db, state) => {
   return [actions.changed({ officeType, log }), ...ticked];
 };
 
-/** Saves a call or a plan. `place` is `{ officeId, isConfirmed }`. */
-export const saveEntry = (formKey, entry, place) =>
+/** Saves the rows that `decideSave` gave. */
+export const saveEntry = (formKey, { entry, office }) =>
   settleForm(
     formKey,
-    logChange(entry.officeType, (log, state) =>
-      withEntry(
-        log,
-        { ...entry, caseId: selectCaseId(state), updatedAt: currentInstant() },
-        { ...place, newId: newId(), today: currentDay() },
-      ),
-    ),
+    logChange(entry.officeType, (log, state) => {
+      const caseId = selectCaseId(state);
+      const rows = {
+        entry: { ...entry, caseId, updatedAt: currentInstant() },
+        office: { ...office, caseId },
+      };
+      return withEntry(log, rows, {
+        newId: newId(),
+        today: currentDay(),
+        region: selectRegion(state),
+      });
+    }),
   );
 
 export const deleteEntry = (formKey, { id, officeType }) =>
   settleForm(
     formKey,
-    logChange(officeType, (log) => withoutEntry(log, id)),
+    logChange(officeType, (log, state) =>
+      withoutEntry(log, id, selectRegion(state)),
+    ),
   );
 
-export const ruleOutMatch = ({ id, officeType }) =>
-  commit(logChange(officeType, (log) => withMatchRuledOut(log, id)));
+export const ruleOnMatch = (call, isRuledOut) =>
+  commit(
+    logChange(call.officeType, (log) => withRuling(log, call, isRuledOut)),
+  );

@@ -5,9 +5,10 @@ import {
   removeRecords,
   removeUnsavedFormsExcept,
 } from "../database/write";
-import { currentDay } from "../device/clock";
+import { currentDay, currentInstant } from "../device/clock";
 import { removeAllPhotos } from "../device/photos";
-import { asPlan, EMPTY_LOG, isIdentified } from "../helpers/callLog";
+import { EMPTY_LOG } from "../helpers/callLog";
+import { asPlans } from "../helpers/logChanges";
 import { isCallForm } from "../helpers/storedForms";
 import { selectLogs } from "./contacts";
 import { removeUnusedPhotos, selectDraft, writeDraft } from "./drafts";
@@ -52,16 +53,19 @@ export const deleteEverything = () => async (dispatch) => {
 };
 
 const restartSearch = (form) => async (db, state) => {
-  const today = currentDay();
-  const offices = Object.values(selectLogs(state))
-    .flatMap((log) => log.offices.filter(isIdentified))
-    .map((office) => asPlan(office, today));
+  const offices = Object.values(selectLogs(state)).flatMap(
+    (log) => log.offices,
+  );
+  const plans = asPlans(offices, {
+    contactDate: currentDay(),
+    updatedAt: currentInstant(),
+  });
   const { photo } = selectDraft(state, "poster");
   await removeRecords(db);
   await removeDrafts(db);
-  await putLog(db, EMPTY_LOG, { ...EMPTY_LOG, offices });
+  await putLog(db, EMPTY_LOG, plans);
   return [
-    searchRestarted({ offices }),
+    searchRestarted(plans),
     ...(await writeSearch(db, state, form, true)),
     ...(photo ? await writeDraft(db, state, "poster", { photo }) : []),
   ];

@@ -1,15 +1,14 @@
 // What the log means today: who is due, who is not reached, what is pinned.
 import { createSelector } from "@reduxjs/toolkit";
 import {
+  animalsIn,
   forEachKind,
-  isOpenMatch,
-  OFFICE_TYPES,
-  officesWithCalls,
+  KINDS,
+  officesWithEntries,
 } from "../helpers/callLog";
 import {
   byUrgency,
   countWaiting,
-  goByDay,
   waitsForOpening,
   withFollowUp,
 } from "../helpers/followUp";
@@ -19,9 +18,14 @@ import { selectLog } from "./contacts";
 import { selectInJapan } from "./locale";
 import { selectIsFound } from "./search";
 
+const openMatchesAt = (office) =>
+  animalsIn(office.calls)
+    .filter((animal) => !animal.isRuledOut)
+    .map((animal) => ({ office, animal }));
+
 const kindSelectors = forEachKind((officeType) =>
   createSelector(
-    createSelector((state) => selectLog(state, officeType), officesWithCalls),
+    createSelector((state) => selectLog(state, officeType), officesWithEntries),
     selectToday,
     selectInJapan,
     selectIsFound,
@@ -31,6 +35,7 @@ const kindSelectors = forEachKind((officeType) =>
         offices,
         latestDay: latestFirst[0]?.calls[0]?.contactDate,
         callCount: offices.reduce((sum, { calls }) => sum + calls.length, 0),
+        matches: isFound ? [] : offices.flatMap(openMatchesAt),
         ...countWaiting(offices),
       };
     },
@@ -41,20 +46,24 @@ const kindSelectors = forEachKind((officeType) =>
 export const selectKind = (state, officeType) =>
   kindSelectors[officeType](state);
 
-export const selectOffices = createSelector(
-  OFFICE_TYPES.map((officeType) => kindSelectors[officeType]),
-  (...kinds) => kinds.flatMap(({ offices }) => offices),
-);
+const acrossKinds = (name) =>
+  createSelector(
+    KINDS.map((officeType) => kindSelectors[officeType]),
+    (...kinds) => kinds.flatMap((kind) => kind[name]),
+  );
+
+export const selectOffices = acrossKinds("offices");
 
 export const selectWaiting = createSelector(selectOffices, countWaiting);
 
-/** Each possible match that is not ruled out, soonest first. */
-export const selectMatches = createSelector(selectOffices, (offices) =>
-  offices
-    .flatMap((office) =>
-      office.calls.filter(isOpenMatch).map((call) => ({ office, call })),
-    )
-    .sort((a, b) => Date.parse(goByDay(a.call)) - Date.parse(goByDay(b.call))),
+/** Each `animal` that is not ruled out, with its `office`, soonest first. */
+export const selectMatches = createSelector(
+  acrossKinds("matches"),
+  selectToday,
+  (matches, today) => {
+    const timeOf = ({ animal }) => Date.parse(animal.goBy ?? today);
+    return [...matches].sort((a, b) => timeOf(a) - timeOf(b));
+  },
 );
 
 const selectOpeningDay = createSelector(

@@ -1,10 +1,12 @@
 import * as fc from "fast-check";
-import { randomUUID } from "node:crypto";
 import { openDatabase } from "../database/connection";
 import { createStandInBilling } from "../device/billing/standIn";
+import { NEW } from "../helpers/callLog";
+import { decideSave } from "../helpers/decideSave";
 import { EMPTY_PET } from "../helpers/petForm";
+import { fill, openEditor, tapChip } from "../testing/editor";
 import { disk } from "../testing/phone/sqlite";
-import { deleteEntry, ruleOutMatch, saveEntry } from "./contacts";
+import { deleteEntry, ruleOnMatch, saveEntry } from "./contacts";
 import { saveDraft } from "./drafts";
 import { buyUnlock } from "./entitlement";
 import { deleteEverything, deleteRecords, startNewSearch } from "./erase";
@@ -30,7 +32,7 @@ const stored = (store) => {
 const pickFrom = (list, number) => list[number % list.length];
 const recordAt = (state, n) =>
   pickFrom(
-    Object.values(state.contacts).flatMap(({ calls }) => calls),
+    Object.values(state.contacts).flatMap(({ entries }) => entries),
     n,
   );
 const form = (notes) => ({
@@ -40,13 +42,19 @@ const form = (notes) => ({
 });
 
 const PET_FORM = { ...EMPTY_PET, missingAt: "2027-01-01T00:00:00.000Z" };
-const CALL = {
-  officeName: "Kita",
-  phone: "",
-  referenceNo: "7",
-  contactDate: "2027-01-01",
-  nextDay: null,
-};
+
+function saveCall(state, { officeType, id }, values, n) {
+  const log = state.contacts[officeType];
+  const draft = fill(openEditor(log, id && { id }), {
+    animalId: NEW,
+    ...values,
+  });
+  const { clean } = decideSave({
+    ...tapChip(draft, log.offices[n % 3]?.id ?? NEW),
+    officeType,
+  });
+  return clean && saveEntry("form", clean);
+}
 
 const startCase = (name) => saveSearch("form", { ...PET_FORM, name });
 
@@ -62,20 +70,19 @@ const EDITS = {
       ["spoke", "noAnswer", "match", "notCalled"],
       n >> 1,
     );
-    const office = state.contacts[officeType].offices[n % 3];
-    return saveEntry(
-      "form",
-      { ...CALL, id: randomUUID(), officeType, outcome, notes },
-      { officeId: outcome === "notCalled" ? null : office?.id },
-    );
+    const values = {
+      name: "Kita",
+      phone: `03-${n}`,
+      referenceNo: "7",
+      outcome,
+      notes,
+    };
+    return saveCall(state, { officeType }, values, n);
   },
-  edit: (notes, n, state) => {
-    const call = recordAt(state, n);
-    const place = { officeId: n % 2 ? call?.officeId : null };
-    return call && saveEntry("form", { ...call, notes }, place);
-  },
+  edit: (notes, n, state) =>
+    recordAt(state, n) && saveCall(state, recordAt(state, n), { notes }, n),
   ruleOut: (_, n, state) =>
-    recordAt(state, n) && ruleOutMatch(recordAt(state, n)),
+    recordAt(state, n) && ruleOnMatch(recordAt(state, n), n % 3 > 0),
   remove: (_, n, state) =>
     recordAt(state, n) && deleteEntry("form", recordAt(state, n)),
   again: (name) => startNewSearch({ ...PET_FORM, name }),

@@ -1,26 +1,33 @@
 import { Button } from "../components/Button";
 import { t } from "../helpers/language";
+import { isPlan } from "../helpers/outcomes";
 import { ContactFields } from "./contacts/ContactFields";
 import { useContactForm } from "./contacts/useContactForm";
 import { FormPage } from "./forms/FormPage";
 
 /**
- * Edits the call or plan `id`, or else logs a new call, to `officeId` if given.
- * With `dials` it rings as it opens.
+ * Edits the entry `id`, or else logs a new call, to `officeId` if given and about
+ * `animalId` if from a match. With `dials` it rings as it opens.
  */
-export function ContactEditor() {
+export function ContactEditor({ navigation }) {
   const editor = useContactForm();
-  const { form, mode, save, remove } = editor;
+  const { form, isSaved } = editor;
+  const savedAs = isPlan(form.saved) ? "plan" : "saved";
+  const save = () => editor.saveThen(navigation.goBack);
   return (
-    <FormPage title={t(`editor.titles.${mode}`)} form={form} onSave={save}>
+    <FormPage
+      title={t(`editor.titles.${isSaved ? savedAs : "new"}`)}
+      form={form}
+      onSave={save}
+    >
       <ContactFields editor={editor} />
       <Button look="filled" label={t("common.done")} onPress={save} />
-      {mode !== "new" && (
+      {isSaved && (
         <Button
           look="plain"
           icon="delete"
           label={t("common.delete")}
-          onPress={remove}
+          onPress={editor.remove}
         />
       )}
     </FormPage>

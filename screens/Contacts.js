@@ -10,7 +10,7 @@ import { Page } from "../components/Page";
 import { Heading, Text } from "../components/Text";
 import { Touch } from "../components/Touch";
 import officeKinds from "../content/offices.json";
-import { OFFICE_TYPES } from "../helpers/callLog";
+import { KINDS } from "../helpers/callLog";
 import { daysSince } from "../helpers/days";
 import { t } from "../helpers/language";
 import { kindTitle, waitingLine } from "../helpers/logWording";
@@ -37,17 +37,20 @@ const KindRow = memo(function KindRow({ officeType }) {
       formatDay(latestDay),
     ]);
   const waiting = waitingLine(kind);
+  const match =
+    kind.matches.length > 0 && t("match.open", { count: kind.matches.length });
 
   return (
-    <StatusCard isContacted={count > 0} isWaiting={waiting !== ""}>
+    <StatusCard isContacted={count > 0} isWaiting={Boolean(match || waiting)}>
       <Touch
-        aria-label={joinParts([title, records, latest, waiting])}
+        aria-label={joinParts([title, records, latest, match, waiting])}
         onPress={() => navigation.navigate("KindList", { officeType })}
         style={styles.words}
       >
         <Text variant="title">{title}</Text>
         <IconLine icon={officeKinds[officeType].icon}>{records}</IconLine>
         {latest && <IconLine icon="event">{latest}</IconLine>}
+        <Badge label={match} />
         <Badge label={waiting} />
       </Touch>
       <IconButton
@@ -69,7 +72,7 @@ export function Contacts() {
       <IconLine icon="info" ink="primary">
         {t("contacts.reportToEach")}
       </IconLine>
-      {OFFICE_TYPES.map((officeType) => (
+      {KINDS.map((officeType) => (
         <KindRow key={officeType} officeType={officeType} />
       ))}
       <CopyLogButton />

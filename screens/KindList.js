@@ -8,10 +8,10 @@ import { Header } from "../components/Header";
 import { usePageStyles } from "../components/Page";
 import { t } from "../helpers/language";
 import { listRows } from "../helpers/listRows";
-import { kindTitle } from "../helpers/logWording";
+import { kindTitle, ownDetails } from "../helpers/logWording";
 import { selectKind } from "../redux/followUp";
 import { PAGE_PADDING } from "../theme/metrics";
-import { CallCard } from "./contacts/CallCard";
+import { EntryCard } from "./contacts/EntryCard";
 import { KindGuide } from "./contacts/KindGuide";
 import { OfficeHeading } from "./contacts/OfficeHeading";
 import { useOpenWithCase } from "./shared/useOpenWithCase";
@@ -29,10 +29,12 @@ export function KindList({ route }) {
   const addContact = () => openWithCase("ContactEditor", { officeType });
   const guide = <KindGuide officeType={officeType} />;
 
-  function renderRow({ item: { office, call, foldedCount } }) {
-    if (call) {
-      const isWaiting = office.isDue && call === office.calls[0];
-      return <CallCard {...{ call, isWaiting }} officeName={office.name} />;
+  function renderRow({ item: { office, entry, foldedCount } }) {
+    if (entry) {
+      const isWaiting = office.isDue && entry === office.entries[0];
+      return (
+        <EntryCard {...{ entry, isWaiting }} own={ownDetails(entry, office)} />
+      );
     }
     if (!foldedCount) return <OfficeHeading office={office} />;
     return (

@@ -28,7 +28,7 @@ function QuickTimes({ form }) {
       options={labelsOf("setup.ago", MINUTES_AGO)}
       value={picked[form.values.missingAt]}
       onChange={pick}
-      isInPairs
+      least="40%"
     />
   );
 }

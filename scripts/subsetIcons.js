@@ -13,7 +13,9 @@ function namedGlyphs() {
   const quoted = SOURCES.flatMap((folder) =>
     fs
       .readdirSync(path.join(ROOT, folder), { recursive: true })
-      .filter((name) => /(?<!\.test)\.js$|^offices\.json$/.test(name))
+      .filter((name) =>
+        /(?<!\.test)\.js$|^(offices|outcomes)\.json$/.test(name),
+      )
       .map((name) => fs.readFileSync(path.join(ROOT, folder, name), "utf8")),
   ).flatMap((source) => source.match(/(?<=")[a-z-]+(?=")/g) ?? []);
   const names = new Set(quoted);

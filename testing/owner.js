@@ -57,18 +57,31 @@ export async function openNewCall(app, kind) {
   await app.tap(`Add contact, ${kind}`);
 }
 
-/** Logs a call from the Contacts tab. `dates` and other keys are by label. */
+/** Chooses how the open call went, and saves it. */
+export async function saveAs(app, outcome = "Spoke to them") {
+  await app.tap(outcome, "radio");
+  await app.tap("Save");
+}
+
+/** Answers a question in the dialog on Save. */
+export const answer = (app, name) => app.tap(name, "radio");
+
+/**
+ * Logs a call from the Contacts tab. `dates` and other keys are by label, and
+ * `office` answers "Which office?".
+ */
 export async function logCall(
   app,
   kind,
-  { date, outcome, dates = {}, ...texts } = {},
+  { date, outcome = "Spoke to them", dates = {}, office, ...texts } = {},
 ) {
   await openNewCall(app, kind);
   if (date) await app.pick("Contact date", date);
   await fillIn(app, texts);
-  if (outcome) await app.tap(outcome, "radio");
+  await app.tap(outcome, "radio");
   for (const [label, day] of Object.entries(dates)) await app.pick(label, day);
   await app.tap("Save");
+  if (office) await answer(app, office);
 }
 
 /** Puts the phone away, and takes it out at a time in Tokyo. */

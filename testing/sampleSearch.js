@@ -5,7 +5,7 @@ const { Database } = require("node-sqlite3-wasm");
 const write = require("../database/write");
 
 // Emptied first. It brings the tables, as the app itself made them.
-const TEMPLATE = path.join(__dirname, "fixtures/format-2.db");
+const TEMPLATE = path.join(__dirname, "fixtures/format-3.db");
 const HOUR_MS = 3_600_000;
 const caseId = "sample";
 
@@ -79,12 +79,15 @@ function logOf({ callCount, hoursMissing, now, hasMatch }, { offices, notes }) {
       contactDate: updatedAt.slice(0, 10),
       position: index + 1,
       officeName: name,
+      isOwnPhone: index < length,
+      animalId: isMatch ? "animal" : null,
+      isRuledOut: false,
       referenceNo: `${204 + (index % length)}`,
       notes: notes[index % 4].repeat(1 + (index % 7 === 6) * 5),
       outcome: isMatch ? "match" : index % 5 === 2 ? "noAnswer" : "spoke",
     };
   });
-  return { offices: known, calls };
+  return { offices: known, entries: calls };
 }
 
 /**
@@ -116,7 +119,7 @@ async function writeSampleSearch(file, search) {
     ...{ caseId, species, size: "small", ownerContact: "090-0123-4567" },
     name: search.name ?? texts.pet.name,
   });
-  await write.putLog(db, { offices: [], calls: [] }, logOf(search, texts));
+  await write.putLog(db, { offices: [], entries: [] }, logOf(search, texts));
   for (const id of tickedIds) {
     await write.putTaskTick(db, caseId, id, {
       doneAt,

@@ -8,6 +8,7 @@ export const TARGET = 48;
 export const TYPE = {
   display: { fontSize: 34, lineHeight: 40 },
   section: { fontSize: 26, lineHeight: 32 },
+  question: { fontSize: 19, lineHeight: 25, fontWeight: "600" },
   title: { fontSize: 19, lineHeight: 25 },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: "600" },
   body: { fontSize: 16, lineHeight: 23 },

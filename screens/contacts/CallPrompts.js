@@ -5,6 +5,7 @@ import { Chip } from "../../components/Chip";
 import { IconLine } from "../../components/IconLine";
 import { Wrap } from "../../components/Wrap";
 import officeKinds from "../../content/offices.json";
+import { entriesAt, withEntries } from "../../helpers/callLog";
 import { t } from "../../helpers/language";
 import { ReadAloud } from "../shared/ReadAloud";
 import {
@@ -12,7 +13,7 @@ import {
   useScriptLanguage,
 } from "../shared/ScriptLanguage";
 import { KindGuide } from "./KindGuide";
-import { EarlierCalls, LastNotes } from "./SaidBefore";
+import { EarlierCalls, SaidLast } from "./SaidBefore";
 
 function Questions({ officeType }) {
   const { language, words } = useScriptLanguage();
@@ -32,14 +33,19 @@ function Questions({ officeType }) {
 /** What to say and ask, and what was said, beside where the answers go. */
 export const CallPrompts = memo(function CallPrompts({
   officeType,
+  log,
   office,
-  callId,
-  needsNumber,
+  entryId,
+  animalId,
 }) {
   const [opened, setOpened] = useState({});
-  const calls = office?.calls.filter(({ id }) => id !== callId) ?? [];
+  const known = withEntries(
+    office,
+    entriesAt(log, office?.id).filter(({ id }) => id !== entryId),
+  );
+  const { calls } = known;
   const panels = {
-    ...(needsNumber &&
+    ...(!office?.phone &&
       calls.length === 0 && {
         find: () => <KindGuide officeType={officeType} />,
       }),
@@ -53,7 +59,7 @@ export const CallPrompts = memo(function CallPrompts({
 
   return (
     <>
-      <LastNotes {...{ office, calls }} />
+      <SaidLast office={known} animalId={animalId} />
       <Wrap>
         {names.map((name) => (
           <Chip

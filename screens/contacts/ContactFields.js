@@ -1,101 +1,89 @@
-import { useMemo, useState } from "react";
-import { useStore } from "react-redux";
+import { ChoiceField } from "../../components/ChoiceField";
 import { DateField } from "../../components/DateField";
 import { IconLine } from "../../components/IconLine";
+import { Detail } from "../../components/Text";
 import { TextField } from "../../components/TextField";
 import officeKinds from "../../content/offices.json";
-import { findById, isIdentified, NOT_CALLED } from "../../helpers/callLog";
-import { CONTACT_RULES, contactDateOf } from "../../helpers/contactForm";
+import { contactDateOf } from "../../helpers/contactForm";
+import { CONTACT_RULES } from "../../helpers/entryFields";
 import { t } from "../../helpers/language";
 import { kindTitle } from "../../helpers/logWording";
-import { placeEntry } from "../../helpers/placement";
+import { shownDetails, typeDetail } from "../../helpers/officeDetails";
+import { isMatch, isPlan } from "../../helpers/outcomes";
+import { officeOf } from "../../helpers/placement";
+import { outcomeAnswers } from "../../helpers/saveQuestions";
 import { formatDay, joinParts } from "../../helpers/wording";
-import { selectKind } from "../../redux/followUp";
 import { CallPrompts } from "./CallPrompts";
-import { KnownOffices } from "./KnownOffices";
-import { OutcomeFields } from "./OutcomeFields";
+import { AnimalField, MatchStatus } from "./MatchFields";
+import { NextDayField } from "./NextDayField";
+import { OfficeChips } from "./OfficeChips";
 import { PhoneField } from "./PhoneField";
-
-/** The kind's named offices, and the one that the form clearly means, if any. */
-function useOffices({ form, context: { officeType, region }, currentLog }) {
-  const store = useStore();
-  const [{ log, offices }] = useState(() => ({
-    log: currentLog(),
-    offices: selectKind(store.getState(), officeType).offices.filter(
-      isIdentified,
-    ),
-  }));
-  const { id, officeId, officeName, phone } = form.values;
-  const office = useMemo(() => {
-    const entry = { id, officeId, officeName, phone };
-    const place = placeEntry(log, entry, region);
-    // A new number typed mid-call does not hide what the office said.
-    const isMeant = place.isCertain || place.office.name === officeName;
-    return isMeant ? findById(offices, place.office?.id) : undefined;
-  }, [log, offices, region, id, officeId, officeName, phone]);
-  return { offices, office };
-}
 
 /** The editor's fields, in the order that a call needs them. */
 export function ContactFields({ editor }) {
-  const { form, mode, context } = editor;
-  const { officeType, today } = context;
-  const { offices, office } = useOffices(editor);
-  const isFromPlus = mode === "new" && !form.saved.officeId;
-  const textField = (name) => ({
-    label: t(`editor.fields.${name}`),
-    rule: CONTACT_RULES[name],
-    ...form.field(name),
+  const { form, draft, params, isSaved } = editor;
+  const { officeType, today, log, values, saved } = draft;
+  const office = officeOf(draft);
+  const { name, phone } = shownDetails(draft);
+  const hasChips =
+    isSaved || !saved.officeId || values.officeId !== saved.officeId;
+  const field = (fieldName) => ({
+    label: t(`editor.fields.${fieldName}`),
+    ...form.field(fieldName),
   });
+  const savedDay = saved.contactDate && formatDay(saved.contactDate);
 
   return (
     <>
       <IconLine icon={officeKinds[officeType].icon} variant="strong">
-        {joinParts(
-          [
-            kindTitle(officeType),
-            mode === "saved" && formatDay(form.saved.contactDate),
-          ],
-          " · ",
-        )}
+        {joinParts([kindTitle(officeType), savedDay], " · ")}
       </IconLine>
+      {isMatch(saved) && <MatchStatus {...{ officeType }} id={saved.id} />}
       <TextField
         icon="business"
         autoCapitalize="words"
-        footer={isFromPlus && <KnownOffices {...{ form, offices, office }} />}
-        {...textField("officeName")}
+        rule={CONTACT_RULES.officeName}
+        footer={hasChips && <OfficeChips {...{ form, draft }} />}
+        {...field("officeName")}
+        value={name}
+        onChange={(text) => form.change(typeDetail(draft, "name", text))}
       />
-      <PhoneField editor={editor} />
+      <PhoneField editor={editor} phone={phone} />
       <CallPrompts
-        {...{ officeType, office }}
-        callId={form.saved.id}
-        needsNumber={!form.saved.phone}
+        {...{ officeType, log, office }}
+        entryId={saved.id}
+        animalId={params.animalId ?? saved.animalId}
+      />
+      <ChoiceField
+        icon="phone-in-talk"
+        options={outcomeAnswers(draft, office)}
+        footer={isPlan(values) && <Detail>{t("editor.notContact")}</Detail>}
+        {...field("outcome")}
       />
       <TextField
         icon="notes"
         placeholder={t("editor.notesHint")}
-        {...textField("notes")}
+        rule={CONTACT_RULES.notes}
+        {...field("notes")}
       />
+      <NextDayField {...{ form, draft, office }} />
+      {office && isMatch(saved) && isMatch(values) && (
+        <AnimalField {...{ draft, office }} {...field("animalId")} />
+      )}
       <TextField
         icon="tag"
         autoCapitalize="none"
         autoCorrect={false}
-        {...textField("referenceNo")}
+        rule={CONTACT_RULES.referenceNo}
+        {...field("referenceNo")}
       />
-      <OutcomeFields
-        {...{ form, context }}
-        mayPlan={
-          mode !== "saved" && !form.values.isDialled && !office?.calls.length
-        }
-      />
-      {form.values.outcome !== NOT_CALLED && (
+      {!isPlan(values) && (
         <DateField
           mode="date"
           icon="event"
-          label={t("editor.fields.contactDate")}
           startAt={today}
-          {...form.field("contactDate")}
-          value={contactDateOf(form.values, today)}
+          {...field("contactDate")}
+          value={contactDateOf(draft)}
         />
       )}
     </>

@@ -5,17 +5,23 @@ import { Badge } from "../../components/Badge";
 import { Detail, Heading } from "../../components/Text";
 import { Wrap } from "../../components/Wrap";
 import { t } from "../../helpers/language";
-import { followUpLine, officeTitle } from "../../helpers/logWording";
+import {
+  followUpLine,
+  officeTitle,
+  referenceLine,
+} from "../../helpers/logWording";
 import { joinParts } from "../../helpers/wording";
 import { selectToday } from "../../redux/clock";
 import { OfficeCallButton } from "../shared/OfficeCallButton";
-import { PlanCard } from "./CallCard";
 
 export const OfficeHeading = memo(function OfficeHeading({ office }) {
   const { name, phone, calls, isDue } = office;
   const title = officeTitle(office);
   const followUp = followUpLine(office, useSelector(selectToday));
-  const details = joinParts([name && phone, !isDue && followUp], " · ");
+  const details = joinParts(
+    [name && phone, referenceLine(office.referenceNo), !isDue && followUp],
+    " · ",
+  );
   const logLabel = t(calls.length > 0 ? "office.logAnother" : "office.log");
 
   return (
@@ -40,7 +46,6 @@ export const OfficeHeading = memo(function OfficeHeading({ office }) {
           accessibilityHint={title}
         />
       </Wrap>
-      {calls.length === 0 && <PlanCard office={office} />}
     </View>
   );
 });

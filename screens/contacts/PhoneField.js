@@ -7,13 +7,11 @@ import { TextField } from "../../components/TextField";
 import { Wrap } from "../../components/Wrap";
 import { currentDay } from "../../device/clock";
 import { dial } from "../../device/dialler";
-import {
-  checkContactPhone,
-  mayRedial,
-  withCallMade,
-} from "../../helpers/contactForm";
-import { changesFrom } from "../../helpers/forms";
+import { findById } from "../../helpers/callLog";
+import { checkContactPhone } from "../../helpers/contactForm";
 import { t } from "../../helpers/language";
+import { typeDetail } from "../../helpers/officeDetails";
+import { isPlan } from "../../helpers/outcomes";
 import { checkPhone, diallable } from "../../helpers/phone";
 import { hasDigit } from "../../helpers/phoneText";
 import { copyWithToast } from "../shared/copyWithToast";
@@ -22,54 +20,54 @@ import { copyWithToast } from "../shared/copyWithToast";
 const KEYBOARD =
   Platform.OS === "ios" ? "numbers-and-punctuation" : "phone-pad";
 
-export function PhoneField({
-  editor: { form, mode, context, dials, currentLog },
-}) {
+export function PhoneField({ editor, phone }) {
   const navigation = useNavigation();
-  const { officeType, region } = context;
-  const { values, saved } = form;
-  const isEmpty = !hasDigit(values.phone);
+  const { form, draft, params, isSaved } = editor;
+  const { officeType, region, values } = draft;
+  const isEmpty = !hasDigit(phone);
   const { isDoubtful } = useMemo(
-    () => checkPhone(values.phone, region),
-    [values.phone, region],
+    () => checkPhone(phone, region),
+    [phone, region],
   );
 
   function withNumber(action) {
-    const { value, error } = checkContactPhone(values, region);
+    const { value, error } = checkContactPhone(draft);
     return error ? form.showErrors({ phone: error }) : action(value);
   }
 
-  // The old record stays as it is, and stays open if it holds unsaved edits.
+  // It rings the office's current number, or this record's if it has none.
   function openNewCall() {
-    const { officeName, phone } = values;
-    navigation[form.isEdited ? "push" : "replace"]("ContactEditor", {
-      officeType,
-      officeId: saved.officeId,
-      typed: changesFrom(saved, { officeName, phone }),
-      dials: true,
+    const { offices, entries } = editor.currentLog();
+    const entry = findById(entries, values.id);
+    const { officeId, animalId } = entry;
+    navigation.replace("ContactEditor", {
+      ...{ officeType, officeId, animalId, dials: true },
+      ...(!findById(offices, officeId).phone && {
+        typed: { phone: entry.phone },
+      }),
     });
   }
 
-  async function call(phone) {
-    const today = currentDay();
-    if (mode !== "saved") {
-      // From here a new call is worth keeping even with nothing typed.
-      form.change({
-        ...withCallMade(values),
-        isDialled: true,
-        startedOn: today,
-      });
-    } else if (!mayRedial(saved, currentLog(), today)) {
-      return openNewCall();
-    }
+  async function ring(number) {
+    // From here a new call is worth keeping even with nothing typed.
+    form.change({
+      ...(isPlan(values) && { outcome: null }),
+      isDialled: true,
+      startedOn: currentDay(),
+    });
     await form.flush();
-    if (await dial(diallable(phone))) return;
-    await copyWithToast(phone, t("phone.copiedInstead"));
+    if (await dial(diallable(number))) return;
+    await copyWithToast(number, t("phone.copiedInstead"));
+  }
+
+  function call() {
+    if (!isSaved) return withNumber(ring);
+    return form.isEdited ? editor.saveThen(openNewCall) : openNewCall();
   }
 
   // A form that comes back after a restart has dialled already.
   const callOnOpening = useEffectEvent(() => {
-    if (dials && !isEmpty && !form.isReopened) withNumber(call);
+    if (params.dials && !isEmpty && !form.isReopened) call();
   });
   useEffect(() => callOnOpening(), []);
 
@@ -80,6 +78,8 @@ export function PhoneField({
       keyboardType={KEYBOARD}
       autoCorrect={false}
       {...form.field("phone")}
+      value={phone}
+      onChange={(text) => form.change(typeDetail(draft, "phone", text))}
       footer={
         <>
           <Wrap>
@@ -88,7 +88,7 @@ export function PhoneField({
               icon="call"
               label={t("office.call")}
               disabled={isEmpty}
-              onPress={() => withNumber(call)}
+              onPress={call}
               style={styles.call}
             />
             {/* Some tablets accept a call and then do nothing. */}

@@ -1,13 +1,15 @@
 import { View } from "react-native";
 import { Card } from "../../components/Card";
 import { Detail, Text } from "../../components/Text";
+import { animalsIn, findById } from "../../helpers/callLog";
 import { t } from "../../helpers/language";
 import { outcomeLine, referenceLine } from "../../helpers/logWording";
+import { isCall, isMatch } from "../../helpers/outcomes";
 import { excerpt } from "../../helpers/text";
 import { formatNearDay, joinParts } from "../../helpers/wording";
 
-// Enough for an extension or a name, without pushing Notes off the screen.
-const OPEN_CHARACTERS = 240;
+// Enough for an extension or a name, without pushing Outcome off the screen.
+const OPEN_CHARACTERS = 110;
 // The kind's list has the rest.
 const MOST_CALLS = 20;
 
@@ -20,23 +22,38 @@ function Said({ heading, notes }) {
   );
 }
 
-/** The office's last notes, always open. */
-export function LastNotes({ office, calls }) {
-  const call = calls.find(({ notes }) => notes);
-  const notes = call?.notes ?? office?.notes;
-  if (!notes) return null;
-  const heading = call
-    ? t("editor.saidOn", { day: formatNearDay(call.contactDate) })
-    : t("editor.yourNote");
+function headingOf(entry) {
+  if (!isCall(entry)) return t("editor.yourNote");
+  const said = t("editor.saidOn", { day: formatNearDay(entry.contactDate) });
+  return joinParts([said, isMatch(entry) && outcomeLine(entry)], " · ");
+}
+
+/** The office's reference and last notes, or those about one animal. Always open. */
+export function SaidLast({ office, animalId }) {
+  const animal = findById(animalsIn(office.calls), animalId);
+  const entry = animal
+    ? { ...animal.calls[0], notes: animal.notes, nextDay: animal.goBy }
+    : office.entries.find(({ notes }) => notes);
+  if (!entry && !office.referenceNo) return null;
   return (
     <Card>
-      <Said heading={heading} notes={excerpt(notes, OPEN_CHARACTERS)} />
+      {Boolean(office.referenceNo) && (
+        <Text variant="strong" selectable>
+          {referenceLine(office.referenceNo)}
+        </Text>
+      )}
+      {entry && (
+        <Said
+          heading={headingOf(entry)}
+          notes={excerpt(entry.notes, OPEN_CHARACTERS)}
+        />
+      )}
     </Card>
   );
 }
 
 export function EarlierCalls({ calls }) {
-  const headingOf = (call) =>
+  const lineOf = (call) =>
     joinParts([
       formatNearDay(call.contactDate),
       outcomeLine(call),
@@ -45,6 +62,6 @@ export function EarlierCalls({ calls }) {
   return calls
     .slice(0, MOST_CALLS)
     .map((call) => (
-      <Said key={call.id} heading={headingOf(call)} notes={call.notes} />
+      <Said key={call.id} heading={lineOf(call)} notes={call.notes} />
     ));
 }

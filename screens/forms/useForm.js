@@ -24,14 +24,16 @@ import { useFormErrors } from "./useFormErrors";
  * that the form starts changed to.
  *
  * `readSaved(state, values)` gives what is stored, and `check(values, saved)`
- * its `{ clean, errors }`. A change to an `incidental` value is not an edit.
+ * its `{ clean, errors }`. A change to an `incidental` value is not an edit,
+ * and `withFirstEdit()` gives values to set along with the first that is.
  */
 export function useForm({
   route: { screen, params, formKey },
   readSaved,
   check,
   opening,
-  incidental,
+  incidental = [],
+  withFirstEdit,
   discardQuestion,
 }) {
   const dispatch = useDispatch();
@@ -45,9 +47,8 @@ export function useForm({
     const saved = readSaved(store.getState(), typed);
     return { saved, values: { ...saved, ...typed } };
   });
-  const { errors, showErrors, showOversized, clearErrors } = useFormErrors(
-    keptCopy()?.refused,
-  );
+  const { errors, wanted, reveal, showErrors, showOversized, clearErrors } =
+    useFormErrors(keptCopy()?.refused);
   const [isReopened] = useState(() => keptCopy() !== undefined);
   const [failure, setFailure] = useState(null);
   const [isWriting, setWriting] = useState(false);
@@ -57,7 +58,9 @@ export function useForm({
 
   const showFailure = (error) => setFailure(writeFailureMessage(error));
   const isEdited = ({ saved, values }) =>
-    Object.keys(changesFrom(saved, values)).some((name) => name !== incidental);
+    Object.keys(changesFrom(saved, values)).some(
+      (name) => !incidental.includes(name),
+    );
 
   function updateKeptCopy() {
     if (phase.current === "closed") return;
@@ -71,23 +74,26 @@ export function useForm({
   const updateOnOpening = useEffectEvent(updateKeptCopy);
   useEffect(() => updateOnOpening(), []);
 
-  function change(patch) {
+  /** Takes the new values, or a function from the current ones to them. */
+  function change(given) {
+    const { saved, values } = live.current;
+    const patch = typeof given === "function" ? given(values) : given;
     const refused = Object.keys(patch).filter((n) => isOversized(patch[n]));
     if (refused.length > 0) return showOversized(refused);
-    const { saved, values } = live.current;
     if (Object.keys(changesFrom(values, patch)).length > 0) {
-      live.current = { saved, values: { ...values, ...patch } };
+      const first = !isEdited(live.current) && withFirstEdit?.();
+      live.current = { saved, values: { ...values, ...first, ...patch } };
       setShown(live.current);
       clearErrors(patch);
     }
     updateKeptCopy();
   }
 
-  /** The cleaned values, or null once the errors are on show. */
+  /** What `check` gives, or null once its errors are on show. */
   function validate() {
     const checked = check(live.current.values, live.current.saved);
     showErrors(checked.errors);
-    return Object.keys(checked.errors).length === 0 ? checked.clean : null;
+    return Object.keys(checked.errors).length === 0 ? checked : null;
   }
 
   /**
@@ -125,8 +131,8 @@ export function useForm({
 
   /** `commit` for valid values: `write(formKey, clean)`. */
   async function save(write, leave) {
-    const clean = validate();
-    return clean !== null && commit((key) => write(key, clean), leave);
+    const clean = validate()?.clean;
+    return Boolean(clean) && commit((key) => write(key, clean), leave);
   }
 
   usePreventRemove(isEdited(shown), async ({ data }) => {
@@ -154,6 +160,7 @@ export function useForm({
     isWriting,
     change,
     showErrors,
+    reveal,
     validate,
     save,
     commit,
@@ -162,6 +169,7 @@ export function useForm({
     field: (name) => ({
       value: shown.values[name],
       error: errors[name],
+      wanted: wanted.name === name && wanted,
       onChange: (value) => change({ [name]: value }),
       onOffer: change,
     }),

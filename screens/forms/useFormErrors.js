@@ -3,32 +3,33 @@ import { Keyboard } from "react-native";
 import { pickEntries } from "../../helpers/forms";
 import { t } from "../../helpers/language";
 
-// The page scrolls to the first.
-const markFirst = (errors) =>
-  Object.fromEntries(
-    Object.entries(errors).map(([name, error], index) => [
-      name,
-      { ...error, isFirst: index === 0 },
-    ]),
-  );
-
 const oversized = (names) =>
-  markFirst(
-    Object.fromEntries(
-      names.map((name) => [name, { message: t("form.oversized") }]),
-    ),
+  Object.fromEntries(
+    names.map((name) => [name, { message: t("form.oversized") }]),
   );
 
-/** A form's errors by field. `refused` names fields stored too big to show. */
+/**
+ * A form's errors by field, and the field that is `wanted` in view: a new object
+ * each time, so that asking twice scrolls twice. `refused` names fields that
+ * were stored too big to show.
+ */
 export function useFormErrors(refused = []) {
   const [errors, setErrors] = useState(() => oversized(refused));
+  const [wanted, setWanted] = useState({ name: refused[0] });
+
+  function showErrors(found) {
+    const [name] = Object.keys(found);
+    setErrors(found);
+    setWanted({ name });
+    if (name) Keyboard.dismiss();
+  }
+
   return {
     errors,
-    showErrors(found) {
-      setErrors(markFirst(found));
-      if (Object.keys(found).length > 0) Keyboard.dismiss();
-    },
-    showOversized: (names) => setErrors(oversized(names)),
+    wanted,
+    showErrors,
+    reveal: (name) => setWanted({ name }),
+    showOversized: (names) => showErrors(oversized(names)),
     clearErrors: (patch) =>
       setErrors((shown) => pickEntries(shown, (name) => !(name in patch))),
   };

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { memo, useState } from "react";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
@@ -6,7 +7,7 @@ import { Detail, Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { t } from "../../helpers/language";
 import { followUpLine, officeOrKindTitle } from "../../helpers/logWording";
-import { formatNearDay } from "../../helpers/wording";
+import { formatNearDay, joinParts } from "../../helpers/wording";
 import { selectToday } from "../../redux/clock";
 import { selectCallsToMake } from "../../redux/followUp";
 import { GAP } from "../../theme/metrics";
@@ -17,14 +18,24 @@ const FIRST_SHOWN = 3;
 
 const CallRow = memo(function CallRow({ office, today }) {
   const styles = useStyles();
+  const navigation = useNavigation();
+  const { id: officeId, officeType } = office;
+  const name = officeOrKindTitle(office);
+  const why = followUpLine(office, today);
   return (
     <View style={[styles.row, styles.wrapping]}>
-      <View style={styles.words}>
+      <Touch
+        aria-label={joinParts([name, why])}
+        onPress={() =>
+          navigation.navigate("ContactEditor", { officeType, officeId })
+        }
+        style={styles.words}
+      >
         <Text variant="strong" numberOfLines={2}>
-          {officeOrKindTitle(office)}
+          {name}
         </Text>
-        <Detail ink="tertiary">{followUpLine(office, today)}</Detail>
-      </View>
+        <Detail ink="tertiary">{why}</Detail>
+      </Touch>
       <OfficeCallButton office={office} />
     </View>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useDispatch, useSelector } from "react-redux";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
@@ -5,31 +6,35 @@ import { useConfirm } from "../../components/Confirm";
 import { IconLine } from "../../components/IconLine";
 import { Text } from "../../components/Text";
 import { showWriteFailure } from "../../components/Toasts";
+import { Touch } from "../../components/Touch";
 import { Wrap } from "../../components/Wrap";
-import { goByDay } from "../../helpers/followUp";
 import { t } from "../../helpers/language";
-import { officeOrKindTitle } from "../../helpers/logWording";
+import { goByLine, officeOrKindTitle } from "../../helpers/logWording";
 import { excerpt } from "../../helpers/text";
-import { formatNearDay } from "../../helpers/wording";
+import { joinParts } from "../../helpers/wording";
 import { selectToday } from "../../redux/clock";
-import { ruleOutMatch } from "../../redux/contacts";
+import { ruleOnMatch } from "../../redux/contacts";
 import { selectMatches } from "../../redux/followUp";
 import { OfficeCallButton } from "../shared/OfficeCallButton";
 
 const INK = "onTertiaryContainer";
 const NOTES_SHOWN = 80;
 
-function goByLine(day, today) {
-  if (day === today) return t("match.goToday");
-  const key = day > today ? "match.goBy" : "match.pastDay";
-  return t(key, { day: formatNearDay(day) });
-}
-
-function Match({ office, call }) {
+function Match({ office, animal }) {
+  const navigation = useNavigation();
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const today = useSelector(selectToday);
   const name = officeOrKindTitle(office);
+  const [call] = animal.calls;
+  const title = t("match.at", { name });
+  const goBy = goByLine(animal.goBy, today);
+  const notes = excerpt(animal.notes, NOTES_SHOWN);
+  const openRecord = () =>
+    navigation.navigate("ContactEditor", {
+      officeType: call.officeType,
+      id: call.id,
+    });
 
   async function ruleOut() {
     const isConfirmed = await confirm({
@@ -37,25 +42,23 @@ function Match({ office, call }) {
       text: t("match.ruleOut.text", { name }),
       yes: t("match.notMine"),
     });
-    if (isConfirmed) await dispatch(ruleOutMatch(call)).catch(showWriteFailure);
+    if (isConfirmed)
+      await dispatch(ruleOnMatch(call, true)).catch(showWriteFailure);
   }
 
   return (
     <Card tone="urgent">
-      <IconLine icon="pets" variant="strong" ink={INK}>
-        {t("match.at", { name })}
-      </IconLine>
-      <Text variant="title" ink={INK}>
-        {goByLine(goByDay(call), today)}
-      </Text>
-      {Boolean(call.notes) && (
-        <Text ink={INK}>{excerpt(call.notes, NOTES_SHOWN)}</Text>
-      )}
-      <Text variant="detail" ink={INK}>
-        {t("match.bring")}
-      </Text>
+      <Touch aria-label={joinParts([title, goBy, notes])} onPress={openRecord}>
+        <IconLine icon="pets" variant="strong" ink={INK}>
+          {title}
+        </IconLine>
+        <Text variant="title" ink={INK}>
+          {goBy}
+        </Text>
+        {Boolean(notes) && <Text ink={INK}>{notes}</Text>}
+      </Touch>
       <Wrap>
-        <OfficeCallButton office={office} look="filled" />
+        <OfficeCallButton office={office} animalId={animal.id} look="filled" />
         <Button look="quiet" label={t("match.notMine")} onPress={ruleOut} />
       </Wrap>
     </Card>
@@ -65,6 +68,6 @@ function Match({ office, call }) {
 /** Each possible match, pinned until the owner rules it out. */
 export function Matches() {
   return useSelector(selectMatches).map((match) => (
-    <Match key={match.call.id} {...match} />
+    <Match key={match.animal.calls[0].id} {...match} />
   ));
 }

@@ -6,6 +6,7 @@ import { officeOrKindTitle } from "../../helpers/logWording";
 /** Opens a new call to the office. It dials from there, so none goes unlogged. */
 export function OfficeCallButton({
   office,
+  animalId,
   dials = Boolean(office.phone),
   ...props
 }) {
@@ -18,7 +19,12 @@ export function OfficeCallButton({
       label={t(dials ? "office.call" : "office.log")}
       aria-label={t(dials ? "office.callName" : "office.logName", { name })}
       onPress={() =>
-        navigation.navigate("ContactEditor", { officeType, officeId, dials })
+        navigation.navigate("ContactEditor", {
+          officeType,
+          officeId,
+          animalId,
+          dials,
+        })
       }
       {...props}
     />

@@ -8,6 +8,7 @@ import {
   openNewCall,
   openTab,
   openTool,
+  saveAs,
   startSearch,
   startUnlocked,
 } from "../owner";
@@ -108,7 +109,7 @@ test("Call copies the number, since a browser may have no dialler", async () => 
   await app.tap("Call");
   await app.expectText(/^Number copied/);
   expect(await app.clipboard()).toBe("03-0123-4567");
-  await app.tap("Save");
+  await saveAs(app);
   await app.expectText("Contacted: 1/4 offices");
 });
 

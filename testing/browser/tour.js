@@ -46,12 +46,23 @@ async function tourLog({ app, t, show }) {
   await app.tap(t("outcome.match"), "radio");
   await app.pick(t("editor.fields.goBy"), "2027-01-16");
   await show("editor-outcome", ...panels);
-  await show("same-office", save);
-  await app.tap(t("editor.same.yes"));
+  await app.tap(save);
+  await app.tap(add);
+  await app.type(t("editor.fields.phone"), "03-0123-1111");
+  await show("save-questions", save);
+  await app.tap(t("outcome.match"), "radio");
+  await app.tap(save);
+  await app.control("radio", /03-0123-0000$/).click();
+  await show("same-animal");
   await app
-    .control("button", startingWith(t("call.edit")))
+    .control("radio", startingWith(t("editor.sameAnimal", { animal: "" })))
+    .click();
+  await app.wait(400);
+  await app
+    .control("button", new RegExp(`^${t("call.edit")}.*${t("outcome.match")}`))
     .first()
     .click();
+  await show("saved-match");
   await show("delete-call", t("common.delete"));
   await show("new-call", t("common.cancel"), back, add);
   await app.type(t("editor.fields.phone"), "電話:03-0123-4560（代表）");
@@ -63,6 +74,7 @@ async function tourLog({ app, t, show }) {
   await app.tap(add);
   await app.type(t("editor.fields.phone"), "812-3456");
   await app.tap(t("outcome.notCalled"), "radio");
+  await app.tap(t("editor.newOffice"));
   await show("plan", save);
   await show("match", ["NowTab"]);
   await show("not-my-pet", t("match.notMine"));

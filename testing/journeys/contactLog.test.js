@@ -8,6 +8,7 @@ import {
   MINUTE,
   openNewCall,
   openTab,
+  saveAs,
   startSearch,
 } from "../owner";
 
@@ -44,7 +45,7 @@ test("with no case, + leads through Setup to the editor", async () => {
   await app.expectText(/Do not enter private land/);
   await app.tap("Save");
   await app.expectControl("button", "Call", { disabled: true });
-  await app.tap("Save");
+  await saveAs(app);
   await app.expectText("Contacted: 1/4 offices");
 });
 
@@ -104,6 +105,16 @@ test("a number pasted with its extension is offered in one tap", async () => {
   await app.expectText("Contacted: 1/4 offices");
 });
 
+test("notes typed after a refused Call outlast the offered number", async () => {
+  const app = await startSearch();
+  await openNewCall(app, HEALTH);
+  await app.type("Phone number", "TEL 0743-74-0110");
+  await app.tap("Call");
+  await app.type("Notes", "Ask for the duty vet");
+  await app.tap("Use 0743-74-0110");
+  await app.expectValue("Notes", "Ask for the duty vet\nTEL 0743-74-0110");
+});
+
 test.each([
   ["\u2068+81 90-0123-4567\u2069", "+81 90-0123-4567"],
   ["０３－０１２３－４５６７", "03-0123-4567"],
@@ -113,7 +124,7 @@ test.each([
   await openNewCall(app, "Police");
   await app.type("Phone number", typed);
   await app.expectValue("Phone number", typed);
-  await app.tap("Save");
+  await saveAs(app);
   await app.tap(/^Police/);
   await app.tap(/^Edit call/);
   await app.expectValue("Phone number", stored);
@@ -129,7 +140,7 @@ test.each([0, 97])(
     await app.wait(MINUTE);
     await app.expectValue("Office name", `${before}ほけんじょ`);
     await app.type("Office name", `${before}保健所`);
-    await app.tap("Save");
+    await saveAs(app);
     await app.tap(/^Public health centre/);
     await app.expectControl("heading", `${before}保健所`);
   },
@@ -180,7 +191,11 @@ describe("follow-up", () => {
   test("a fresh call to one centre does not hide a neglected one", async () => {
     const app = await startSearch();
     await logCall(app, HEALTH, { date: "2027-01-08", ...KITA });
-    await logCall(app, HEALTH, { date: "2027-01-08", ...MINAMI });
+    await logCall(app, HEALTH, {
+      date: "2027-01-08",
+      ...MINAMI,
+      office: "New office",
+    });
     await app.expectControl("button", /^Public health.*, 2 to call again$/);
     await logCall(app, HEALTH, MINAMI);
     await openTab(app, "Now");
@@ -202,38 +217,42 @@ describe("follow-up", () => {
     await app.returnAt("2027-01-11T08:30:00+09:00");
     await app.tap("Public health centre, not reached yet");
     await app.tap("Log another call");
-    await app.tap("Save");
+    await saveAs(app);
     await app.expectNoText(/^(1 n|N)ot reached yet$/);
   });
 
-  test("a repeat call is four taps from Now, with its details", async () => {
-    const office = { ...KITA, "Reference number": "A-7" };
+  test("a repeat call shows its office's reference and does not copy it", async () => {
     const app = await startSearch();
-    await logCall(app, "Police", { ...office, Notes: "Nothing yet" });
-    await app.tap(/^Police/);
-    await openTab(app, "Now");
-    app.taps = 0;
-    await app.tap(/^Contacted/);
+    await logCall(app, "Police", { ...KITA, "Reference number": "A-7" });
     await app.tap(/^Police/);
     await app.tap("Log another call");
-    await expectValues(app, { ...office, Notes: "" });
+    await expectValues(app, { ...KITA, "Reference number": "" });
+    await app.expectText("Reference A-7");
+    await saveAs(app);
+    await app.tap(/Reference A-7$/);
+    await app.type("Reference number", "A-1");
     await app.tap("Save");
-    expect(await app.namesOf("button", /^Edit call, Kita/)).toHaveLength(2);
-    expect(app.taps).toBe(4);
+    await app.tap("Log another call");
+    await app.expectText("Reference A-1");
+    await app.expectNoText(/A-7/);
   });
 
-  test("a known office's chip fills in a new call", async () => {
+  test("a chip fills in its office, and keeps a typed number", async () => {
     const app = await startSearch();
-    await logCall(app, HEALTH, { ...KITA, "Reference number": "K-1" });
-    await logCall(app, HEALTH, MINAMI);
+    await logCall(app, HEALTH, KITA);
+    await logCall(app, HEALTH, {
+      "Office name": "Minami",
+      office: "New office",
+    });
     await openNewCall(app, HEALTH);
     await app.tap("Kita");
-    await expectValues(app, { ...KITA, "Reference number": "K-1" });
+    await expectValues(app, KITA);
     await app.tap("Minami");
-    await expectValues(app, { ...MINAMI, "Reference number": "" });
-    await fillIn(app, { "Reference number": "typed" });
+    await app.expectValue("Phone number", "");
+    await fillIn(app, { "Phone number": "03-0123-9999" });
     await app.tap("Kita");
-    await app.expectValue("Reference number", "typed");
+    await app.tap("Minami");
+    await expectValues(app, MINAMI);
   });
 
   test("a long history is folded behind one tap", async () => {

@@ -54,6 +54,7 @@ test("a call is logged, falls due and is made again in Japanese", async () => {
   await app.expectText(/^電話番号に「電」は使えません/);
   await app.tap("03-0123-4567を使う");
   await app.tap("保存");
+  await app.tap("話せた", "radio");
   await comeBack(app, "2027-01-15T09:00");
   await app.expectText("3日前、2027年1月12日(火)");
   await openTab(app, "やること");

@@ -4,6 +4,7 @@ import {
   logCall,
   openNewCall,
   openTab,
+  saveAs,
   startSearch,
 } from "../owner";
 
@@ -33,7 +34,7 @@ test("a reopened editor saves one record and does not come back", async () => {
   await app.leave();
   await app.kill();
   await app.type("Office name", "Kita");
-  await app.tap("Save");
+  await saveAs(app);
   await app.wait(1000);
   await app.kill();
   await openTab(app, "Contacts");
@@ -83,6 +84,7 @@ test("an unsaved edit leaves the record as it was", async () => {
 
 test("a double tap on Save makes one record", async () => {
   const app = await typeInNewCall();
+  await app.tap("No answer", "radio");
   await app.doubleTap("Save");
   await app.expectControl("button", /^Police, 1 record/);
   await app.restart();
@@ -109,6 +111,7 @@ test("a change of the phone's language keeps ticks and the open form", async () 
   await app.expectControl("heading", "今回の電話");
   await app.expectValue("メモ", TYPED.Notes);
   await app.tap("保存");
+  await app.tap("話せた", "radio");
   await app.expectText("4か所中1か所に連絡");
   await openTab(app, "やること");
   await app.expectControl("checkbox", /^家からの迷子なら/, {

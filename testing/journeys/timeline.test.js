@@ -7,6 +7,7 @@ import {
   MINUTE,
   openTab,
   openTool,
+  saveAs,
   startSearch,
 } from "../owner";
 
@@ -246,7 +247,7 @@ test("the centres ticked by hand at night stay open until calls get through", as
   await app.expectText("0 of 6 done");
   for (const kind of ["Public health centre", "Animal welfare centre"]) {
     await app.tap(`${kind}, log the call`);
-    await app.tap("Save");
+    await saveAs(app);
   }
   await app.expectText("1 of 6 done");
   expect((await taskNames(app)).at(-1)).toMatch(CENTRES);

@@ -142,7 +142,10 @@ test("Pet found opens the checklist, with an item for each office", async () => 
     "Office name": "Kita",
     "Reference number": "7",
   });
-  await logCall(app, "Police", { "Office name": "Minami" });
+  await logCall(app, "Police", {
+    "Office name": "Minami",
+    office: "New office",
+  });
   await openTab(app, "Now");
   await app.tap("Pet found");
   await app.expectControl("heading", "Found checklist");
@@ -151,7 +154,7 @@ test("Pet found opens the checklist, with an item for each office", async () => 
     "Tell Kita. Police, Reference 7",
   ]);
   await app.tap(/^Tell Kita/, "checkbox");
-  await logCall(app, "Police");
+  await logCall(app, "Police", { office: "New office" });
   await app.restart();
   await app.tap("Found checklist");
   await expectTicked(app, /^Tell Kita/);

@@ -148,8 +148,11 @@ test.each(["2027-01-12T19:00", "2027-01-15T10:00"])(
     const app = await startSearch();
     const kita = { "Office name": "Kita", "Phone number": "03-0123-4567" };
     await logCall(app, "Police", { ...kita, Notes: "first" });
-    await logCall(app, "Police", { ...kita, "Phone number": "03-0123-9999" });
-    await app.tap("Same office");
+    await logCall(app, "Police", {
+      ...kita,
+      "Phone number": "03-0123-9999",
+      office: /^Kita/,
+    });
     await comeBack(app, time);
     await app.tap(/^Police/);
     await app.tap(/first$/);

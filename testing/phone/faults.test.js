@@ -7,6 +7,7 @@ import {
   logCall,
   openNewCall,
   openTab,
+  saveAs,
   startSearch,
   tapAll,
 } from "../owner";
@@ -19,7 +20,7 @@ test("a full disk keeps the form, says so, and saves once there is room", async 
   await openNewCall(app, "Police");
   disk.setFull(true);
   await app.type("Notes", notes);
-  await app.tap("Save");
+  await saveAs(app);
   await app.expectText(/^Not saved: your phone's storage is full/);
   await app.expectValue("Notes", notes);
   disk.setFull(false);
@@ -159,6 +160,7 @@ describe("during a slow Save", () => {
     const app = await startSearch();
     await openNewCall(app, "Police");
     await app.type("Notes", "Ring");
+    await app.tap("No answer", "radio");
     await typeWhileSaving(app, "Notes", "Ring at nine");
     await app.kill();
     await app.tap("Save");
@@ -172,6 +174,7 @@ describe("during a slow Save", () => {
     const app = await startSearch();
     await openNewCall(app, "Police");
     await app.tap("Phone script");
+    await app.tap("No answer", "radio");
     disk.held = new Promise((resolve) => (release = resolve));
     await app.tap("Save");
     await app.tap("Edit details");

@@ -2,9 +2,10 @@
 import * as fc from "fast-check";
 import fs from "node:fs";
 import path from "node:path";
-import { NEW_CONTACT } from "../../helpers/contactForm";
+import { FORM_FIELDS } from "../../helpers/entryFields";
 import { EMPTY_PET } from "../../helpers/petForm";
 import {
+  answer,
   expectTicked,
   expectValues,
   install,
@@ -76,6 +77,12 @@ describe("a format 1 file", () => {
     await app.tap(/^Animal welfare centre, 3 records/);
     expect(await app.namesOf("heading", /^Kita/)).toEqual(["Kita police"]);
     await app.expectText("Kita polce");
+  });
+
+  test("ticks the task of a call that got through", async () => {
+    const app = await upgradeWith(() => disk.query("DELETE FROM taskTicks"));
+    await expectTicked(app, /^File a lost-property report/);
+    await expectTicked(app, /^Reach the health centre/, false);
   });
 
   test("keeps the later of two ticks that now share a job", async () => {
@@ -151,7 +158,7 @@ describe("a format 1 file", () => {
     await app.tap("Call");
     await app.expectDay("Contact date", "2027-01-13");
     await app.tap("Save");
-    await app.tap("Same office");
+    await answer(app, "Spoke to them");
     await openTab(app, "Contacts");
     await app.expectControl("button", /^Police, 2 records/);
     expect(disk.query("SELECT * FROM unsavedForms")).toEqual([]);
@@ -189,6 +196,107 @@ describe("a format 1 file", () => {
     const app = await upgradeWith(() => storeForm("key", form));
     await app.tap("Save");
     await app.expectText(/Name: Kuro\./);
+  });
+});
+
+describe("a format 2 file", () => {
+  const KITA = "c2a6a891-2f0c-4b6f-ae4b-cf3e4f4a339d";
+  const PLAN = "6c56ca2e-a5ed-4c35-ac40-b4a2d7726adc";
+  const BLANK = {
+    id: "x",
+    referenceNo: "",
+    notes: "Typed",
+    nextDay: null,
+    contactDate: null,
+  };
+
+  function upgradeWith(prepare, options) {
+    fs.copyFileSync(path.join(__dirname, "../fixtures/format-2.db"), disk.file);
+    disk.query("DELETE FROM unsavedForms");
+    prepare();
+    return install({ now: "2027-01-13T10:00:00+09:00", ...options });
+  }
+
+  const storeCall = (params, values) =>
+    storeForm("key", {
+      screen: "ContactEditor",
+      params,
+      values: { ...BLANK, ...values },
+    });
+
+  test("keeps two matches as two animals, and one with no date without", async () => {
+    const app = await upgradeWith(() =>
+      disk.query(`INSERT INTO contactRecords
+        SELECT NULL, 'b', caseId, officeId, officeType, contactDate, 2, officeName,
+          phone, '', 'Grey cat', outcome, NULL, 0, updatedAt
+        FROM contactRecords WHERE outcome = 'match'`),
+    );
+    expect(await app.namesOf("button", /^Possible match/)).toEqual([
+      "Possible match at Shelter, Go today, Grey cat",
+      "Possible match at Shelter, Go by Thu 14 Jan, White cat",
+    ]);
+  });
+
+  test("leaves open a task that the owner had unticked", async () => {
+    const app = await upgradeWith(() =>
+      disk.query("UPDATE taskTicks SET done = 0 WHERE taskId = 'police'"),
+    );
+    await expectTicked(app, /report (with|to) the police/, false);
+  });
+
+  test("reopens a new call with its date, and asks how it went", async () => {
+    const filled = {
+      officeId: KITA,
+      officeName: "Kita station",
+      phone: "+81 3-0123-0110",
+      referenceNo: "007",
+    };
+    const app = await upgradeWith(() =>
+      storeCall(
+        { officeType: "police", officeId: KITA },
+        { ...filled, outcome: "spoke", nextDay: "2027-01-20" },
+      ),
+    );
+    await expectValues(app, {
+      "Phone number": filled.phone,
+      "Reference number": "007",
+      Notes: "Typed",
+    });
+    await app.type("Office name", "Minami");
+    await app.tap("Save");
+    await answer(app, "Spoke to them");
+    await answer(app, "New office");
+    expect(
+      disk.query(
+        "SELECT phone, referenceNo, nextDay FROM contactRecords WHERE id = 'x'",
+      ),
+    ).toEqual([{ phone: "", referenceNo: "", nextDay: "2027-01-20" }]);
+  });
+
+  test.each([
+    ["notCalled", "Call on"],
+    ["match", "Go by"],
+    ["noAnswer", "Call again on"],
+  ])("reopens a plan that was being edited as %s", async (outcome, label) => {
+    const values = {
+      id: PLAN,
+      officeId: PLAN,
+      officeName: "南保健所",
+      phone: "03-0123-0000",
+      outcome,
+      nextDay: "2027-01-20",
+    };
+    const app = await upgradeWith(() =>
+      storeCall({ officeType: "health", id: PLAN }, values),
+    );
+    await app.expectDay(label, "2027-01-20");
+    await app.tap("Save");
+    expect(
+      disk.query("SELECT name, phone FROM offices WHERE officeType = 'health'"),
+    ).toEqual([
+      { name: "北区保健所", phone: "03-0123-4567" },
+      { name: "南保健所", phone: "03-0123-0000" },
+    ]);
   });
 });
 
@@ -259,12 +367,13 @@ test("no stored form or draft keeps the owner from the log or a screen", async (
   const values = fc.oneof(
     anything,
     sections,
-    objectOf(Object.keys(NEW_CONTACT)),
+    objectOf(Object.keys(FORM_FIELDS)),
     objectOf([...Object.keys(EMPTY_PET), "missingAt"]),
   );
   const params = objectOf([
     "id",
     "officeId",
+    "animalId",
     "next",
     "typed",
     "isNewSearch",

@@ -1,0 +1,50 @@
+import { useDispatch, useSelector } from "react-redux";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { ChoiceField } from "../../components/ChoiceField";
+import { Text } from "../../components/Text";
+import { showWriteFailure } from "../../components/Toasts";
+import { findById, NEW } from "../../helpers/callLog";
+import { t } from "../../helpers/language";
+import { animalAnswers, animalsOffered } from "../../helpers/saveQuestions";
+import { ruleOnMatch, selectLog } from "../../redux/contacts";
+
+/** A saved match: what to bring, or that it was ruled out and how to undo that. */
+export function MatchStatus({ officeType, id }) {
+  const dispatch = useDispatch();
+  const call = useSelector((s) =>
+    findById(selectLog(s, officeType).entries, id),
+  );
+  if (!call?.isRuledOut) {
+    return (
+      <Card tone="urgent">
+        <Text variant="detail" ink="onTertiaryContainer">
+          {t("match.bring")}
+        </Text>
+      </Card>
+    );
+  }
+  const undo = () => dispatch(ruleOnMatch(call, false)).catch(showWriteFailure);
+  return (
+    <Card>
+      <Text>{t("match.isRuledOut")}</Text>
+      <Button icon="undo" label={t("match.undo")} onPress={undo} />
+    </Card>
+  );
+}
+
+/** Puts right an earlier answer to "Same animal?". */
+export function AnimalField({ draft, office, value, ...field }) {
+  const animals = animalsOffered(draft, office);
+  if (animals.length === 0) return null;
+  const isAnswered = value === NEW || office.id === draft.saved.officeId;
+  return (
+    <ChoiceField
+      icon="pets"
+      options={animalAnswers(animals)}
+      value={findById(animals, value)?.id ?? (isAnswered && NEW)}
+      least="100%"
+      {...field}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { Button } from "../../components/Button";
+import { DateField } from "../../components/DateField";
+import { IconLine } from "../../components/IconLine";
+import { suggestedDay } from "../../helpers/contactForm";
+import { t } from "../../helpers/language";
+import { isClosedDay } from "../../helpers/officeHours";
+import { isMatch, meaningOf } from "../../helpers/outcomes";
+
+/** The date that the outcome calls for. It follows the rule until it is set. */
+export function NextDayField({ form, draft, office }) {
+  const { values, today, inJapan, isFound } = draft;
+  const name = meaningOf(values).date;
+  if (!name || isFound) return null;
+  const suggested = suggestedDay(draft, office);
+  const day = values[name] ?? suggested;
+  const isClosed = Boolean(values[name]) && isClosedDay(day, inJapan);
+  return (
+    <DateField
+      key={name}
+      mode="date"
+      icon={isMatch(values) ? "directions-walk" : "phone-callback"}
+      label={t(`editor.fields.${name}`)}
+      startAt={today}
+      {...form.field(name)}
+      value={day}
+      footer={
+        <>
+          {isClosed && (
+            <IconLine icon="info" ink="tertiary">
+              {t("editor.usuallyClosed")}
+            </IconLine>
+          )}
+          {values[name] !== null && (
+            <Button
+              look="plain"
+              label={t(suggested ? "editor.usualDay" : "editor.noDay")}
+              onPress={() => form.change({ [name]: null })}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { useState } from "react";
+import { Chip } from "../../components/Chip";
+import { Wrap } from "../../components/Wrap";
+import { NEW } from "../../helpers/callLog";
+import { t } from "../../helpers/language";
+import { officeLabel, officeTitle } from "../../helpers/logWording";
+import { chosenOffice, pickOffice } from "../../helpers/placement";
+import { officesOffered } from "../../helpers/saveQuestions";
+
+const FIRST_SHOWN = 3;
+
+/** The kind's offices and "New office", with a tick on the one that is chosen. */
+export function OfficeChips({ form, draft }) {
+  const [limit, setLimit] = useState(FIRST_SHOWN);
+  const offices = officesOffered(draft);
+  if (offices.length === 0) return null;
+  const chosenId = chosenOffice(draft)?.id;
+  const shown = offices.filter(({ id }, i) => i < limit || id === chosenId);
+  const hasNamesake = (office) =>
+    offices.some((o) => o !== office && officeTitle(o) === officeTitle(office));
+  const chip = (id, label) => (
+    <Chip
+      key={id}
+      label={label}
+      isSelected={id === chosenId}
+      // A browser reads the first of these, and a phone the second.
+      aria-pressed={id === chosenId}
+      accessibilityState={{ selected: id === chosenId }}
+      onPress={() => form.change((values) => pickOffice(values, id))}
+    />
+  );
+  return (
+    <Wrap>
+      {shown.map((office) =>
+        chip(
+          office.id,
+          hasNamesake(office) ? officeLabel(office) : officeTitle(office),
+        ),
+      )}
+      {offices.length > shown.length && (
+        <Chip
+          label={t("editor.moreOffices")}
+          onPress={() => setLimit(limit * 8)}
+        />
+      )}
+      {chip(NEW, t("editor.newOffice"))}
+    </Wrap>
+  );
+}
