@@ -5,6 +5,14 @@ import { isCall, isMatch } from "./outcomes";
 
 export const KINDS = Object.keys(officeKinds);
 
+/** "Anyone else" is logged like the four kinds of office, and counted in none. */
+export const isAside = ({ officeType }) =>
+  Boolean(officeKinds[officeType].isAside);
+
+export const OFFICE_TYPES = KINDS.filter(
+  (officeType) => !isAside({ officeType }),
+);
+
 export const EMPTY_LOG = { offices: [], entries: [] };
 
 /** Stands for the id of an office or an animal that the log does not yet hold. */

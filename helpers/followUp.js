@@ -1,4 +1,5 @@
 import officeKinds from "../content/offices.json";
+import { isAside } from "./callLog";
 import { earlierDay, isFromWrongClock, shiftDay } from "./days";
 import { isClosedDay, openDayFrom } from "./officeHours";
 import { gotThrough, isMatch, meaningOf } from "./outcomes";
@@ -35,14 +36,15 @@ export function followUpOf({ officeType, calls, entries }, { today, inJapan }) {
   const deciding = calls.length > 0 ? calls : entries;
   const { contactDate } = deciding[0];
   const { due } = meaningOf(deciding[0]);
-  const isNotReached = !calls.some(gotThrough);
+  const isOffice = !isAside({ officeType });
+  const isNotReached = isOffice && !calls.some(gotThrough);
   const ownersDay = ownersDayIn(deciding);
   const on = (dueDay, isDue = dueDay !== null && dueDay <= today) => ({
     ...{ dueDay, isDue, isNotReached },
     isOwnersDay: ownersDay !== null,
   });
 
-  if (ownersDay || !due) return on(ownersDay);
+  if (ownersDay || !due || !isOffice) return on(ownersDay);
   if (due === "atOnce") {
     const day = earlierDay(contactDate, today);
     const isOpen = isAlwaysOpen({ officeType, isNotReached });
@@ -55,6 +57,7 @@ export function followUpOf({ officeType, calls, entries }, { today, inJapan }) {
 
 /** Longest waiting first. Offices that need no call keep their order, last. */
 export function byUrgency(a, b) {
+  if (isAside(a) !== isAside(b)) return isAside(a) - isAside(b);
   if (a.isDue !== b.isDue) return b.isDue - a.isDue;
   if (a.dueDay === b.dueDay) return b.isNotReached - a.isNotReached;
   if (!a.dueDay || !b.dueDay) return a.dueDay ? -1 : 1;
@@ -73,7 +76,8 @@ export const withFollowUp = (offices, when) =>
     .sort(byUrgency);
 
 export function countWaiting(offices) {
-  const count = (isCounted) => offices.filter(isCounted).length;
+  const count = (isCounted) =>
+    offices.filter((o) => !isAside(o) && isCounted(o)).length;
   return {
     notReachedCount: count((office) => office.isNotReached),
     againCount: count((office) => office.isDue && !office.isNotReached),

@@ -55,9 +55,9 @@ export const isAwaitingCall = (task, reachedKinds) =>
  * kinds are reached: `{ id, isDone }`, or null if it stays.
  */
 export function tickFollowingLog(officeType, reachedBefore, reachedAfter) {
-  const { id, offices } = stages
-    .at(-1)
-    .tasks.find((task) => task.offices?.includes(officeType));
+  const { id, offices = [] } =
+    stages.at(-1).tasks.find((task) => task.offices?.includes(officeType)) ??
+    {};
   const wasDone = allReached(offices, reachedBefore);
   const isDone = allReached(offices, reachedAfter);
   return wasDone === isDone ? null : { id, isDone };

@@ -3,7 +3,7 @@ import { createSelector, createSlice, isAnyOf } from "@reduxjs/toolkit";
 import { putLog } from "../database/write";
 import { currentDay, currentInstant } from "../device/clock";
 import { newId } from "../device/ids";
-import { EMPTY_LOG, forEachKind } from "../helpers/callLog";
+import { EMPTY_LOG, forEachKind, OFFICE_TYPES } from "../helpers/callLog";
 import { withEntry, withoutEntry, withRuling } from "../helpers/logChanges";
 import { gotThrough, isCall } from "../helpers/outcomes";
 import { tickFollowingLog } from "../helpers/tasks";
@@ -58,7 +58,7 @@ const reachedKinds = (logs) =>
 export const selectReachedKinds = createSelector(selectLogs, reachedKinds);
 
 export const selectContactedCount = (state) =>
-  Object.values(state.contacts).filter(({ entries }) => entries.some(isCall))
+  OFFICE_TYPES.filter((type) => selectLog(state, type).entries.some(isCall))
     .length;
 
 /** Stores `change(log, state)`, with the task's tick if that follows it. */

@@ -3,6 +3,7 @@ import { createSelector } from "@reduxjs/toolkit";
 import {
   animalsIn,
   forEachKind,
+  isAside,
   KINDS,
   officesWithEntries,
 } from "../helpers/callLog";
@@ -62,7 +63,9 @@ export const selectMatches = createSelector(
   selectToday,
   (matches, today) => {
     const timeOf = ({ animal }) => Date.parse(animal.goBy ?? today);
-    return [...matches].sort((a, b) => timeOf(a) - timeOf(b));
+    return [...matches].sort(
+      (a, b) => isAside(a.office) - isAside(b.office) || timeOf(a) - timeOf(b),
+    );
   },
 );
 

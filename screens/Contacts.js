@@ -1,16 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { Badge } from "../components/Badge";
 import { IconButton } from "../components/Button";
 import { StatusCard } from "../components/Card";
 import { IconLine } from "../components/IconLine";
 import { Page } from "../components/Page";
-import { Heading, Text } from "../components/Text";
+import { Detail, Heading, Text } from "../components/Text";
 import { Touch } from "../components/Touch";
 import officeKinds from "../content/offices.json";
-import { KINDS } from "../helpers/callLog";
+import { isAside, KINDS } from "../helpers/callLog";
 import { daysSince } from "../helpers/days";
 import { t } from "../helpers/language";
 import { kindTitle, waitingLine } from "../helpers/logWording";
@@ -27,9 +27,11 @@ const KindRow = memo(function KindRow({ officeType }) {
   const openWithCase = useOpenWithCase();
   const today = useSelector(selectToday);
   const kind = useSelector((state) => selectKind(state, officeType));
-  const { callCount: count, latestDay } = kind;
+  const { callCount: count, latestDay, matches } = kind;
   const title = kindTitle(officeType);
-  const records = t(count ? "contacts.records" : "contacts.none", { count });
+  const isQuiet = isAside({ officeType });
+  const none = isQuiet ? "contacts.others" : "contacts.none";
+  const records = t(count ? "contacts.records" : none, { count });
   const latest =
     latestDay &&
     joinParts([
@@ -38,28 +40,40 @@ const KindRow = memo(function KindRow({ officeType }) {
     ]);
   const waiting = waitingLine(kind);
   const match =
-    kind.matches.length > 0 && t("match.open", { count: kind.matches.length });
+    matches.length > 0 && t("match.open", { count: matches.length });
 
-  return (
-    <StatusCard isContacted={count > 0} isWaiting={Boolean(match || waiting)}>
+  const row = (
+    <>
       <Touch
         aria-label={joinParts([title, records, latest, match, waiting])}
         onPress={() => navigation.navigate("KindList", { officeType })}
         style={styles.words}
       >
-        <Text variant="title">{title}</Text>
-        <IconLine icon={officeKinds[officeType].icon}>{records}</IconLine>
-        {latest && <IconLine icon="event">{latest}</IconLine>}
+        {isQuiet ? (
+          <Detail>{joinParts([title, records], t("grammar.colon"))}</Detail>
+        ) : (
+          <>
+            <Text variant="title">{title}</Text>
+            <IconLine icon={officeKinds[officeType].icon}>{records}</IconLine>
+            {latest && <IconLine icon="event">{latest}</IconLine>}
+          </>
+        )}
         <Badge label={match} />
         <Badge label={waiting} />
       </Touch>
       <IconButton
-        look="tonal"
+        look={isQuiet ? "plain" : "tonal"}
         icon="add"
         label={t("contacts.add", { kind: title })}
         onPress={() => openWithCase("ContactEditor", { officeType })}
         style={styles.add}
       />
+    </>
+  );
+  if (isQuiet) return <View style={styles.quiet}>{row}</View>;
+  return (
+    <StatusCard isContacted={count > 0} isWaiting={Boolean(match || waiting)}>
+      {row}
     </StatusCard>
   );
 });
@@ -82,6 +96,7 @@ export function Contacts() {
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1, gap: 4, padding: GAP },
+  words: { flex: 1, justifyContent: "center", gap: 4, padding: GAP },
+  quiet: { flexDirection: "row", alignItems: "center" },
   add: { marginRight: GAP },
 });

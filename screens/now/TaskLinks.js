@@ -57,6 +57,17 @@ export const OfficeLink = memo(function OfficeLink({
   );
 });
 
+/** For a task whose calls are logged under a kind, and ticked only by hand. */
+export function KindLink({ officeType }) {
+  const navigation = useNavigation();
+  return (
+    <TaskLink
+      title={t("now.logUnder", { kind: kindTitle(officeType) })}
+      onPress={() => navigation.navigate("KindList", { officeType })}
+    />
+  );
+}
+
 export function ProfileLink() {
   const navigation = useNavigation();
   return (

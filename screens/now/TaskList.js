@@ -15,7 +15,7 @@ import { formatDuration, formatNearDay } from "../../helpers/wording";
 import { selectElapsedMinutes } from "../../redux/search";
 import { selectSpecies } from "../../redux/tasks";
 import { taskTicks } from "../../redux/ticks";
-import { OfficeLink, ProfileLink } from "./TaskLinks";
+import { KindLink, OfficeLink, ProfileLink } from "./TaskLinks";
 
 function noteOf({ task, tick, isDone }) {
   if (tick && !isDone) return t("now.awaitingCall");
@@ -53,6 +53,7 @@ export const Task = memo(function Task(row) {
           offersToLog={tick !== null && !isDone}
         />
       ))}
+      {task.leadsTo && <KindLink officeType={task.leadsTo} />}
       {task.editsProfile && <ProfileLink />}
     </Card>
   );

@@ -27,7 +27,7 @@ test("a Japanese phone shows and says no English", async () => {
 
 test("a French phone gets English, with Japanese only in the offices' own terms", async () => {
   const TERMS =
-    /日本語|保健所 迷子|犬と猫のマイクロチップ情報登録|マイクロチップ|清掃事務所|“電”/g;
+    /日本語|保健所 迷子|犬と猫のマイクロチップ情報登録|マイクロチップ|清掃事務所|動物病院|役所|“電”/g;
   const JAPANESE_OR_UNFILLED = /[\u3040-\u9fff]+|%\{\w+\}|undefined/g;
   const found = await findOnTour(
     { locale: "fr-FR" },

@@ -35,6 +35,11 @@ async function tourLog({ app, t, show }) {
   const save = t("common.save");
   await show("contacts", ["ContactsTab"]);
   await show("no-calls", startingWith(`${t("kinds.microchip.title")}[,、]`));
+  await show(
+    "anyone-else",
+    back,
+    startingWith(`${t("kinds.other.title")}[,、]`),
+  );
   await show("calls", back, startingWith(`${health}[,、]`));
   await app.control("button", t("office.logAnother")).first().click();
   await show("editor");

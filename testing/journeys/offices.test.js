@@ -1,6 +1,7 @@
 import {
   answer,
   comeBack,
+  expectTicked,
   expectValues,
   fillIn,
   logCall,
@@ -360,4 +361,47 @@ test("a number that is not whole gets a hint, and is still saved", async () => {
   await app.expectText(/^This is not a whole number/);
   await saveAs(app);
   await app.expectText("Contacted: 1/4 offices");
+});
+
+test("anyone else is logged, counted nowhere, and due only on a day that was set", async () => {
+  const app = await startSearch({
+    now: "2027-01-18T10:00:00+09:00",
+    since: "2027-01-18T06:00",
+  });
+  await app.tap("Anyone else: log a call");
+  await app.tap("Log the first call");
+  await fillIn(app, MINAMI);
+  await saveAs(app, "No answer");
+  await app.tap("Back");
+  expect(await callButtons(app)).toEqual([]);
+  await logCall(app, "Anyone else", {
+    ...MINAMI,
+    date: "2027-01-15",
+    dates: { "Call again on": "2027-01-16" },
+  });
+  await logCall(app, "Anyone else", {
+    "Office name": "Vet",
+    "Phone number": "03-0123-0000",
+    office: "New office",
+    date: "2027-01-15",
+    dates: { "Call again on": "2027-01-16" },
+  });
+  await logCall(app, "Anyone else", {
+    Notes: "Seen at the shrine",
+    outcome: "Possible match",
+    office: "New office",
+  });
+  await app.expectControl(
+    "button",
+    /^Anyone else, 4 records, .*1 possible match$/,
+  );
+  await logCall(app, HEALTH, { ...KITA, ...NO_ANSWER });
+  await app.restart();
+  await app.expectControl(
+    "button",
+    "Contacted: 1/4 offices, 1 not reached yet",
+  );
+  expect(await callButtons(app)).toEqual(["Call Kita", "Call Vet"]);
+  await app.expectText("Seen at the shrine");
+  await expectTicked(app, /^Ring nearby vets/, false);
 });
