@@ -3,6 +3,7 @@ import { daysSince } from "./days";
 import { t } from "./language";
 import { isMatch, isPlan } from "./outcomes";
 import { digitsOf } from "./phoneText";
+import { extraSentences, scriptSentences } from "./script";
 import { excerpt, nameKey } from "./text";
 import { formatDay, formatNearDay, joinLines, joinParts } from "./wording";
 
@@ -106,7 +107,11 @@ function officeText(office) {
   ]);
 }
 
-/** The whole log as plain text, from every office with its follow-up. */
-export function logText(offices) {
-  return [t("contacts.logTitle"), ...offices.map(officeText)].join("\n\n");
+/** The pet, then every office with its follow-up, as plain text. */
+export function logText(facts, offices) {
+  const pet = joinLines([
+    ...scriptSentences(facts, t),
+    ...extraSentences(facts, t),
+  ]);
+  return [pet, ...offices.map(officeText)].join("\n\n");
 }

@@ -1,3 +1,4 @@
+import { gotThrough } from "./outcomes";
 import {
   animalWord,
   factSentence,
@@ -7,28 +8,40 @@ import {
 } from "./sentences";
 import { formatMoment } from "./wording";
 
+/** Why the owner is ringing an office that has these other `calls`. */
+export function purposeOf({ calls, referenceNo }, isFound) {
+  const isKnown = Boolean(referenceNo) || calls.some(gotThrough);
+  const searching = isKnown ? "followUp" : "report";
+  return { purpose: isFound ? "found" : searching, referenceNo };
+}
+
 /**
- * The phone script's sentences in the language of `words`. An empty field reads
+ * The phone script's sentences in the language of `words`. `facts` is the pet
+ * with `missingAt`, and during a call with its `purposeOf`. An empty field reads
  * as `placeholder`, or without one is left out.
  */
-export function scriptSentences(pet, missingAt, words, placeholder = "") {
+export function scriptSentences(facts, words, placeholder = "") {
+  const { purpose } = facts;
+  const isLost = purpose !== "found";
   const place =
-    placePhrase(pet.lostPlace, words) || placePhrase(placeholder, words);
+    placePhrase(facts.lostPlace, words) || placePhrase(placeholder, words);
   return [
-    sentence(words, place ? "script.openingWithPlace" : "script.opening", {
-      animal: animalWord(pet.species, words),
-      moment: formatMoment(missingAt, words),
-      place,
-    }),
-    factSentence(words, "script.name", pet.name, placeholder),
-    ...looksSentences(words, "script", pet, placeholder),
-    factSentence(words, "script.contact", pet.ownerContact, placeholder),
+    purpose && words(`script.purposes.${purpose}`),
+    factSentence(words, "script.reference", facts.referenceNo),
+    isLost &&
+      sentence(words, place ? "script.openingWithPlace" : "script.opening", {
+        animal: animalWord(facts.species, words),
+        moment: formatMoment(facts.missingAt, words),
+        place,
+      }),
+    factSentence(words, "script.name", facts.name, placeholder),
+    ...(isLost ? looksSentences(words, "script", facts, placeholder) : []),
+    factSentence(words, "script.contact", facts.ownerContact, placeholder),
   ].filter(Boolean);
 }
 
-export function scriptText(pet, missingAt, words) {
-  return scriptSentences(pet, missingAt, words).join(words("grammar.space"));
-}
+export const scriptText = (facts, words) =>
+  scriptSentences(facts, words).join(words("grammar.space"));
 
 /** What offices often ask beyond the script. */
 export function extraSentences(pet, words, placeholder) {

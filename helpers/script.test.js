@@ -41,12 +41,12 @@ test.each([
   [{ name: "%{place} |||| x" }, `My pet ${opening}. Name: %{place} |||| x.`],
   [{ name: "$& [name]" }, `My pet ${opening}. Name: $& [name].`],
 ])("%j is copied as a grammatical script", (pet, text) => {
-  expect(scriptText({ ...EMPTY_PET, ...pet }, missingAt, en)).toBe(text);
+  expect(scriptText({ ...EMPTY_PET, ...pet, missingAt }, en)).toBe(text);
 });
 
 test("on screen each empty field is marked", () => {
   expect(
-    scriptSentences(EMPTY_PET, missingAt, en, "(not entered)").join(" "),
+    scriptSentences({ ...EMPTY_PET, missingAt }, en, "(not entered)").join(" "),
   ).toBe(
     `My pet ${opening} near (not entered). Name: (not entered). Coat: (not entered), size: (not entered). Marks: (not entered). Contact: (not entered).`,
   );
@@ -56,7 +56,7 @@ test("any set of fields is all there, with no stray punctuation", () => {
   fc.assert(
     fc.property(fc.subarray(Object.entries(FULL_PET)), (entries) => {
       const pet = { ...EMPTY_PET, ...Object.fromEntries(entries) };
-      const text = scriptText(pet, missingAt, en);
+      const text = scriptText({ ...pet, missingAt }, en);
       entries.forEach(([, value]) => expect(text).toContain(value));
       expect(text).not.toMatch(/[.,:] ?[.,]| {2}|\. [a-z]|near\.|null/);
     }),
@@ -80,7 +80,7 @@ test.each([
   ],
   [{ coatColour: "白！" }, "です。毛色は白！"],
 ])("%j reads as Japanese", (pet, rest) => {
-  expect(scriptText({ ...EMPTY_PET, ...pet }, missingAt, ja)).toBe(
+  expect(scriptText({ ...EMPTY_PET, ...pet, missingAt }, ja)).toBe(
     JA_OPENING + rest,
   );
 });

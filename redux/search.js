@@ -1,4 +1,4 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createSelector, createSlice } from "@reduxjs/toolkit";
 import { putCase, putPet, removeChecklistTicks } from "../database/write";
 import { currentInstant } from "../device/clock";
 import { newId } from "../device/ids";
@@ -33,6 +33,13 @@ export const selectMissingAt = (state) => selectCase(state)?.missingAt;
 export const selectFoundAt = (state) => selectCase(state)?.foundAt;
 export const selectIsFound = (state) => selectCase(state)?.status === "found";
 export const selectPet = (state) => state.search.pet ?? EMPTY_PET;
+
+/** What the script, the post and the poster are filled from. */
+export const selectFacts = createSelector(
+  selectPet,
+  selectMissingAt,
+  (pet, missingAt) => ({ ...pet, missingAt }),
+);
 
 /** Stops counting when the pet is found. */
 export function selectElapsedMinutes(state) {

@@ -18,6 +18,7 @@ import { formatDay, formatDaysAgo, joinParts } from "../helpers/wording";
 import { selectToday } from "../redux/clock";
 import { selectContactedCount } from "../redux/contacts";
 import { selectKind } from "../redux/followUp";
+import { selectIsFound } from "../redux/search";
 import { GAP } from "../theme/metrics";
 import { CopyLogButton } from "./shared/CopyLogButton";
 import { useOpenWithCase } from "./shared/useOpenWithCase";
@@ -80,17 +81,20 @@ const KindRow = memo(function KindRow({ officeType }) {
 
 export function Contacts() {
   const count = useSelector(selectContactedCount);
+  const isFound = useSelector(selectIsFound);
   return (
     <Page title={t("tabs.ContactsTab")} hasBack={false}>
       <Heading>{t("contacts.contacted", { count })}</Heading>
       <IconLine icon="info" ink="primary">
-        {t("contacts.reportToEach")}
+        {t(isFound ? "contacts.tellEach" : "contacts.reportToEach")}
       </IconLine>
       {KINDS.map((officeType) => (
         <KindRow key={officeType} officeType={officeType} />
       ))}
       <CopyLogButton />
-      <IconLine icon="phone-callback">{t("notices.followUp")}</IconLine>
+      {!isFound && (
+        <IconLine icon="phone-callback">{t("notices.followUp")}</IconLine>
+      )}
     </Page>
   );
 }

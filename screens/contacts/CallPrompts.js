@@ -7,6 +7,7 @@ import { Wrap } from "../../components/Wrap";
 import officeKinds from "../../content/offices.json";
 import { entriesAt, withEntries } from "../../helpers/callLog";
 import { t } from "../../helpers/language";
+import { purposeOf } from "../../helpers/script";
 import { ReadAloud } from "../shared/ReadAloud";
 import {
   ScriptLanguageChoice,
@@ -37,6 +38,7 @@ export const CallPrompts = memo(function CallPrompts({
   office,
   entryId,
   animalId,
+  isFound,
 }) {
   const [opened, setOpened] = useState({});
   const known = withEntries(
@@ -49,8 +51,8 @@ export const CallPrompts = memo(function CallPrompts({
       calls.length === 0 && {
         find: () => <KindGuide officeType={officeType} />,
       }),
-    script: () => <ReadAloud />,
-    ask: () => <Questions officeType={officeType} />,
+    script: () => <ReadAloud call={purposeOf(known, isFound)} />,
+    ...(!isFound && { ask: () => <Questions officeType={officeType} /> }),
     ...(calls.length > 0 && {
       earlier: () => <EarlierCalls calls={calls} />,
     }),

@@ -22,7 +22,7 @@ import { PhoneField } from "./PhoneField";
 /** The editor's fields, in the order that a call needs them. */
 export function ContactFields({ editor }) {
   const { form, draft, params, isSaved } = editor;
-  const { officeType, today, log, values, saved } = draft;
+  const { officeType, today, log, values, saved, isFound } = draft;
   const office = officeOf(draft);
   const { name, phone } = shownDetails(draft);
   const hasChips =
@@ -50,7 +50,7 @@ export function ContactFields({ editor }) {
       />
       <PhoneField editor={editor} phone={phone} />
       <CallPrompts
-        {...{ officeType, log, office }}
+        {...{ officeType, log, office, isFound }}
         entryId={saved.id}
         animalId={params.animalId ?? saved.animalId}
       />

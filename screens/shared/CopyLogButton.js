@@ -3,7 +3,11 @@ import { Button } from "../../components/Button";
 import { t } from "../../helpers/language";
 import { logText } from "../../helpers/logWording";
 import { selectOffices } from "../../redux/followUp";
+import { selectFacts } from "../../redux/search";
 import { copyWithToast } from "./copyWithToast";
+
+const copy = (state) =>
+  copyWithToast(logText(selectFacts(state), selectOffices(state)));
 
 /** Nothing while the log is empty. */
 export function CopyLogButton() {
@@ -15,7 +19,7 @@ export function CopyLogButton() {
       look="outlined"
       icon="content-copy"
       label={t("contacts.copyLog")}
-      onPress={() => copyWithToast(logText(selectOffices(store.getState())))}
+      onPress={() => copy(store.getState())}
     />
   );
 }

@@ -11,7 +11,7 @@ import {
   scriptSentences,
   scriptText,
 } from "../../helpers/script";
-import { selectMissingAt, selectPet } from "../../redux/search";
+import { selectFacts } from "../../redux/search";
 import { copyWithToast } from "./copyWithToast";
 import { useScriptLanguage } from "./ScriptLanguage";
 
@@ -35,30 +35,29 @@ function Lines({ sentences, gap, ...type }) {
   );
 }
 
-/** The phone script, on its own screen and inside the contact editor. */
-export function ReadAloud() {
+/** The phone script, on its own screen and during a `call`. */
+export function ReadAloud({ call }) {
   const navigation = useNavigation();
-  const pet = useSelector(selectPet);
-  const missingAt = useSelector(selectMissingAt);
+  const facts = { ...useSelector(selectFacts), ...call };
   const { language, words } = useScriptLanguage();
   const gap = words("script.notEntered");
-  const copy = () => copyWithToast(scriptText(pet, missingAt, words));
+  const copy = () => copyWithToast(scriptText(facts, words));
   return (
     <>
       <Touch accessibilityHint={t("script.longPress")} onLongPress={copy}>
         <Lines
           variant="title"
-          sentences={scriptSentences(pet, missingAt, words, gap)}
+          sentences={scriptSentences(facts, words, gap)}
           {...{ language, gap }}
         />
       </Touch>
       <Detail>{t("script.mayAsk")}</Detail>
       <Lines
-        sentences={extraSentences(pet, words, gap)}
+        sentences={extraSentences(facts, words, gap)}
         {...{ language, gap }}
       />
       <Detail>
-        {t(pet.species === "dog" ? "script.beReadyDog" : "script.beReady")}
+        {t(facts.species === "dog" ? "script.beReadyDog" : "script.beReady")}
       </Detail>
       <Wrap>
         <Button icon="content-copy" label={t("script.copy")} onPress={copy} />

@@ -8,6 +8,7 @@ import {
   openNewCall,
   openTab,
   saveAs,
+  saveProfile,
   startSearch,
   tapAll,
 } from "../owner";
@@ -326,8 +327,9 @@ describe("a number looked up for later", () => {
   });
 });
 
-test("Copy the log gives each office with its calls and its next call", async () => {
+test("Copy the log gives the pet, then each office with its calls and its next call", async () => {
   const app = await startOnMonday();
+  await saveProfile(app, { Breed: "Siamese", "Coat colour": "grey" });
   await logCall(app, HEALTH, { ...KITA, ...NO_ANSWER, date: "2027-01-15" });
   await logCall(app, HEALTH, {
     ...KITA,
@@ -337,7 +339,10 @@ test("Copy the log gives each office with its calls and its next call", async ()
   await logCall(app, "Police", { ...MINAMI, outcome: "Not called yet" });
   await app.tap("Copy the log");
   await app.expectText("Copied");
-  expect(await app.clipboard()).toBe(`Lost pet: calls to offices
+  expect(await app.clipboard())
+    .toBe(`My pet went missing around 10:00 on Mon 18 Jan 2027.
+Coat: grey.
+Breed: Siamese.
 
 Public health centre: Kita
 03-0123-4567
@@ -404,4 +409,32 @@ test("anyone else is logged, counted nowhere, and due only on a day that was set
   expect(await callButtons(app)).toEqual(["Call Kita", "Call Vet"]);
   await app.expectText("Seen at the shrine");
   await expectTicked(app, /^Ring nearby vets/, false);
+});
+
+test("the script opens with a report, a follow-up or the good news", async () => {
+  const app = await startOnMonday();
+  async function expectOpening(opening) {
+    await openNewCall(app, HEALTH);
+    await fillIn(app, KITA);
+    await tapAll(app, "Phone script", "Copy");
+    expect(await app.clipboard()).toMatch(opening);
+  }
+  await expectOpening(
+    /^I would like to report a lost pet. My pet went missing/,
+  );
+  await app.type("Reference number", "K-1");
+  await saveAs(app);
+  await expectOpening(
+    /^I am following up .* Reference number: K-1. My pet went/,
+  );
+  await saveAs(app);
+  await openTab(app, "Now");
+  await tapAll(app, "Pet found", "Cancel");
+  await expectOpening(
+    /^My pet has been found. Please close my report. Reference number: K-1.$/,
+  );
+  await app.tap("Spoke to them", "radio");
+  await app.expectNoText("Call again on");
+  await app.tap("Save");
+  await app.expectText(/^Tell each office that your pet is home/);
 });
