@@ -150,8 +150,8 @@ describe("from an office", () => {
       fill(openEditor(log, fromOffice(log)), { name: "x" }),
     );
     expect(Object.values(questions.officeId)).toEqual([
-      `Kita, ${A}`,
-      `Minami, ${B}`,
+      `Kita\n${A}`,
+      `Minami\n${B}`,
       "New office",
     ]);
     expect(Object.keys(questions.outcome)).toHaveLength(5);

@@ -22,7 +22,7 @@ export const referenceLine = (referenceNo) =>
 /** Enough to tell an office from another of its name. */
 export function officeLabel(office) {
   const { name, phone, entries } = office;
-  return joinParts([
+  return joinLines([
     officeTitle(office),
     phone ? name && phone : formatNearDay(entries[0].contactDate),
   ]);

@@ -50,7 +50,7 @@ test("one dialog holds both questions, in either order, and the last answer save
   await app.tap("Save");
   await answer(app, "New office");
   await answer(app, "New office");
-  await answer(app, "Kita, 03-0123-4567");
+  await answer(app, /^Kita/);
   await answer(app, "Spoke to them");
   await app.expectControl(
     "button",
@@ -115,7 +115,7 @@ test.each([
   await logCall(app, HEALTH, { ...KITA, "Office name": name, ...NO_ANSWER });
   await logCall(app, HEALTH, {
     "Office name": other,
-    office: `${name}, 03-0123-4567`,
+    office: new RegExp(`^${name}`),
   });
   await openList(app);
   expect(await callButtons(app)).toEqual([`Call ${name}`]);
