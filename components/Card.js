@@ -3,12 +3,13 @@ import { RADIUS } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
 
 /** `tone` is plain, or urgent for the amber of something that cannot wait. */
-export function Card({ isFlush, tone = "plain", children }) {
+export function Card({ isFlush, tone = "plain", ...props }) {
   const styles = useStyles();
   return (
-    <View style={[styles.card, styles[tone], !isFlush && styles.padded]}>
-      {children}
-    </View>
+    <View
+      style={[styles.card, styles[tone], !isFlush && styles.padded]}
+      {...props}
+    />
   );
 }
 

@@ -21,7 +21,7 @@ export function CheckRow({ text, how, note, isDone, isBrief, onChange }) {
       >
         {text}
       </Text>
-      {note && (
+      {Boolean(note) && (
         <Text variant="caption" ink={isBrief ? "onSurfaceFaint" : "tertiary"}>
           {note}
         </Text>
@@ -35,7 +35,7 @@ export function CheckRow({ text, how, note, isDone, isBrief, onChange }) {
       <View accessible style={styles.row}>
         <Icon name={isDone ? "check" : "remove"} size={28} ink="outline" />
         {words}
-        {isDone && <Detail>{t("now.taskDone")}</Detail>}
+        {isDone && <Detail>{t("now.ticked")}</Detail>}
       </View>
     );
   }

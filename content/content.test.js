@@ -48,10 +48,11 @@ test("every key that the code or the structure names has wording", () => {
     .map(([, key]) => key);
   const items = [
     ...stages.flatMap(({ tasks }) =>
-      tasks.flatMap(
-        ({ id, wording = id, versions }) =>
-          versions?.map((v) => `tasks.${wording}.${v}`) ?? `tasks.${wording}`,
-      ),
+      tasks.flatMap(({ id, versions, offices: kinds, fills }) => [
+        ...(versions?.map((v) => `tasks.${id}.${v}`) ?? [`tasks.${id}`]),
+        ...(kinds || fills ? [`tasks.${id}-done`] : []),
+        ...(kinds?.length > 1 ? kinds.map((k) => `tasks.${id}-${k}`) : []),
+      ]),
     ),
     ...guide.map((id) => `guide.${id}`),
     ...Object.values(checklist)

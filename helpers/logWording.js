@@ -76,6 +76,11 @@ export function followUpLine({ dueDay, isNotReached }, today) {
   );
 }
 
+export const openingLine = (day, today) =>
+  t(day === today ? "calls.opensToday" : "calls.opensOn", {
+    day: formatNearDay(day),
+  });
+
 export function waitingLine({ notReachedCount, againCount }) {
   return joinParts([
     notReachedCount && t("contacts.notReached", { count: notReachedCount }),

@@ -1,7 +1,6 @@
 // A task's `id` is its job, and has one tick across stages and species.
 import stages from "../content/stages.json";
 import { dayOf, isFromWrongClock, shiftDay } from "./days";
-import { itemWording } from "./language";
 
 // A search that runs past midnight still belongs to the evening before.
 const DAILY_RESET_HOUR = 4;
@@ -12,11 +11,6 @@ export function tasksFor(stage, species) {
   return stage.tasks.filter(
     ({ versions }) => versions?.includes(species ?? "other") ?? true,
   );
-}
-
-export function taskWording({ id, wording = id, versions }, species) {
-  const version = versions ? `.${species ?? "other"}` : "";
-  return itemWording(`tasks.${wording}${version}`);
 }
 
 /** The day whose 04:00 most recently passed. */
@@ -46,9 +40,61 @@ export function isTicked(task, tick, searchDay) {
 const allReached = (offices, reachedKinds) =>
   offices.every((officeType) => reachedKinds[officeType]);
 
-/** A report that was ticked by hand is not done until a call gets through. */
-export const isAwaitingCall = (task, reachedKinds) =>
-  Boolean(task.needsCall) && !allReached(task.offices, reachedKinds);
+const isFilled = ({ fills }, pet) => fills?.every((field) => pet[field]);
+
+/** The ids of the tasks that saving this profile does. */
+export const tasksFilledBy = (pet) =>
+  new Set(
+    stages.flatMap(({ tasks }) =>
+      tasks.filter((task) => isFilled(task, pet)).map(({ id }) => id),
+    ),
+  );
+
+/** Which wording asks for no more than the log and the profile leave to do. */
+function wordingOf(task, { pet, reachedKinds }, tick) {
+  const { id, versions, offices } = task;
+  if (versions) return `${id}.${pet.species ?? "other"}`;
+  const left = offices?.filter((officeType) => !reachedKinds[officeType]);
+  if (left?.length === 0 || isFilled(task, pet))
+    return tick ? id : `${id}-done`;
+  return left?.length < offices?.length ? `${id}-${left[0]}` : id;
+}
+
+/**
+ * A stage's tasks as rows, each with its standing `tick`, its `wording`, and the
+ * day that its office `opensOn` if that is closed.
+ */
+export function taskRows(stage, state) {
+  const { pet, ticks, searchDay, reachedKinds, openingDay } = state;
+  return tasksFor(stage, pet.species).map((task) => {
+    const tick = isTicked(task, ticks[task.id], searchDay)
+      ? ticks[task.id]
+      : null;
+    // A report that was ticked by hand is not done until a call gets through.
+    const isAwaitingCall =
+      task.needsCall && !allReached(task.offices, reachedKinds);
+    const isDone = tick !== null && !isAwaitingCall;
+    const opensOn = task.keepsHours && !isDone ? openingDay : null;
+    return {
+      ...{ task, tick, isDone, opensOn },
+      wording: wordingOf(task, state, tick),
+      offersPolice: Boolean(opensOn && task.needsCall && !reachedKinds.police),
+    };
+  });
+}
+
+/** Ids of the `open` tasks, with those whose office is closed last, and of the `done`. */
+export function taskOrder(rows) {
+  const idsOf = (isKept) => rows.filter(isKept).map(({ task }) => task.id);
+  return {
+    open: [
+      ...idsOf((row) => !row.isDone && !row.opensOn),
+      ...idsOf((row) => row.opensOn && !row.task.needsCall),
+      ...idsOf((row) => row.opensOn && row.task.needsCall),
+    ],
+    done: idsOf((row) => row.isDone),
+  };
+}
 
 /**
  * How the tick of the task for one kind of office follows a change in which

@@ -69,7 +69,7 @@ export const selectMatches = createSelector(
   },
 );
 
-const selectOpeningDay = createSelector(
+export const selectOpeningDay = createSelector(
   selectNow,
   selectInJapan,
   nextOpeningDay,

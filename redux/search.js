@@ -7,7 +7,6 @@ import { elapsedMinutes, stageAt } from "../helpers/stages";
 import { refreshClock, selectNow } from "./clock";
 import { commit } from "./commit";
 import { everythingDeleted, searchResumed, storageOpened } from "./events";
-import { settleForm } from "./unsavedForms";
 
 const initialState = { activeCase: null, pet: null };
 
@@ -26,7 +25,7 @@ const { reducer, actions } = createSlice({
 
 export const searchReducer = reducer;
 
-const selectCase = (state) => state.search.activeCase;
+export const selectCase = (state) => state.search.activeCase;
 export const selectCaseId = (state) => selectCase(state)?.id;
 export const selectHasCase = (state) => selectCase(state) !== null;
 export const selectMissingAt = (state) => selectCase(state)?.missingAt;
@@ -68,12 +67,6 @@ export async function writeSearch(db, state, form, isFresh) {
   // A clock up to a minute old would put "1 h ago" in the wrong stage.
   return [refreshClock(), actions.saved({ activeCase, pet })];
 }
-
-/** Saves the missing time and the pet, starting the case if there is none. */
-export const saveSearch = (formKey, form) =>
-  settleForm(formKey, (db, state) =>
-    writeSearch(db, state, form, !selectHasCase(state)),
-  );
 
 async function writeStatus(db, state, status) {
   const activeCase = { ...selectCase(state), ...status };

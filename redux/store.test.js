@@ -11,8 +11,9 @@ import { saveDraft } from "./drafts";
 import { buyUnlock } from "./entitlement";
 import { deleteEverything, deleteRecords, startNewSearch } from "./erase";
 import { chooseScriptLanguage } from "./locale";
-import { markFound, resumeSearch, saveSearch, selectHasCase } from "./search";
+import { markFound, resumeSearch, selectHasCase } from "./search";
 import { createAppStore } from "./store";
+import { saveSearch } from "./tasks";
 import { checklistTicks, taskTicks } from "./ticks";
 import { flushForms, keepForm, settleForm } from "./unsavedForms";
 
@@ -56,7 +57,8 @@ function saveCall(state, { officeType, id }, values, n) {
   return clean && saveEntry("form", clean);
 }
 
-const startCase = (name) => saveSearch("form", { ...PET_FORM, name });
+const startCase = (name) =>
+  saveSearch("form", { ...PET_FORM, name, lostPlace: name });
 
 // Each gives a thunk from some text, a number and the state on screen.
 const EDITS = {

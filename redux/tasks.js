@@ -1,26 +1,44 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { isAwaitingCall, isTicked, tasksFor } from "../helpers/tasks";
-import { selectSearchDay } from "./clock";
+import { taskRows, tasksFilledBy } from "../helpers/tasks";
+import { closingLine } from "../helpers/taskWording";
+import { selectSearchDay, selectToday } from "./clock";
 import { selectReachedKinds } from "./contacts";
-import { selectPet } from "./search";
+import { selectCallsToMake, selectMatches, selectOpeningDay } from "./followUp";
+import {
+  selectElapsedMinutes,
+  selectHasCase,
+  selectPet,
+  writeSearch,
+} from "./search";
 import { taskTicks } from "./ticks";
+import { settleForm } from "./unsavedForms";
 
-export const selectSpecies = (state) => selectPet(state).species;
-
-/** A stage's tasks, each as `{ task, tick, isDone }`. A lapsed tick is null. */
 export const selectTasks = createSelector(
   (_, stage) => stage,
-  selectSpecies,
+  selectPet,
   taskTicks.selectMarks,
   selectSearchDay,
   selectReachedKinds,
-  (stage, species, ticks, searchDay, reachedKinds) =>
-    tasksFor(stage, species).map((task) => {
-      const isStanding = isTicked(task, ticks[task.id], searchDay);
-      return {
-        task,
-        tick: isStanding ? ticks[task.id] : null,
-        isDone: isStanding && !isAwaitingCall(task, reachedKinds),
-      };
-    }),
+  selectOpeningDay,
+  (stage, pet, ticks, searchDay, reachedKinds, openingDay) =>
+    taskRows(stage, { pet, ticks, searchDay, reachedKinds, openingDay }),
 );
+
+export const selectClosingLine = (state) =>
+  closingLine({
+    matches: selectMatches(state),
+    calls: selectCallsToMake(state),
+    minutes: selectElapsedMinutes(state),
+    today: selectToday(state),
+  });
+
+/** Saves the missing time and the pet, and ticks the tasks that this does. */
+export const saveSearch = (formKey, form) =>
+  settleForm(formKey, async (db, state) => {
+    const actions = await writeSearch(db, state, form, !selectHasCase(state));
+    // The first Save makes the case that a tick would belong to.
+    for (const id of selectHasCase(state) ? tasksFilledBy(form) : []) {
+      actions.push(await taskTicks.write(db, state, { id, isDone: true }));
+    }
+    return actions;
+  });

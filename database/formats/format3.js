@@ -73,6 +73,8 @@ const DONE_WHEN = {
   centres: `${reached("health")} AND ${reached("welfare")}`,
   police: reached("police"),
   chip: reached("microchip"),
+  "0-note": "lostPlace != ''",
+  "1-describe": "coatColour != '' AND ownerContact != ''",
 };
 
 /** A task that the owner unticked has a row already, and so stays open. */

@@ -4,12 +4,12 @@ import { currentInstant, currentTime } from "../../device/clock";
 import { checkPetForm } from "../../helpers/petForm";
 import { startNewSearch } from "../../redux/erase";
 import {
-  saveSearch,
   selectFoundAt,
   selectIsFound,
   selectMissingAt,
   selectPet,
 } from "../../redux/search";
+import { saveSearch } from "../../redux/tasks";
 import { leaveSetupFor } from "../shared/useOpenWithCase";
 import { useForm } from "./useForm";
 import { useFormRoute } from "./useFormRoute";

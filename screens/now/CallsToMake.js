@@ -6,8 +6,12 @@ import { Icon } from "../../components/Icon";
 import { Detail, Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { t } from "../../helpers/language";
-import { followUpLine, officeOrKindTitle } from "../../helpers/logWording";
-import { formatNearDay, joinParts } from "../../helpers/wording";
+import {
+  followUpLine,
+  officeOrKindTitle,
+  openingLine,
+} from "../../helpers/logWording";
+import { joinParts } from "../../helpers/wording";
 import { selectToday } from "../../redux/clock";
 import { selectCallsToMake } from "../../redux/followUp";
 import { GAP } from "../../theme/metrics";
@@ -85,12 +89,12 @@ export const CallsToMake = memo(function CallsToMake() {
       <CallRows offices={now} today={today} />
       {waiting.length > 0 && (
         <Unfolder
-          label={t(
-            openingDay === today ? "calls.opensToday" : "calls.opensOn",
-            {
-              count: waiting.length,
-              day: formatNearDay(openingDay),
-            },
+          label={joinParts(
+            [
+              t("calls.toMake", { count: waiting.length }),
+              openingLine(openingDay, today),
+            ],
+            t("grammar.space"),
           )}
           isOpen={isUnfolded}
           onToggle={setUnfolded}

@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
+import { use, useRef } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { useConfirm } from "../../components/Confirm";
 import { IconLine } from "../../components/IconLine";
+import { RevealContext } from "../../components/Page";
 import { Text } from "../../components/Text";
 import { showWriteFailure } from "../../components/Toasts";
 import { Touch } from "../../components/Touch";
@@ -16,12 +18,26 @@ import { selectToday } from "../../redux/clock";
 import { ruleOnMatch } from "../../redux/contacts";
 import { selectMatches } from "../../redux/followUp";
 import { OfficeCallButton } from "../shared/OfficeCallButton";
+import { useOnReturn } from "../shared/useOnReturn";
 
 const INK = "onTertiaryContainer";
 const NOTES_SHOWN = 80;
 
+/** A card that arrived while the owner was elsewhere is in view on their return. */
+function useRevealIfNew() {
+  const reveal = use(RevealContext);
+  const card = useRef(null);
+  const isSeen = useRef(useNavigation().isFocused());
+  useOnReturn(() => {
+    if (!isSeen.current) reveal(card.current);
+    isSeen.current = true;
+  });
+  return card;
+}
+
 function Match({ office, animal }) {
   const navigation = useNavigation();
+  const card = useRevealIfNew();
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const today = useSelector(selectToday);
@@ -47,7 +63,7 @@ function Match({ office, animal }) {
   }
 
   return (
-    <Card tone="urgent">
+    <Card ref={card} tone="urgent">
       <Touch aria-label={joinParts([title, goBy, notes])} onPress={openRecord}>
         <IconLine icon="pets" variant="strong" ink={INK}>
           {title}

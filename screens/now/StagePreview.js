@@ -5,12 +5,13 @@ import { CheckRow } from "../../components/CheckRow";
 import { Text } from "../../components/Text";
 import { t } from "../../helpers/language";
 import { stageLabel } from "../../helpers/stages";
-import { taskWording } from "../../helpers/tasks";
-import { selectSpecies, selectTasks } from "../../redux/tasks";
+import { taskWording } from "../../helpers/taskWording";
+import { selectToday } from "../../redux/clock";
+import { selectTasks } from "../../redux/tasks";
 
 /** Another stage's tasks, to read and not to tick. */
 export function StagePreview({ stage, current, onClose }) {
-  const species = useSelector(selectSpecies);
+  const today = useSelector(selectToday);
   const rows = useSelector((state) => selectTasks(state, stage));
   return (
     <>
@@ -18,9 +19,9 @@ export function StagePreview({ stage, current, onClose }) {
         {stageLabel(stage, current)}
       </Text>
       <Button icon="undo" label={t("now.backToCurrent")} onPress={onClose} />
-      {rows.map(({ task, isDone }) => (
-        <Card key={task.id} isFlush>
-          <CheckRow {...taskWording(task, species)} isDone={isDone} />
+      {rows.map((row) => (
+        <Card key={row.task.id} isFlush>
+          <CheckRow {...taskWording(row, today)} isDone={row.tick !== null} />
         </Card>
       ))}
     </>

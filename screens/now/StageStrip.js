@@ -9,10 +9,15 @@ import { joinParts } from "../../helpers/wording";
 import { TARGET } from "../../theme/metrics";
 import { themedStyles } from "../../theme/themes";
 
-export const StageStrip = memo(function StageStrip({ current, shown, onShow }) {
+export const StageStrip = memo(function StageStrip({
+  ref,
+  current,
+  shown,
+  onShow,
+}) {
   const styles = useStyles();
   return (
-    <View style={styles.strip}>
+    <View ref={ref} collapsable={false} style={styles.strip}>
       {stages.map((stage) => {
         const isCurrent = stage === current;
         const isPreviewed = stage === shown && !isCurrent;

@@ -9,30 +9,20 @@ import { Detail, Text } from "../../components/Text";
 import { showWriteFailure } from "../../components/Toasts";
 import { Wrap } from "../../components/Wrap";
 import { t } from "../../helpers/language";
-import { minutesToNextStage } from "../../helpers/stages";
-import { reopeningDay, taskWording } from "../../helpers/tasks";
-import { formatDuration, formatNearDay } from "../../helpers/wording";
-import { selectElapsedMinutes } from "../../redux/search";
-import { selectSpecies } from "../../redux/tasks";
+import { taskWording } from "../../helpers/taskWording";
+import { selectToday } from "../../redux/clock";
+import { selectClosingLine } from "../../redux/tasks";
 import { taskTicks } from "../../redux/ticks";
 import { KindLink, OfficeLink, ProfileLink } from "./TaskLinks";
 
-function noteOf({ task, tick, isDone }) {
-  if (tick && !isDone) return t("now.awaitingCall");
-  if (!task.repeats) return null;
-  if (!tick) return t(`now.repeats.${task.repeats}`);
-  return t("now.opensAgain", { day: formatNearDay(reopeningDay(task, tick)) });
-}
-
 const TaskRow = memo(function TaskRow({ isBrief, ...row }) {
   const dispatch = useDispatch();
-  const species = useSelector(selectSpecies);
+  const today = useSelector(selectToday);
   const setTick = (isTicked) =>
     dispatch(taskTicks.set(row.task.id, isTicked)).catch(showWriteFailure);
   return (
     <CheckRow
-      {...taskWording(row.task, species)}
-      note={noteOf(row)}
+      {...taskWording(row, today)}
       isDone={row.tick !== null}
       isBrief={isBrief}
       onChange={setTick}
@@ -54,7 +44,7 @@ export const Task = memo(function Task(row) {
         />
       ))}
       {task.leadsTo && <KindLink officeType={task.leadsTo} />}
-      {task.editsProfile && <ProfileLink />}
+      {task.fills && <ProfileLink />}
     </Card>
   );
 });
@@ -70,14 +60,11 @@ export function DoneTasks({ rows }) {
   );
 }
 
-export function AllDone() {
-  const minutes = minutesToNextStage(useSelector(selectElapsedMinutes));
+export function ClosingLine() {
   return (
     <Card>
-      <IconLine icon="done-all" variant="body" ink="onSurface">
-        {minutes === null
-          ? t("now.allDoneToday")
-          : t("now.allDone", { duration: formatDuration(minutes) })}
+      <IconLine icon="flag" variant="body" ink="onSurface">
+        {useSelector(selectClosingLine)}
       </IconLine>
     </Card>
   );

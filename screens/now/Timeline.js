@@ -1,7 +1,8 @@
-import { use, useState } from "react";
+import { use, useEffect, useRef, useState } from "react";
 import { useSelector } from "react-redux";
 import { Card } from "../../components/Card";
 import { RevealContext } from "../../components/Page";
+import { taskOrder } from "../../helpers/tasks";
 import { selectCallsToMake, selectMatches } from "../../redux/followUp";
 import { selectTasks } from "../../redux/tasks";
 import { useOnReturn } from "../shared/useOnReturn";
@@ -9,74 +10,78 @@ import { CallsToMake } from "./CallsToMake";
 import { ContactedCard } from "./ContactedCard";
 import { StagePreview } from "./StagePreview";
 import { StageStrip } from "./StageStrip";
-import { AllDone, DoneTasks, Progress, Task } from "./TaskList";
+import { ClosingLine, DoneTasks, Progress, Task } from "./TaskList";
 import { useHasRoom } from "./useHasRoom";
 
-const idsOfDone = (rows) =>
-  rows.flatMap(({ task, isDone }) => (isDone ? task.id : [])).join(" ");
-
-/** Done tasks sink only when Now is opened, so nothing moves under a finger. */
+/** The order changes only when Now is opened, so nothing moves under a finger. */
 function useTaskOrder(stage) {
   const rows = useSelector((state) => selectTasks(state, stage));
-  const [sunkIds, setSunkIds] = useState(() => idsOfDone(rows));
-  useOnReturn(() => setSunkIds(idsOfDone(rows)));
-  const isSunk = ({ task }) => sunkIds.split(" ").includes(task.id);
+  // As text, so that an unchanged order draws nothing again.
+  const orderNow = () => JSON.stringify(taskOrder(rows));
+  const [order, setOrder] = useState(orderNow);
+  useOnReturn(() => setOrder(orderNow()));
+  const { open, done } = JSON.parse(order);
+  const place = ({ task }) => open.indexOf(task.id);
+  const isSunk = ({ task }) => done.includes(task.id);
   return {
     rows,
-    open: rows.filter((row) => !isSunk(row)),
+    open: rows
+      .filter((row) => !isSunk(row))
+      .sort((a, b) => place(a) - place(b)),
     sunk: rows.filter(isSunk),
   };
-}
-
-/** What follows the hero directly when room is short: calls, a task or null. */
-function useLead() {
-  const hasRoom = useHasRoom();
-  const hasMatch = useSelector((state) => selectMatches(state).length > 0);
-  const hasCalls = useSelector(
-    (state) => selectCallsToMake(state).now.length > 0,
-  );
-  if (hasMatch || hasRoom) return null;
-  return hasCalls ? "calls" : "task";
 }
 
 /** The strip, the calls to make and the tasks of the `current` stage. */
 export function Timeline({ current }) {
   const reveal = use(RevealContext);
-  const lead = useLead();
+  const strip = useRef(null);
+  const hasRoom = useHasRoom();
+  const hasMatch = useSelector((state) => selectMatches(state).length > 0);
+  const hasCalls = useSelector((s) => selectCallsToMake(s).now.length > 0);
   const { rows, open, sunk } = useTaskOrder(current);
   const [shown, setShown] = useState(current);
-  useOnReturn(() => {
-    if (shown === current) return;
-    setShown(current);
-    reveal();
-  });
+
+  function show(stage) {
+    if (stage === current && shown !== current) reveal();
+    setShown(stage);
+  }
+  useOnReturn(() => show(current));
+  const isOutOfView = shown !== current && (hasMatch || !hasRoom);
+  useEffect(() => {
+    if (isOutOfView) reveal(strip.current);
+  }, [isOutOfView, shown, reveal]);
 
   const toDo = open.map((row) => <Task key={row.task.id} {...row} />);
-  if (rows.every((row) => row.isDone)) toDo.push(<AllDone key="allDone" />);
-  const leadCount = lead === "task" ? 1 : 0;
+  if (rows.every((row) => row.isDone)) toDo.push(<ClosingLine key="closing" />);
+  // Where room is short, the first thing to do follows the hero directly.
+  const isLed = shown === current && !hasMatch && !hasRoom;
+  const leadCount = isLed && !hasCalls ? 1 : 0;
+  const areCallsFirst = isLed && hasCalls;
 
   return (
     <>
       {toDo.slice(0, leadCount)}
-      {lead === "calls" && (
+      {areCallsFirst && (
         <Card isFlush>
           <CallsToMake />
         </Card>
       )}
-      <StageStrip current={current} shown={shown} onShow={setShown} />
-      <ContactedCard>{lead !== "calls" && <CallsToMake />}</ContactedCard>
-      {shown === current ? (
+      <StageStrip ref={strip} current={current} shown={shown} onShow={show} />
+      {shown !== current && (
+        <StagePreview
+          stage={shown}
+          current={current}
+          onClose={() => show(current)}
+        />
+      )}
+      <ContactedCard>{!areCallsFirst && <CallsToMake />}</ContactedCard>
+      {shown === current && (
         <>
           <Progress rows={rows} />
           {toDo.slice(leadCount)}
           <DoneTasks rows={sunk} />
         </>
-      ) : (
-        <StagePreview
-          stage={shown}
-          current={current}
-          onClose={() => setShown(current)}
-        />
       )}
     </>
   );

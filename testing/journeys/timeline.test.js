@@ -8,10 +8,13 @@ import {
   openTab,
   openTool,
   saveAs,
+  saveProfile,
   startSearch,
+  tapAll,
 } from "../owner";
 
 const CENTRES = /^Reach the health centre/;
+const CENTRES_LEFT = /^Reach the welfare centre too/;
 const POLICE = /^File a lost-property report/;
 const CHIP = /^Check the microchip/;
 
@@ -112,7 +115,7 @@ test("a cat missing 50 hours: daily tasks reopen, one-off ticks stay", async () 
   }
   await app.leave();
   await app.returnAt("2027-01-13T03:58:00+09:00");
-  await app.expectText("2 of 12 done");
+  await app.expectText("2 of 13 done");
   await app.wait(2 * MINUTE);
   await expectTicked(app, search, false);
   await app.restart();
@@ -133,7 +136,7 @@ test("an office task shows what is logged and leads there", async () => {
   await app.tap("Police, 2 days ago");
   await app.expectControl("button", /^Edit call, 2 days ago/);
   await app.tap("Back");
-  await expectTicked(app, POLICE, false);
+  await expectTicked(app, /^Finish your report to the police/, false);
 });
 
 test("a clock set back before the loss shows 0 min", async () => {
@@ -203,7 +206,10 @@ test("the vets and the town hall stay ticked past 24 hours, and vets reopen week
   await comeBack(app, "2027-01-12T21:00");
   await app.tap(/^Tell the town hall/, "checkbox");
   await comeBack(app, "2027-01-13T15:00");
-  await expectTicked(app, /^Ring nearby vets.*Opens again Tue 19 Jan$/);
+  await expectTicked(
+    app,
+    /^Ring nearby vets.*Opens again at 04:00 on Tue 19 Jan$/,
+  );
   await expectTicked(app, /^Tell the town hall/);
   await comeBack(app, "2027-01-19T04:00");
   await expectTicked(app, /^Ring nearby vets.*Every week/, false);
@@ -242,14 +248,14 @@ test("the centres ticked by hand at night stay open until calls get through", as
   const app = await startSearch({ now: "2027-01-12T22:00:00+09:00" });
   await app.tap(CENTRES, "checkbox");
   await comeBack(app, "2027-01-13T08:30");
-  expect((await taskNames(app))[0]).toMatch(CENTRES);
+  expect((await taskNames(app))[1]).toMatch(CENTRES);
   await app.expectText("Still to do: a call that gets through");
-  await app.expectText("0 of 6 done");
+  await app.expectText("0 of 7 done");
   for (const kind of ["Public health centre", "Animal welfare centre"]) {
     await app.tap(`${kind}, log the call`);
     await saveAs(app);
   }
-  await app.expectText("1 of 6 done");
+  await app.expectText("1 of 7 done");
   expect((await taskNames(app)).at(-1)).toMatch(CENTRES);
 });
 
@@ -260,7 +266,7 @@ test.each([
   const app = await startSearch({ since: "2027-01-12T14:00" });
   await logCall(app, "Public health centre");
   await openTab(app, "Now");
-  await expectTicked(app, CENTRES, false);
+  await expectTicked(app, CENTRES_LEFT, false);
   await logCall(app, "Animal welfare centre");
   await app.restart();
   await expectTicked(app, CENTRES);
@@ -269,7 +275,7 @@ test.each([
   await app.tap(/^Edit call/);
   for (const tap of taps) await app.tap(...tap);
   await openTab(app, "Now");
-  await expectTicked(app, CENTRES, false);
+  await expectTicked(app, CENTRES_LEFT, false);
 });
 
 test("leaving Now returns to the current stage", async () => {
@@ -278,4 +284,90 @@ test("leaving Now returns to the current stage", async () => {
   await reopenNow(app);
   await app.expectNoText("12–24 hours, upcoming");
   await expectTicked(app, CHIP, false);
+});
+
+test("with every task ticked, Now points to the call or the match that is left", async () => {
+  const app = await startSearch({
+    now: "2027-01-18T10:00:00+09:00",
+    since: "2027-01-10T10:00",
+  });
+  for (const kind of [
+    "Public health centre",
+    "Animal welfare centre",
+    "Police",
+  ])
+    await logCall(app, kind);
+  await openTab(app, "Now");
+  await comeBack(app, "2027-01-20T10:00");
+  for (const name of await taskNames(app)) {
+    if (!CENTRES.test(name) && !POLICE.test(name))
+      await app.tap(new RegExp(`^${name.slice(0, 24)}`), "checkbox");
+  }
+  await app.expectText(/^The tasks are ticked, but 2 calls are due/);
+  await comeBack(app, "2027-01-20T22:00");
+  await app.expectText(
+    /2 calls are still to make. Most offices open at 08:30 on Thu 21 Jan/,
+  );
+  await logCall(app, "Public health centre", { outcome: "Possible match" });
+  await logCall(app, "Animal welfare centre");
+  await openTab(app, "Now");
+  await app.expectText(/What matters now is the possible match/);
+  await tapAll(app, "Not my pet", "Not my pet");
+  await app.expectText(/^All done for today/);
+});
+
+test("over Golden Week, searching comes before the closed centres", async () => {
+  const app = await startSearch({
+    now: "2027-04-30T22:00:00+09:00",
+    species: "Cat",
+  });
+  await app.expectText(
+    /open at 08:30 on Thu 6 May. The police take reports at any hour/,
+  );
+  await saveProfile(app, {
+    "Coat colour": "grey",
+    "Your contact details": "090-0123-4567",
+  });
+  await logCall(app, "Police");
+  await openTab(app, "Now");
+  await comeBack(app, "2027-05-03T10:00");
+  expect((await taskNames(app))[0]).toMatch(/^Search close to home/);
+  expect((await taskNames(app)).at(-3)).toMatch(CENTRES);
+  await app.expectNoText(/The police take reports/);
+  await comeBack(app, "2027-05-06T08:30");
+  expect((await taskNames(app))[0]).toMatch(CENTRES);
+});
+
+test("a start on day 3 asks for the description first, and the profile ticks it", async () => {
+  const app = await startSearch({
+    now: "2027-01-12T10:00:00+09:00",
+    since: "2027-01-09T18:00",
+  });
+  const describe = /^Write down your pet’s description/;
+  expect((await taskNames(app))[0]).toMatch(describe);
+  await app.expectText(/no chip, just tick this away/);
+  await saveProfile(app, { "Coat colour": "grey" });
+  await expectTicked(app, describe, false);
+  await app.tap("Write it down");
+  await app.type("Your contact details", "090-0123-4567");
+  await app.tap("Save");
+  await app.restart();
+  await expectTicked(app, describe);
+});
+
+test("a tick made by hand shows in another stage", async () => {
+  const app = await startSearch({ since: "2027-01-12T14:00" });
+  await app.tap(POLICE, "checkbox");
+  await app.tap("6–12 hours, upcoming");
+  await app.expectText("Ticked");
+  await app.expectText("Still to do: a call that gets through");
+});
+
+test("a daily task ticked at 03:50 says the hour at which it opens", async () => {
+  const app = await startSearch({
+    now: "2027-01-12T03:50:00+09:00",
+    since: "2027-01-09T18:00",
+  });
+  await app.tap(/^Read the centres/, "checkbox");
+  await app.expectText("Opens again at 04:00");
 });

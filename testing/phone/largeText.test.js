@@ -28,3 +28,10 @@ test.each([
     expect(isAboveStrip("Search on foot")).toBe(false);
   },
 );
+
+test("at large text, another stage leaves no live checkbox above it", async () => {
+  setScreen({ width: 360, height: 640, fontScale: 1.5 });
+  const app = await startSearch();
+  await app.tap("3–6 hours, upcoming");
+  expect(await app.namesOf("checkbox")).toEqual([]);
+});

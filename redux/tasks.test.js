@@ -1,0 +1,111 @@
+import * as fc from "fast-check";
+import stages from "../content/stages.json";
+import { decideSave } from "../helpers/decideSave";
+import { dayOf, shiftDay } from "../helpers/days";
+import { EMPTY_LOG, forEachKind, KINDS, NEW } from "../helpers/callLog";
+import { withEntry } from "../helpers/logChanges";
+import { OUTCOMES } from "../helpers/outcomes";
+import { EMPTY_PET } from "../helpers/petForm";
+import { taskOrder, tickAt } from "../helpers/tasks";
+import { taskWording } from "../helpers/taskWording";
+import { fill, openEditor, tapChip } from "../testing/editor";
+import { selectOffices } from "./followUp";
+import { selectStage } from "./search";
+import { selectClosingLine, selectTasks } from "./tasks";
+
+const MINUTE = 60_000;
+const IDS = [
+  ...new Set(stages.flatMap(({ tasks }) => tasks.map(({ id }) => id))),
+];
+const REACHED = ["spoke", "match", "finished"];
+// What a task would say in asking for each report.
+const ASKS = {
+  health: /(reach|ring|report to) [^.]*health centre|both/i,
+  welfare: /(reach|ring|report to) [^.]*welfare centre|both/i,
+  police: /lost-property|go to the police|police take reports/i,
+  microchip: /check the microchip/i,
+};
+
+function stateOf({ minute, minutesMissing, species, tickedIds, calls }) {
+  // From a Monday in April, through Golden Week.
+  const now = Date.parse("2027-04-26T00:00+09:00") + minute * MINUTE;
+  const contacts = forEachKind(() => EMPTY_LOG);
+  for (const [index, { officeType, outcome, daysAgo }] of calls.entries()) {
+    const today = shiftDay(dayOf(now), -daysAgo);
+    const log = contacts[officeType];
+    const draft = tapChip(
+      fill(openEditor(log, {}, today), { name: "Kita", outcome }),
+      NEW,
+    );
+    const { clean } = decideSave({ ...draft, officeType });
+    contacts[officeType] = withEntry(log, clean, {
+      newId: `id-${index}`,
+      today,
+    });
+  }
+  const missingAt = new Date(now - minutesMissing * MINUTE).toISOString();
+  return {
+    clock: now,
+    locale: { inJapan: true },
+    search: { activeCase: { missingAt }, pet: { ...EMPTY_PET, species } },
+    taskTicks: {
+      saved: Object.fromEntries(tickedIds.map((id) => [id, tickAt(now)])),
+      pending: {},
+    },
+    contacts,
+  };
+}
+
+const search = fc.record({
+  minute: fc.nat(16 * 24 * 60),
+  minutesMissing: fc.constantFrom(10, 90, 200, 400, 800, 2000),
+  species: fc.constantFrom("dog", "cat", "other", null),
+  tickedIds: fc.oneof(fc.constant(IDS), fc.subarray(IDS)),
+  calls: fc.array(
+    fc.record({
+      officeType: fc.constantFrom(...KINDS),
+      outcome: fc.constantFrom(...OUTCOMES),
+      daysAgo: fc.nat(4),
+    }),
+    { maxLength: 6 },
+  ),
+});
+
+test("Now says all is done only when no call is due and no match is open", () => {
+  const said = new Set();
+  fc.assert(
+    fc.property(search, (given) => {
+      const state = stateOf(given);
+      const isLeft =
+        given.calls.some(({ outcome }) => outcome === "match") ||
+        selectOffices(state).some(({ isDue }) => isDue);
+      const isAllDone = /all done|rest/i.test(selectClosingLine(state));
+      said.add(isAllDone);
+      expect(isAllDone).toBe(!isLeft);
+    }),
+    { numRuns: 500 },
+  );
+  expect(said.size).toBe(2);
+});
+
+test("no open task asks for a report that the log holds, or leads with a closed office", () => {
+  fc.assert(
+    fc.property(search, (given) => {
+      const state = stateOf(given);
+      const rows = selectTasks(state, selectStage(state));
+      const open = taskOrder(rows).open.map((id) =>
+        rows.find(({ task }) => task.id === id),
+      );
+      const said = open
+        .map((row) => Object.values(taskWording(row)).join(". "))
+        .join(". ");
+      for (const { officeType, outcome } of given.calls) {
+        if (ASKS[officeType] && REACHED.includes(outcome))
+          expect(said).not.toMatch(ASKS[officeType]);
+      }
+      const closed = open.map(({ opensOn }) => Boolean(opensOn));
+      expect(closed).toEqual([...closed].sort());
+    }),
+    { numRuns: 500 },
+  );
+});
