@@ -6,9 +6,9 @@ import { hideToast } from "./Toasts";
 const ConfirmContext = createContext(null);
 
 /**
- * Gives `confirm({ title, text, yes, other, cancel, Body })`. It resolves to
+ * Gives `confirm({ title, text, yes, other, cancel, Body, Extra })`. It resolves to
  * true for `yes`, false for the `other` answer, null if it is dismissed, or
- * whatever `Body` passes to its `onAnswer`.
+ * whatever `Body` passes to its `onAnswer`. `Extra` joins the buttons.
  */
 export const useConfirm = () => use(ConfirmContext);
 

@@ -18,11 +18,12 @@ export function QuestionDialog({
   other,
   cancel = t("common.cancel"),
   Body,
+  Extra,
   onAnswer,
 }) {
   const styles = useStyles();
   const dismiss = () => onAnswer(null);
-  const Actions = other ? View : Wrap;
+  const Actions = other || Extra ? View : Wrap;
   return (
     <View role="dialog" aria-modal aria-label={title} style={styles.overlay}>
       <Modal
@@ -38,6 +39,7 @@ export function QuestionDialog({
           {Body && <Body onAnswer={onAnswer} />}
         </ScrollView>
         <Actions style={styles.actions}>
+          {Extra && <Extra />}
           <Button look="plain" label={cancel} onPress={dismiss} />
           {other && (
             <Button
@@ -65,10 +67,10 @@ const useStyles = themedStyles((colors) => ({
   dialog: {
     // Not maxHeight, which Paper gives to an inner view on iOS.
     flexShrink: 1,
-    margin: 24,
+    margin: 16,
     borderRadius: 28,
     backgroundColor: colors.dialog,
   },
-  content: { gap: 16, padding: 24, paddingBottom: 0 },
-  actions: { justifyContent: "flex-end", gap: 8, padding: 16 },
+  content: { gap: 12, padding: 20, paddingBottom: 0 },
+  actions: { justifyContent: "flex-end", gap: 4, padding: 12 },
 }));

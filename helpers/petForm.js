@@ -1,7 +1,14 @@
 import { addDays } from "date-fns/addDays";
 import { dayOf } from "./days";
-import { checkTexts, checkYear, gatherChecks, refusal } from "./forms";
+import {
+  changesFrom,
+  checkTexts,
+  checkYear,
+  gatherChecks,
+  refusal,
+} from "./forms";
 import { t } from "./language";
+import { nameKey } from "./text";
 
 export const SPECIES = ["dog", "cat", "other"];
 export const SIZES = ["small", "medium", "large"];
@@ -56,4 +63,28 @@ export function checkPetForm(values, times) {
     size: { value: values.size },
     ...checkTexts(values, PET_RULES),
   });
+}
+
+const DAY_MS = 24 * 60 * 60_000;
+
+/** Whether a time is too late to be plainly a correction within the saved search. */
+export function mayBeNewSearch(missingAt, activeCase) {
+  if (!activeCase) return false;
+  // A time that was confirmed as a correction is not asked about again.
+  const known = Math.max(
+    ...[activeCase.createdAt, activeCase.missingAt].map(Date.parse),
+  );
+  return Date.parse(missingAt) > known + DAY_MS;
+}
+
+export const mayBeAnotherPet = (saved, { name, species }) =>
+  nameKey(name) !== nameKey(saved.name) || species !== saved.species;
+
+/** The form for a new search: what was just entered, over what still holds. */
+export function forNewSearch(saved, clean, isSamePet) {
+  const { missingAt, species, ownerContact } = clean;
+  const kept = isSamePet
+    ? clean
+    : { ...EMPTY_PET, missingAt, species, ownerContact };
+  return { ...kept, lostPlace: "", ...changesFrom(saved, clean) };
 }

@@ -52,7 +52,7 @@ export const deleteEverything = () => async (dispatch) => {
   await removeAllPhotos();
 };
 
-const restartSearch = (form) => async (db, state) => {
+const restartSearch = (form, keepsPhoto) => async (db, state) => {
   const offices = Object.values(selectLogs(state)).flatMap(
     (log) => log.offices,
   );
@@ -67,13 +67,15 @@ const restartSearch = (form) => async (db, state) => {
   return [
     searchRestarted(plans),
     ...(await writeSearch(db, state, form, true)),
-    ...(photo ? await writeDraft(db, state, "poster", { photo }) : []),
+    ...(photo && keepsPhoto
+      ? await writeDraft(db, state, "poster", { photo })
+      : []),
   ];
 };
 
-/** "Missing again": keeps only the pet, its photo and the offices to ring. */
-export const startNewSearch = (form) => async (dispatch) => {
-  await dispatch(erase(restartSearch(form)));
+/** Keeps only the offices to ring and, for the same pet, its photo. */
+export const startNewSearch = (form, keepsPhoto) => async (dispatch) => {
+  await dispatch(erase(restartSearch(form, keepsPhoto)));
   await dispatch(removeUnusedPhotos());
 };
 

@@ -1,15 +1,26 @@
 import { useNavigation } from "@react-navigation/native";
 import { useStore } from "react-redux";
+import { useConfirm } from "../../components/Confirm";
 import { currentInstant, currentTime } from "../../device/clock";
-import { checkPetForm } from "../../helpers/petForm";
+import { dayOf } from "../../helpers/days";
+import { t } from "../../helpers/language";
+import {
+  checkPetForm,
+  forNewSearch,
+  mayBeAnotherPet,
+  mayBeNewSearch,
+} from "../../helpers/petForm";
+import { formatDay } from "../../helpers/wording";
 import { startNewSearch } from "../../redux/erase";
 import {
+  selectCase,
   selectFoundAt,
   selectIsFound,
   selectMissingAt,
   selectPet,
 } from "../../redux/search";
 import { saveSearch } from "../../redux/tasks";
+import { CopyLogButton } from "../shared/CopyLogButton";
 import { leaveSetupFor } from "../shared/useOpenWithCase";
 import { useForm } from "./useForm";
 import { useFormRoute } from "./useFormRoute";
@@ -18,6 +29,7 @@ import { useFormRoute } from "./useFormRoute";
 export function usePetForm() {
   const navigation = useNavigation();
   const store = useStore();
+  const confirm = useConfirm();
   const route = useFormRoute();
   const { next, isNewSearch } = route.params;
   const isRestarting = (state = store.getState()) =>
@@ -44,11 +56,41 @@ export function usePetForm() {
   const leave = () =>
     next ? leaveSetupFor(navigation, next) : navigation.goBack();
 
-  // A new search closes every screen by itself, this one included.
-  const save = () =>
-    isRestarting()
-      ? form.save((_, clean) => startNewSearch(clean))
-      : form.save(saveSearch, leave);
+  function askIfNew({ missingAt }) {
+    const activeCase = selectCase(store.getState());
+    if (!mayBeNewSearch(missingAt, activeCase)) return false;
+    return confirm({
+      title: t("found.later.title"),
+      text: t("found.later.text", {
+        day: formatDay(dayOf(activeCase.createdAt)),
+      }),
+      Extra: CopyLogButton,
+      yes: t("found.again.yes"),
+      other: t("found.later.other"),
+    });
+  }
+
+  async function save() {
+    const clean = form.validate()?.clean;
+    if (!clean) return;
+    const isNew = isRestarting() || (await askIfNew(clean));
+    if (isNew === false)
+      await form.commit((key) => saveSearch(key, clean), leave);
+    if (!isNew) return;
+    const isSamePet =
+      !mayBeAnotherPet(form.saved, clean) ||
+      (await confirm({
+        title: t("found.samePet.title"),
+        text: t("found.samePet.text"),
+        yes: t("found.samePet.yes"),
+        other: t("found.samePet.other"),
+      }));
+    if (isSamePet === null) return;
+    // A new search closes every screen by itself, this one included.
+    await form.commit(() =>
+      startNewSearch(forNewSearch(form.saved, clean, isSamePet), isSamePet),
+    );
+  }
 
   return { form, save, isRestarting: isRestarting() };
 }

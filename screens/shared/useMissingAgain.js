@@ -11,7 +11,7 @@ export function useMissingAgain() {
     const isConfirmed = await confirm({
       title: t("found.again.title"),
       text: t("found.again.text"),
-      Body: CopyLogButton,
+      Extra: CopyLogButton,
       yes: t("found.again.yes"),
     });
     if (isConfirmed) navigation.push("Setup", { isNewSearch: true, typed });

@@ -94,3 +94,62 @@ test("Still searching clears the checklist's ticks", async () => {
   await app.tap("Pet found");
   await expectTicked(app, /^See a vet/, false);
 });
+
+describe("an owner who never tapped Pet found", () => {
+  async function loseAgainInMay() {
+    const app = await startUnlocked({
+      since: "2027-01-12T14:00",
+      species: "Cat",
+      name: "Mochi",
+    });
+    await saveProfile(app, {
+      "Lost place": "Kita Park",
+      Breed: "Siamese",
+      "Your contact details": "090-0123-4567",
+    });
+    await logCall(app, "Police", { "Office name": "Kita" });
+    await openTab(app, "Now");
+    await comeBack(app, "2027-05-17T10:00");
+    await app.tap(/Edit the missing time$/);
+    await app.tap("1 h ago", "radio");
+    return app;
+  }
+
+  test("is offered a new search, in which nobody has been told", async () => {
+    const app = await loseAgainInMay();
+    await tapAll(app, "Save", "Cancel", "Save", "New search");
+    await app.expectControl(
+      "button",
+      "Contacted: 0/4 offices, 1 not reached yet",
+    );
+    await expectTicked(app, /^File a lost-property report/, false);
+    await app.tap("Pet profile");
+    await expectValues(app, { "Lost place": "", Breed: "Siamese" });
+  });
+
+  test("can correct the time instead, and is not asked twice", async () => {
+    const app = await loseAgainInMay();
+    await tapAll(app, "Save", "Correct the time", /Edit the missing time$/);
+    await app.tap("Just now", "radio");
+    await app.tap("Save");
+    await expectStage(app, "Up to 1 hour");
+    await app.expectText("Contacted: 1/4 offices");
+  });
+
+  test.each([
+    ["Same pet", "Siamese"],
+    ["Another pet", ""],
+  ])("is asked about a new name and species: %s", async (answer, Breed) => {
+    const app = await loseAgainInMay();
+    await app.tap("Dog", "radio");
+    await app.type("Name", "Pochi");
+    await tapAll(app, "Save", "New search", answer);
+    await app.restart();
+    await app.tap("Pet profile");
+    await expectValues(app, {
+      Name: "Pochi",
+      Breed,
+      "Your contact details": "090-0123-4567",
+    });
+  });
+});

@@ -131,6 +131,17 @@ test("Missing again keeps the photo and drops the wording", async () => {
   expect(storedPhotos()).toEqual(["PHOTO-1"]);
 });
 
+test("a new search for another pet removes the photo", async () => {
+  const app = await openPoster();
+  await choosePhoto(app, "PHOTO-1");
+  await app.tap("Save draft");
+  await openTab(app, "Now");
+  await tapAll(app, "Pet found", "Back", "Missing again", "New search");
+  await app.tap("Dog", "radio");
+  await tapAll(app, "Save", "Another pet");
+  expect(storedPhotos()).toEqual([]);
+});
+
 const runsOn = (androidApi) =>
   jest.spyOn(Platform, "Version", "get").mockReturnValue(androidApi);
 
