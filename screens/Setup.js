@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useSelector } from "react-redux";
 import { Button } from "../components/Button";
 import { Choices } from "../components/ChoiceField";
 import { Notices } from "../components/Notices";
@@ -6,27 +6,29 @@ import { Detail } from "../components/Text";
 import { currentTime } from "../device/clock";
 import { labelsOf, t } from "../helpers/language";
 import { MINUTE_MS } from "../helpers/stages";
+import { selectNow } from "../redux/clock";
 import { FormPage } from "./forms/FormPage";
 import { MissingSinceField, SpeciesAndNameFields } from "./forms/PetFields";
 import { usePetForm } from "./forms/usePetForm";
 
 const MINUTES_AGO = [0, 30, 60, 180];
+// A choice shows as chosen only while it is still about true.
+const LEEWAY_MS = 3 * MINUTE_MS;
 
 function QuickTimes({ form }) {
-  const [picked, setPicked] = useState({});
-
-  function pick(minutes) {
-    const time = currentTime() - minutes * MINUTE_MS;
-    const missingAt = new Date(time).toISOString();
-    setPicked({ [missingAt]: minutes });
-    form.change({ missingAt });
-  }
+  const elapsed = useSelector(selectNow) - Date.parse(form.values.missingAt);
+  const isTrue = (minutes) =>
+    Math.abs(elapsed - minutes * MINUTE_MS) < LEEWAY_MS;
+  const pick = (minutes) =>
+    form.change({
+      missingAt: new Date(currentTime() - minutes * MINUTE_MS).toISOString(),
+    });
 
   return (
     <Choices
       label={t("setup.howLongAgo")}
       options={labelsOf("setup.ago", MINUTES_AGO)}
-      value={picked[form.values.missingAt]}
+      value={MINUTES_AGO.find(isTrue)?.toString()}
       onChange={pick}
       least="40%"
     />

@@ -15,11 +15,14 @@ import { selectToday } from "../../redux/clock";
 import { OfficeCallButton } from "../shared/OfficeCallButton";
 
 export const OfficeHeading = memo(function OfficeHeading({ office }) {
-  const { name, phone, calls, isDue } = office;
+  const { name, phone, calls, entries, isDue } = office;
   const title = officeTitle(office);
   const followUp = followUpLine(office, useSelector(selectToday));
+  // The latest card says so itself if it holds the reference.
+  const reference =
+    !entries[0].referenceNo && referenceLine(office.referenceNo);
   const details = joinParts(
-    [name && phone, referenceLine(office.referenceNo), !isDue && followUp],
+    [name && phone, reference, !isDue && followUp],
     " · ",
   );
   const logLabel = t(calls.length > 0 ? "office.logAnother" : "office.log");

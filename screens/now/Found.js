@@ -33,6 +33,12 @@ export function Found() {
       <Hero />
       <AfterFoundNotice />
       <MenuRow
+        icon="call"
+        variant="body"
+        label={t("contacts.tellEach")}
+        onPress={() => navigation.navigate("ContactsTab")}
+      />
+      <MenuRow
         icon="checklist"
         label={t("tools.checklist")}
         isLocked={!isUnlocked}

@@ -19,7 +19,8 @@ import { themedStyles } from "../../theme/themes";
 import { useHasRoom } from "./useHasRoom";
 
 const INK = "onPrimaryContainer";
-const NAME_SHOWN = 14;
+// Any more would push the first thing to do off the screen.
+const NAME_SHOWN = { roomy: 32, short: 16 };
 
 function asideOf(minutes, foundAt) {
   if (foundAt) return formatMoment(foundAt);
@@ -39,7 +40,8 @@ export function Hero() {
   const minutes = useSelector(selectElapsedMinutes);
   const duration = formatDuration(minutes);
   const name =
-    excerpt(pet.name, NAME_SHOWN) || t(`now.yourPet.${pet.species ?? "other"}`);
+    excerpt(pet.name, NAME_SHOWN[hasRoom ? "roomy" : "short"]) ||
+    t(`now.yourPet.${pet.species ?? "other"}`);
   const lead = t(foundAt ? "now.wasMissing" : "now.isMissing", { name });
 
   return (

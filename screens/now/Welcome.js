@@ -8,22 +8,30 @@ import { Text } from "../../components/Text";
 import { t } from "../../helpers/language";
 import { GAP } from "../../theme/metrics";
 import { themedStyles } from "../../theme/themes";
+import { useHasRoom } from "./useHasRoom";
 
 export function Welcome() {
   const styles = useStyles();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const hasRoom = useHasRoom();
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.page, { paddingTop: top }]}>
       {isFocused && <StatusBar style="light" />}
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        bounces={false}
+        tabIndex={0}
+        contentContainerStyle={styles.content}
+      >
         <View style={styles.brand}>
-          <Image
-            aria-hidden
-            source={require("../../assets/mark.png")}
-            style={styles.mark}
-          />
+          {hasRoom && (
+            <Image
+              aria-hidden
+              source={require("../../assets/mark.png")}
+              style={styles.mark}
+            />
+          )}
           <Text variant="display" ink="onBrand" style={styles.name}>
             {t("app.name")}
           </Text>
@@ -34,14 +42,16 @@ export function Welcome() {
           </Text>
           <Text>{t("welcome.intro")}</Text>
           <Notices />
-          <Button
-            look="filled"
-            label={t("welcome.start")}
-            onPress={() => navigation.navigate("Setup")}
-            style={styles.start}
-          />
         </View>
       </ScrollView>
+      <View style={styles.foot}>
+        <Button
+          look="filled"
+          label={t("welcome.start")}
+          onPress={() => navigation.navigate("Setup")}
+          style={styles.start}
+        />
+      </View>
     </View>
   );
 }
@@ -60,11 +70,16 @@ const useStyles = themedStyles((colors) => ({
   name: { fontWeight: "700", textAlign: "center" },
   sheet: {
     gap: GAP,
-    padding: 28,
-    paddingBottom: 20,
+    padding: 24,
+    paddingBottom: 0,
     borderTopLeftRadius: 40,
     borderTopRightRadius: 40,
     backgroundColor: colors.surface,
   },
-  start: { minHeight: 56, marginTop: 4, borderRadius: 28 },
+  foot: {
+    paddingHorizontal: 24,
+    paddingVertical: GAP,
+    backgroundColor: colors.surface,
+  },
+  start: { minHeight: 56, borderRadius: 28 },
 }));

@@ -56,6 +56,9 @@ export function Unlock() {
         <Card>
           <Text variant="title">{t("unlock.markedFound")}</Text>
           <AfterFoundNotice />
+          <IconLine icon="call" variant="body" ink="onSurface">
+            {t("contacts.tellEach")}
+          </IconLine>
         </Card>
       )}
       <Heading>{t("unlock.heading")}</Heading>

@@ -1,4 +1,5 @@
 const axe = require("axe-core");
+const { wordsIn } = require("../words");
 const { withLargeText } = require("./largeText");
 const { findOnTour, openSample } = require("./tour");
 
@@ -69,6 +70,27 @@ test.each(["en", "ja"])(
       },
     );
     expect(found).toEqual([]);
+  },
+);
+
+test.each(["en", "ja"])(
+  "in %s the dialog on Save holds 20 offices at 320 px and 200% text",
+  async (language) => {
+    const t = wordsIn(language);
+    const browser = { viewport: { width: 320, height: 568 } };
+    const app = await openSample({ language, callCount: 480, browser });
+    await app.tap(t("tabs.ContactsTab"), "tab");
+    await app.tap(t("contacts.add", { kind: t("kinds.health.title") }));
+    await app.tap(t("common.save"));
+    await app.wait(400);
+    expect(await app.namesOf("radio", /03-0123/)).toHaveLength(20);
+    await withLargeText(app.page, async () => {
+      expect(await layoutFaults(app.page)).toEqual([]);
+      expect(await seriousViolations(app.page)).toEqual([]);
+      await app.tap(t("editor.newOffice"), "radio");
+    });
+    await app.tap(t("outcome.spoke"), "radio");
+    await app.expectControl("tab", t("tabs.ContactsTab"));
   },
 );
 

@@ -27,7 +27,9 @@ function firstThingToDo() {
       .filter(isOpen)
       .map((box) => box.lastChild.firstChild),
     ...all("[dir]").filter((text) =>
-      /^All done|^\S+済みました/.test(text.innerText),
+      /^All done|^The tasks are ticked|^\S+済みました|電話が、あと/.test(
+        text.innerText,
+      ),
     ),
   ];
   const bottoms = things.map((node) => node.getBoundingClientRect().bottom);

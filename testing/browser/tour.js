@@ -136,6 +136,15 @@ async function tourStart({ app, t, show }) {
   await app.tap(t("common.save"));
   await app.tap(startingWith(t("tasks.1-describe.text")), "checkbox");
   await show("now", ["ContactsTab"], ["NowTab"]);
+  await app.returnAt("2027-05-17T10:00:00+09:00");
+  await app.wait(10_000);
+  await app.tap(
+    new RegExp(`${t("now.editTime", { lead: "", duration: "" }).trim()}$`),
+  );
+  await app.tap(t("setup.ago.0"), "radio");
+  await app.tap(t("species.dog"), "radio");
+  await show("later-time", t("common.save"));
+  await show("same-pet", t("found.again.yes"));
 }
 
 /**

@@ -371,3 +371,17 @@ test("a daily task ticked at 03:50 says the hour at which it opens", async () =>
   await app.tap(/^Read the centres/, "checkbox");
   await app.expectText("Opens again at 04:00");
 });
+
+test("Just now is not chosen five hours later, and can be chosen afresh", async () => {
+  const app = await install();
+  await app.tap("Start");
+  await app.tap("Just now", "radio");
+  await comeBack(app, "2027-01-12T23:00");
+  await app.expectControl("radio", "Just now", { checked: false });
+  await app.tap("Just now", "radio");
+  await app.expectControl("radio", "Just now", { checked: true });
+  await app.type("Name", "Princess Mimosa");
+  await app.tap("Save");
+  await app.expectText("Princess Mimosa has been missing for");
+  await app.expectText("0 min");
+});

@@ -187,6 +187,9 @@ describe("Unlock", () => {
     await app.expectText(/small meals at first, and see a vet/);
     await app.tap("Cancel");
     await app.expectControl("button", "Found checklist, locked");
+    await app.tap(/^Tell each office that your pet is home/);
+    await app.expectControl("heading", "Contacts");
+    await app.expectNoText(/^Report to each one/);
   });
 
   test("a cancelled purchase changes nothing", async () => {

@@ -1,0 +1,75 @@
+import {
+  install,
+  logCall,
+  openNewCall,
+  openTab,
+  startSearch,
+  tapAll,
+} from "../owner";
+import { withLargeText } from "./largeText";
+import { openSample } from "./tour";
+
+const onScreen = (width, height) => ({
+  browser: { viewport: { width, height } },
+});
+
+/** Waits until all of it is on screen, and nothing lies over its top or bottom. */
+async function expectInView(locator) {
+  const handle = await locator.first().elementHandle();
+  const isInView = (node) => {
+    const { left, width, top, bottom } = node.getBoundingClientRect();
+    return [top + 2, bottom - 2].every((y) =>
+      node.contains(document.elementFromPoint(left + width / 2, y)),
+    );
+  };
+  await locator
+    .page()
+    .waitForFunction(isInView, handle)
+    .catch(() => {});
+  expect(await handle.evaluate(isInView)).toBe(true);
+}
+
+test("Start is in view on the smallest phone, also at large text", async () => {
+  const app = await install(onScreen(320, 568));
+  await expectInView(app.page.getByText(/^This app is general guidance/));
+  await withLargeText(app.page, () =>
+    expectInView(app.control("button", "Start")),
+  );
+});
+
+test("another stage comes into view, and the way back leads to the top", async () => {
+  const app = await startSearch(onScreen(360, 640));
+  await app.tap("6–12 hours, upcoming");
+  await expectInView(app.page.getByText("Write down your pet’s description"));
+  await app.tap("Back to the current stage");
+  await expectInView(app.control("heading", "Up to 1 hour"));
+});
+
+test("a match logged while Now was scrolled down is in view on return", async () => {
+  const app = await startSearch({ since: "2027-01-09T10:00" });
+  await app.control("button", "Pet profile").scrollIntoViewIfNeeded();
+  await logCall(app, "Police", { outcome: "Possible match" });
+  await openTab(app, "Now");
+  await expectInView(app.control("button", /^Possible match at/));
+});
+
+test("Outcome is on the editor's first screen, and a match's date is brought to it", async () => {
+  const app = await openSample({ callCount: 240 });
+  await openNewCall(app, "Public health centre");
+  await app
+    .control("button", /health centre \d+$/)
+    .first()
+    .click();
+  await expectInView(app.control("radio", "Spoke to them"));
+  await app.tap("Save");
+  await app.tap("Possible match", "radio");
+  await expectInView(app.page.getByLabel("Go by"));
+});
+
+test("Missing again shows all of its buttons on the smallest phone", async () => {
+  const app = await openSample({ language: "ja", ...onScreen(320, 568) });
+  await tapAll(app, "見つかった", "キャンセル", "またいなくなった");
+  for (const name of ["電話の記録をコピー", "新しく始める"]) {
+    await expectInView(app.control("button", name));
+  }
+});
