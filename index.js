@@ -4,10 +4,11 @@ import { loadIconFont } from "./components/Icon";
 import { openDatabase } from "./database/connection";
 import { holdSplash } from "./device/app";
 import { openBilling } from "./device/billing";
+import { appLanguage } from "./device/locale";
 import { createAppStore } from "./redux/store";
 
 // Storage and the icon font load while React starts.
-const database = openDatabase();
+const database = openDatabase(appLanguage());
 holdSplash();
 loadIconFont();
 const store = createAppStore({ database, ...openBilling() });

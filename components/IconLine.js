@@ -8,14 +8,13 @@ export const IconLine = memo(function IconLine({
   variant = "detail",
   ink = "onSurfaceVariant",
   selectable,
-  language,
   children,
   ...props
 }) {
   return (
     <View style={styles.line} {...props}>
       <Icon name={icon} size={20} ink={ink} />
-      <Text {...{ variant, ink, selectable, language }} style={styles.text}>
+      <Text {...{ variant, ink, selectable }} style={styles.text}>
         {children}
       </Text>
     </View>

@@ -17,7 +17,7 @@ async function inTransaction(db, change) {
   }
 }
 
-async function prepare(db) {
+async function prepare(db, language) {
   const [{ user_version: version }] = await Promise.all([
     db.getFirstAsync("PRAGMA user_version"),
     db.execAsync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON"),
@@ -27,17 +27,17 @@ async function prepare(db) {
   }
   for (let next = version; next < MIGRATIONS.length; next++) {
     await inTransaction(db, async () => {
-      await MIGRATIONS[next](db);
+      await MIGRATIONS[next](db, language);
       await db.execAsync(`PRAGMA user_version = ${next + 1}`);
     });
   }
   return db;
 }
 
-/** Opens the one connection and starts reading it. */
-export function openDatabase() {
+/** Opens the one connection and starts reading it. `language` is the app's. */
+export function openDatabase(language) {
   const opened = openDatabaseAsync(FILE_NAME);
-  const prepared = opened.then(prepare);
+  const prepared = opened.then((db) => prepare(db, language));
   let queue = Promise.resolve();
 
   function enqueue(job) {

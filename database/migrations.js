@@ -3,5 +3,5 @@
 export const MIGRATIONS = [
   (db) => require("./formats/format1").toFormat1(db),
   (db) => require("./formats/format2").toFormat2(db),
-  (db) => require("./formats/format3").toFormat3(db),
+  (db, language) => require("./formats/format3").toFormat3(db, language),
 ];

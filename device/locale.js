@@ -1,17 +1,15 @@
 import { getCalendars, getLocales } from "expo-localization";
+import { chooseLanguage } from "../helpers/language";
 
 const JAPAN_ZONES = ["Asia/Tokyo", "Japan"];
 
-/** The phone's languages in order, and the country whose numbers it dials. */
-export function phoneLocale() {
-  const locales = getLocales();
-  const inJapan = JAPAN_ZONES.includes(getCalendars()[0].timeZone);
-  return {
-    languages: locales.map(({ languageCode }) => languageCode),
-    inJapan,
-    region: inJapan ? "JP" : (locales[0].regionCode ?? "JP"),
-  };
-}
+export const appLanguage = () =>
+  chooseLanguage(getLocales().map(({ languageCode }) => languageCode));
 
-/** A phone knows the app's language already, from app.config.js. */
-export function declareLanguage() {}
+/** The phone's zone, and the country whose numbers it dials. */
+export function phonePlace() {
+  const zone = getCalendars()[0].timeZone;
+  const inJapan = JAPAN_ZONES.includes(zone);
+  const region = inJapan ? "JP" : (getLocales()[0].regionCode ?? "JP");
+  return { zone, inJapan, region };
+}

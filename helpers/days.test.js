@@ -4,7 +4,13 @@ import { fill, openEditor } from "../testing/editor";
 import { decideSave } from "./decideSave";
 import { dayOf, daysSince, shiftDay } from "./days";
 import { setAppLanguage } from "./language";
-import { formatDay, formatDuration, formatMoment } from "./wording";
+import {
+  formatDay,
+  formatDaysAgo,
+  formatDuration,
+  formatMoment,
+  formatNearDay,
+} from "./wording";
 
 test.each(cases)("$zone: $why", ({ zone, now, contactDate, days }) => {
   global.setProcessTimeZone(zone);
@@ -40,6 +46,10 @@ test("dates are written in local time with the month as a word", () => {
 test("Japanese dates and durations read naturally", () => {
   setAppLanguage("ja");
   expect(formatDay("2027-01-09")).toBe("2027年1月9日(土)");
-  expect(formatMoment("2027-01-12T12:40:00Z")).toBe("1月12日(火) 21:40");
+  const moment = "2027-01-12T12:40:00Z";
+  expect(formatMoment(moment, "2027-12-31")).toBe("1月12日(火) 21:40");
+  expect(formatMoment(moment, "2028-01-01")).toBe("2027年1月12日(火) 21:40");
+  expect(formatNearDay("2028-01-04", "2027-12-28")).toBe("2028年1月4日(火)");
+  expect([0, 1, 2].map(formatDaysAgo)).toEqual(["今日", "昨日", "2日前"]);
   expect(formatDuration(150)).toBe("2時間30分");
 });

@@ -43,3 +43,15 @@ export const pickEntries = (object, isKept) =>
 /** The values that differ from `before`. Null and absent are the same. */
 export const changesFrom = (before, values) =>
   pickEntries(values, (name, v) => (v ?? null) !== (before[name] ?? null));
+
+export const isObject = (value) => value?.constructor === Object;
+
+/** The object that `json` holds, or an empty one. */
+export function parseObject(json) {
+  try {
+    const parsed = JSON.parse(json);
+    return isObject(parsed) ? parsed : {};
+  } catch {
+    return {};
+  }
+}

@@ -20,15 +20,15 @@ export const referenceLine = (referenceNo) =>
   referenceNo && t("call.reference", { referenceNo });
 
 /** Enough to tell an office from another of its name. */
-export function officeLabel(office) {
+export function officeLabel(office, today) {
   const { name, phone, entries } = office;
   return joinLines([
     officeTitle(office),
-    phone ? name && phone : formatNearDay(entries[0].contactDate),
+    phone ? name && phone : formatNearDay(entries[0].contactDate, today),
   ]);
 }
 
-export function animalLabel({ calls }) {
+export function animalLabel({ calls }, today) {
   const notes = joinParts(
     calls.map((call) => call.notes),
     " · ",
@@ -36,14 +36,14 @@ export function animalLabel({ calls }) {
   return t("editor.sameAnimal", {
     animal:
       excerpt(notes, 80) ||
-      t("match.loggedOn", { day: formatNearDay(calls[0].contactDate) }),
+      t("match.loggedOn", { day: formatNearDay(calls[0].contactDate, today) }),
   });
 }
 
-export function outcomeLine(entry) {
+export function outcomeLine(entry, today) {
   if (entry.isRuledOut) return t("match.ruledOut");
   return isMatch(entry) && entry.nextDay
-    ? t("match.withDay", { day: formatNearDay(entry.nextDay) })
+    ? t("match.withDay", { day: formatNearDay(entry.nextDay, today) })
     : t(`outcome.${entry.outcome}`);
 }
 
@@ -51,7 +51,7 @@ export function goByLine(goBy, today) {
   if (!goBy) return t("match.goToday");
   if (goBy === today) return t("match.lastDay");
   return t(goBy > today ? "match.goBy" : "match.pastDay", {
-    day: formatNearDay(goBy),
+    day: formatNearDay(goBy, today),
   });
 }
 
@@ -67,7 +67,7 @@ export function followUpLine({ dueDay, isNotReached }, today) {
   if (!dueDay) return null;
   const notReached = isNotReached && t("office.notReached");
   if (dueDay > today) {
-    const next = t("office.nextCall", { day: formatNearDay(dueDay) });
+    const next = t("office.nextCall", { day: formatNearDay(dueDay, today) });
     return joinParts([notReached, next], " · ");
   }
   const count = daysSince(dueDay, today);
@@ -78,7 +78,7 @@ export function followUpLine({ dueDay, isNotReached }, today) {
 
 export const openingLine = (day, today) =>
   t(day === today ? "calls.opensToday" : "calls.opensOn", {
-    day: formatNearDay(day),
+    day: formatNearDay(day, today),
   });
 
 export function waitingLine({ notReachedCount, againCount }) {
@@ -90,10 +90,10 @@ export function waitingLine({ notReachedCount, againCount }) {
 
 const indented = (text) => text && text.replace(/^/gm, "  ");
 
-function entryText(entry, office) {
+function entryText(entry, office, today) {
   const line = joinParts([
     !isPlan(entry) && formatDay(entry.contactDate),
-    outcomeLine(entry),
+    outcomeLine(entry, today),
     ownDetails(entry, office),
     entry.referenceNo !== office.referenceNo &&
       referenceLine(entry.referenceNo),
@@ -101,14 +101,14 @@ function entryText(entry, office) {
   return joinLines([`- ${line}`, indented(entry.notes)]);
 }
 
-function officeText(office) {
+function officeText(office, today) {
   const { officeType, name, phone, entries, dueDay } = office;
   return joinLines([
     joinParts([kindTitle(officeType), name], t("grammar.colon")),
     phone,
     referenceLine(office.referenceNo),
     dueDay && t("office.nextCall", { day: formatDay(dueDay) }),
-    ...entries.map((entry) => entryText(entry, office)),
+    ...entries.map((entry) => entryText(entry, office, today)),
   ]);
 }
 
@@ -118,5 +118,5 @@ export function logText(facts, offices) {
     ...scriptSentences(facts, t),
     ...extraSentences(facts, t),
   ]);
-  return [pet, ...offices.map(officeText)].join("\n\n");
+  return [pet, ...offices.map((o) => officeText(o, facts.today))].join("\n\n");
 }

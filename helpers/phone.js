@@ -48,7 +48,7 @@ function closeOffNumbers(run, region) {
 }
 
 /** Each whole number in tidied text, as `{ phone, start, end }`. */
-export function findNumbers(text, region) {
+function findNumbers(text, region) {
   // Words are blanked, as the library skips a number that touches a letter.
   const bare = text
     .replace(/(?<=\d)[.．・･·](?=\d)/g, "-")

@@ -1,41 +1,47 @@
-import { findNumbers } from "./phone";
+// A poster shows the owner's text as typed, but for the width of a number's
+// digits. Word joiners and no-break spaces leave a line nowhere to break.
 import { narrow } from "./phoneText";
 
-const MOST_LINES = 8;
-const SPACED_DIGITS = /[\d)] +[\d(][\d ()-]{2}/;
-const DIGITS_AND_DASHES = /[+(]*\d[\d()-]{5,18}\d/g;
+const JOINER = "\u2060";
+const DIGIT = "[\\d０-９]";
+const LINK = "\\p{Dash}ーｰ.．・･()（）";
+// A number that is whole without spaces ends at one; any other reads on.
+const NUMBER = new RegExp(
+  `[+＋]?${DIGIT}(?:(?:[${LINK}]{0,2}${DIGIT}){9,}|(?:[${LINK} \u3000]{0,3}${DIGIT}){6,})`,
+  "gu",
+);
+const LATIN_RUN = /[!-~！-～\u2060]+/g;
+const ADDRESS_SIGN = /\w[@./-]\w/;
+// Phones let a line start with these, which Japanese readers take for a slip.
+const NEVER_FIRST =
+  /(?<=\S)[ーｰぁぃぅぇぉっゃゅょゎァィゥェォッャュョヮヵヶｧ-ｯ]/g;
 
-// Word joiners and no-break spaces leave a line nowhere to break.
-const unbreakable = (number) =>
-  number.replace(/\s/g, "\u00a0").replace(/[-)](?=.)|\d(?=\()/g, "$&\u2060");
+const unbreakable = (text) =>
+  text.replace(
+    /[^\w\u2060]/g,
+    (sign) => JOINER + sign.replace(" ", "\u00a0") + JOINER,
+  );
 
-/** Narrow digits too, as a number in wide ones is longer than the line. */
-function withWholeNumbers(line, region) {
-  const plain = narrow(line).replace(/\s/g, " ");
-  // Only the library knows which spaces are inside a number.
-  const spaced = SPACED_DIGITS.test(plain) ? findNumbers(plain, region) : [];
-  const unspaced = [...plain.matchAll(DIGITS_AND_DASHES)]
-    .map((found) => ({
-      start: found.index,
-      end: found.index + found[0].length,
-    }))
-    .filter((a) => !spaced.some((b) => a.start < b.end && b.start < a.end));
-  return [...spaced, ...unspaced]
-    .sort((a, b) => b.start - a.start)
-    .reduce(
-      (text, { start, end }) =>
-        text.slice(0, start) +
-        unbreakable(plain.slice(start, end)) +
-        text.slice(end),
-      line,
-    );
-}
+// Brackets keep their width, so that they match any that stand around the number.
+const narrowNumber = (number) =>
+  number.replace(/[^（）]+/g, narrow).replace(/\u3000/g, " ");
 
-/** Runs many short lines together, as they would shrink past reading. */
-export function posterText(text, region) {
-  const lines = text
-    .split("\n")
-    .map((line) => withWholeNumbers(line.trim(), region))
-    .filter(Boolean);
-  return lines.join(lines.length > MOST_LINES ? " · " : "\n");
-}
+export const posterText = (text) =>
+  text
+    .replace(NUMBER, (number) => unbreakable(narrowNumber(number)))
+    .replace(LATIN_RUN, (run) =>
+      ADDRESS_SIGN.test(run.normalize("NFKC")) ? unbreakable(run) : run,
+    )
+    .replace(NEVER_FIRST, `${JOINER}$&`);
+
+// On the wide side for bold type on either phone, as a word that outgrows its
+// line is broken whatever joins it.
+const emsOf = (word) =>
+  [...word.replaceAll(JOINER, "")].reduce(
+    (sum, sign) => sum + (/[^!-~\u00a0]|[A-Z@mw%&]/.test(sign) ? 1.05 : 0.72),
+    0,
+  );
+
+/** The width, in ems, of the longest thing in `posterText` that must stay whole. */
+export const longestWord = (text) =>
+  Math.max(1, ...(text.match(/(?:[!-~]|\u2060+.?)+/g) ?? []).map(emsOf));

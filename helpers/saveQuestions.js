@@ -37,14 +37,14 @@ export const animalsOffered = (draft, office) =>
     ({ id, isRuledOut }) => !isRuledOut || id === draft.saved.animalId,
   );
 
-const answersFrom = (items, labelOf, last) =>
+const answersFrom = ({ today }, items, labelOf, last) =>
   Object.fromEntries([
-    ...items.map((item) => [item.id, labelOf(item)]),
+    ...items.map((item) => [item.id, labelOf(item, today)]),
     [NEW, last],
   ]);
 
-export const animalAnswers = (animals) =>
-  answersFrom(animals, animalLabel, t("editor.anotherAnimal"));
+export const animalAnswers = (draft, animals) =>
+  answersFrom(draft, animals, animalLabel, t("editor.anotherAnimal"));
 
 /** A saved match that stays at its office has been answered for already. */
 function isAnimalKnown({ values, saved }, office, animals) {
@@ -69,6 +69,7 @@ export function openQuestions(draft) {
     ...(!draft.values.outcome && { outcome: outcomeAnswers(draft, office) }),
     ...(!office && {
       officeId: answersFrom(
+        draft,
         officesOffered(draft),
         officeLabel,
         t("editor.newOffice"),
@@ -76,7 +77,7 @@ export function openQuestions(draft) {
     }),
     ...(animals &&
       !isAnimalKnown(draft, office, animals) && {
-        animalId: animalAnswers(animals),
+        animalId: animalAnswers(draft, animals),
       }),
   };
 }

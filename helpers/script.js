@@ -17,36 +17,40 @@ export function purposeOf({ calls, referenceNo }, isFound) {
 
 /**
  * The phone script's sentences in the language of `words`. `facts` is the pet
- * with `missingAt`, and during a call with its `purposeOf`. An empty field reads
+ * with `missingAt` and `today`, and during a call with its `purposeOf`. An empty field reads
  * as `placeholder`, or without one is left out.
  */
 export function scriptSentences(facts, words, placeholder = "") {
-  const { purpose } = facts;
+  const { purpose, species, breed } = facts;
+  const fact = (name, typed) => factSentence(words, name, typed, placeholder);
+  const place = placePhrase(facts.lostPlace || placeholder, words);
+  const loss = [
+    sentence(words, place ? "script.lostWithPlace" : "script.lost", {
+      animal: animalWord(species, words),
+      moment: formatMoment(facts.missingAt, facts.today, words),
+      place,
+    }),
+    // "My pet" does not say what it is. The English template has no such line.
+    breed &&
+      (species ?? "other") === "other" &&
+      words("script.animal", { value: breed }),
+  ];
   const isLost = purpose !== "found";
-  const place =
-    placePhrase(facts.lostPlace, words) || placePhrase(placeholder, words);
   return [
     purpose && words(`script.purposes.${purpose}`),
-    factSentence(words, "script.reference", facts.referenceNo),
-    isLost &&
-      sentence(words, place ? "script.openingWithPlace" : "script.opening", {
-        animal: animalWord(facts.species, words),
-        moment: formatMoment(facts.missingAt, words),
-        place,
-      }),
-    factSentence(words, "script.name", facts.name, placeholder),
-    ...(isLost ? looksSentences(words, "script", facts, placeholder) : []),
-    factSentence(words, "script.contact", facts.ownerContact, placeholder),
+    factSentence(words, "reference", facts.referenceNo),
+    ...(isLost ? loss : []),
+    fact("name", facts.name),
+    ...(isLost ? looksSentences(words, facts, placeholder) : []),
+    fact("contact", facts.ownerContact),
   ].filter(Boolean);
 }
 
 export const scriptText = (facts, words) =>
-  scriptSentences(facts, words).join(words("grammar.space"));
+  scriptSentences(facts, words).join(words("grammar.between"));
 
 /** What offices often ask beyond the script. */
-export function extraSentences(pet, words, placeholder) {
-  return [
-    factSentence(words, "script.breed", pet.breed, placeholder),
-    factSentence(words, "script.idInfo", pet.idInfo, placeholder),
-  ];
-}
+export const extraSentences = (pet, words, placeholder) => [
+  factSentence(words, "breed", pet.breed, placeholder),
+  factSentence(words, "idInfo", pet.idInfo, placeholder),
+];

@@ -21,21 +21,21 @@ test.each([
     FULL_PET,
     `My cat ${opening} near Kita Park. Name: Mochi. Coat: grey, size: small. Marks: Bent tail. Contact: 090-0123-4567.`,
   ],
-  [{ lostPlace: "Near the park" }, `My pet ${opening} near the park.`],
+  [{ lostPlace: "Near the park" }, `My pet ${opening} Near the park.`],
   [{}, `My pet ${opening}.`],
   [{ species: "other", size: "small" }, `My pet ${opening}. Size: small.`],
   [
     { coatColour: "黒。", size: "large", marks: "Shy!", lostPlace: "Elm St." },
-    `My pet ${opening} near Elm St. Coat: 黒, size: large. Marks: Shy!`,
+    `My pet ${opening} near Elm St. Coat: 黒。 Size: large. Marks: Shy!`,
   ],
-  [{ marks: "Bent tail\nShy" }, `My pet ${opening}. Marks: Bent tail, Shy.`],
+  [{ marks: "Bent tail\nShy" }, `My pet ${opening}. Marks: Bent tail\nShy.`],
   [
     { marks: "Bent tail.\n\nShy." },
-    `My pet ${opening}. Marks: Bent tail. Shy.`,
+    `My pet ${opening}. Marks: Bent tail.\n\nShy.`,
   ],
   [
     { lostPlace: "In front of the station" },
-    `My pet ${opening} in front of the station.`,
+    `My pet ${opening} In front of the station.`,
   ],
   [{ lostPlace: "Inari shrine" }, `My pet ${opening} near Inari shrine.`],
   [{ name: "%{place} |||| x" }, `My pet ${opening}. Name: %{place} |||| x.`],
@@ -63,24 +63,31 @@ test("any set of fields is all there, with no stray punctuation", () => {
   );
 });
 
-const JA_OPENING =
-  "飼っているペットが迷子になりました。届け出をお願いします。いなくなったのは1月12日(火) 18:20ごろ";
+const JA_OPENING = "うちのペットが、1月12日(火) 18:20ごろに迷子になりました。";
 
 test.each([
-  [{}, "です。"],
-  [{ lostPlace: "多摩川河川敷" }, "で、場所は多摩川河川敷付近です。"],
-  [{ lostPlace: "北公園の近く" }, "で、場所は北公園の近くです。"],
-  [{ lostPlace: "駅前で。" }, "で、場所は駅前です。"],
-  [{ lostPlace: "北公園付近です" }, "で、場所は北公園付近です。"],
-  [{ coatColour: "黒。", size: "small" }, "です。毛色は黒、大きさは小型です。"],
-  [{ coatColour: "白です。" }, "です。毛色は白です。"],
+  [{}, []],
+  [{ lostPlace: "コーポかえで" }, ["場所：コーポかえで"]],
+  [{ lostPlace: "北町2丁目（北公園付近）" }, ["場所：北町2丁目（北公園付近）"]],
   [
-    { marks: "短いしっぽ\n人懐っこいです。。" },
-    "です。特徴をお伝えします。短いしっぽ、人懐っこいです。",
+    { lostPlace: "北公園の近くで見失いました。" },
+    ["場所：北公園の近くで見失いました。"],
   ],
-  [{ coatColour: "白！" }, "です。毛色は白！"],
-])("%j reads as Japanese", (pet, rest) => {
-  expect(scriptText({ ...EMPTY_PET, ...pet, missingAt }, ja)).toBe(
-    JA_OPENING + rest,
-  );
+  [
+    { coatColour: "茶トラです。", size: "small" },
+    ["毛色：茶トラです。", "大きさ：小型"],
+  ],
+  [{ coatColour: "黒", size: "small" }, ["毛色：黒", "大きさ：小型"]],
+  [{ marks: "名前を呼ぶと返事をします♪" }, ["特徴：名前を呼ぶと返事をします♪"]],
+  [
+    { ownerContact: "山田までご連絡下さい。" },
+    ["連絡先：山田までご連絡下さい。"],
+  ],
+  [
+    { species: "other", breed: "ウサギ", name: "もち" },
+    ["動物の種類：ウサギ", "名前：もち"],
+  ],
+])("in Japanese, %j follows its label as typed", (pet, lines) => {
+  const facts = { ...EMPTY_PET, ...pet, missingAt, today: "2027-01-12" };
+  expect(scriptText(facts, ja).split("\n")).toEqual([JA_OPENING, ...lines]);
 });

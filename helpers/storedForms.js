@@ -2,14 +2,13 @@
 // is left out, so that no stored row can keep a screen from opening.
 import { KINDS } from "./callLog";
 import { FORM_FIELDS } from "./entryFields";
-import { mapValues, pickEntries } from "./forms";
+import { isObject, mapValues, parseObject, pickEntries } from "./forms";
 import { OUTCOMES } from "./outcomes";
 import { PET_RULES, SIZES, SPECIES } from "./petForm";
-import { basisKey } from "./staleFacts";
+import { basisKey } from "./draftBasis";
 import { SECTIONS } from "./templates";
 import { isOversized } from "./text";
 
-const isObject = (value) => value?.constructor === Object;
 const isText = (value) => typeof value === "string" && !isOversized(value);
 const isFlag = (value) => typeof value === "boolean";
 const isAmong = (options) => (value) => options.includes(value);
@@ -92,16 +91,6 @@ const FORMS = new Map([
 ]);
 
 export const isCallForm = ({ screen }) => FORMS.get(screen) === callForm;
-
-/** The object that `json` holds, or an empty one. */
-function parseObject(json) {
-  try {
-    const parsed = JSON.parse(json);
-    return isObject(parsed) ? parsed : {};
-  } catch {
-    return {};
-  }
-}
 
 /** `{ screen, params, values, refused }`, or null if it cannot be reopened. */
 export function readForm(json, hasCase) {

@@ -9,7 +9,7 @@ function repeatNote({ task, tick }, today) {
   const day = reopeningDay(task, tick);
   return day === today
     ? t("now.opensAgainToday")
-    : t("now.opensAgain", { day: formatNearDay(day) });
+    : t("now.opensAgain", { day: formatNearDay(day, today) });
 }
 
 /** The `text`, `how` and `note` of one of `taskRows`. */

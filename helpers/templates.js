@@ -1,8 +1,8 @@
-// The post and the poster as the profile fills them. `facts` is the pet with
-// `missingAt`. The collar and microchip text is never used: it proves a claim.
+// The post and the poster as the profile fills them. The collar and microchip
+// text is never used: it proves a claim.
+import { mapValues } from "./forms";
 import {
   animalWord,
-  asClause,
   factSentence,
   looksSentences,
   placePhrase,
@@ -13,69 +13,46 @@ import { formatMoment, joinLines, joinParts } from "./wording";
 
 export const HEADLINE_LIMIT = 100;
 
-// Each part names the facts that it uses, and writes one line of sentences.
-const PARTS = {
-  headline: {
-    uses: ["species", "name"],
-    write(facts, words) {
-      const animal = animalWord(facts.species, words);
-      const name = asClause(facts.name, words);
-      const named = words("template.namedHeadline", { animal, name });
-      const fits = name && countCharacters(named) <= HEADLINE_LIMIT;
-      return [fits ? named : words("template.headline", { animal })];
-    },
-  },
-  when: {
-    uses: ["missingAt"],
-    write: ({ missingAt }, words) => [
-      words("template.when", { moment: formatMoment(missingAt, words) }),
-    ],
-  },
-  where: {
-    uses: ["lostPlace"],
-    write({ lostPlace }, words) {
-      const place = placePhrase(lostPlace, words);
-      return [place && sentence(words, "template.where", { place })];
-    },
-  },
-  looks: {
-    uses: ["breed", "coatColour", "size", "marks"],
-    write: (facts, words) => [
-      factSentence(words, "template.breed", facts.breed),
-      ...looksSentences(words, "template", facts),
-    ],
-  },
-  noChasing: { uses: [], write: (_, words) => [words("template.noChasing")] },
-  contact: { uses: ["ownerContact"], write: (facts) => [facts.ownerContact] },
-};
-
-const { headline, when, where, looks, noChasing, contact } = PARTS;
-
+// The parts that fill each section, a line each.
 export const SECTIONS = {
   post: {
-    headline: [headline],
-    when: [when],
-    where: [where],
-    description: [looks, noChasing],
-    contact: [contact],
+    headline: ["headline"],
+    when: ["when"],
+    where: ["where"],
+    description: ["name", "looks", "noChasing"],
+    contact: ["contact"],
   },
   poster: {
-    headline: [headline],
-    description: [when, where, looks, noChasing],
-    contact: [contact],
+    headline: ["headline"],
+    description: ["name", "when", "where", "looks", "noChasing"],
+    contact: ["contact"],
   },
 };
 
-export const sentencesOf = (parts, facts, words) =>
-  parts.flatMap((part) => part.write(facts, words));
-
-export function templateOf({ draftType, facts, words }) {
-  const textOf = (part) =>
-    joinParts(part.write(facts, words), words("grammar.space"));
-  return Object.fromEntries(
-    Object.entries(SECTIONS[draftType]).map(([name, parts]) => [
-      name,
-      joinLines(parts.map(textOf)),
-    ]),
+export function templateOf(draftType, facts, words) {
+  const { name, missingAt, today } = facts;
+  const animal = animalWord(facts.species, words);
+  const plain = words("template.headline", { animal });
+  const named = words("template.namedHeadline", { animal, name });
+  const headline =
+    name && countCharacters(named) <= HEADLINE_LIMIT ? named : plain;
+  const place = placePhrase(facts.lostPlace, words);
+  const looks = [
+    factSentence(words, "breed", facts.breed),
+    ...looksSentences(words, facts),
+  ];
+  const parts = {
+    headline,
+    name: headline === plain && factSentence(words, "name", name),
+    when: words("template.when", {
+      moment: formatMoment(missingAt, today, words),
+    }),
+    where: place && sentence(words, "template.where", { place }),
+    looks: joinParts(looks, words("grammar.between")),
+    noChasing: words("template.noChasing"),
+    contact: facts.ownerContact,
+  };
+  return mapValues(SECTIONS[draftType], (names) =>
+    joinLines(names.map((part) => parts[part])),
   );
 }

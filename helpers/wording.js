@@ -23,11 +23,24 @@ function formatDate(style, date, words) {
 
 export const formatDay = (day) => formatDate("day", noonOf(day), t);
 
-/** Without the year, for a day that is close at hand. */
-export const formatNearDay = (day) => formatDate("nearDay", noonOf(day), t);
+const isThisYear = (date, today) => today?.startsWith(date.getFullYear());
 
-export const formatMoment = (instant, words = t) =>
-  formatDate("moment", new Date(instant), words);
+/** Without the year, if that is this one. */
+export const formatNearDay = (day, today) =>
+  formatDate(
+    isThisYear(noonOf(day), today) ? "nearDay" : "day",
+    noonOf(day),
+    t,
+  );
+
+export function formatMoment(instant, today, words = t) {
+  const date = new Date(instant);
+  return formatDate(
+    isThisYear(date, today) ? "nearMoment" : "moment",
+    date,
+    words,
+  );
+}
 
 /** "35 min", "2 h 30 min", "3 days 4 h". */
 export function formatDuration(totalMinutes) {
@@ -43,5 +56,6 @@ export function formatDuration(totalMinutes) {
 }
 
 export function formatDaysAgo(count) {
+  if (count === 1) return t("date.yesterday");
   return count <= 0 ? t("date.today") : t("date.daysAgo", { count });
 }

@@ -1,7 +1,8 @@
 import { createSlice } from "@reduxjs/toolkit";
 import { putScriptLanguage } from "../database/write";
-import { declareLanguage, phoneLocale } from "../device/locale";
-import { chooseLanguage, LANGUAGES, setAppLanguage } from "../helpers/language";
+import { appLanguage, phonePlace } from "../device/locale";
+import { declareLanguage } from "../device/pageLanguage";
+import { LANGUAGES, setAppLanguage } from "../helpers/language";
 import { commit } from "./commit";
 import { everythingDeleted, storageOpened } from "./events";
 
@@ -31,11 +32,10 @@ export const selectScriptLanguage = (state) =>
   state.locale.scriptLanguage ?? state.locale.language;
 
 export const refreshLocale = () => (dispatch) => {
-  const { languages, ...place } = phoneLocale();
-  const language = chooseLanguage(languages);
+  const language = appLanguage();
   setAppLanguage(language);
   declareLanguage(language);
-  dispatch(actions.changed({ language, ...place }));
+  dispatch(actions.changed({ language, ...phonePlace() }));
 };
 
 export const chooseScriptLanguage = (scriptLanguage) =>

@@ -4,7 +4,7 @@ import { currentInstant } from "../device/clock";
 import { newId } from "../device/ids";
 import { EMPTY_PET } from "../helpers/petForm";
 import { elapsedMinutes, stageAt } from "../helpers/stages";
-import { refreshClock, selectNow } from "./clock";
+import { refreshClock, selectNow, selectToday } from "./clock";
 import { commit } from "./commit";
 import { everythingDeleted, searchResumed, storageOpened } from "./events";
 
@@ -37,7 +37,8 @@ export const selectPet = (state) => state.search.pet ?? EMPTY_PET;
 export const selectFacts = createSelector(
   selectPet,
   selectMissingAt,
-  (pet, missingAt) => ({ ...pet, missingAt }),
+  selectToday,
+  (pet, missingAt, today) => ({ ...pet, missingAt, today }),
 );
 
 /** Stops counting when the pet is found. */

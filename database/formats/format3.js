@@ -1,7 +1,8 @@
 // Format 3 stores a plan as an entry, links the calls about one animal, adds
-// "Anyone else", and keeps in a form only the name and number that were typed.
-import { upgradedForm } from "./format3Forms";
-import { searchDayOf, upgradeForms } from "./frozen";
+// "Anyone else", keeps in a form only the name and number that were typed, and
+// adds the language to a draft's basis.
+import { upgradedForm, withLanguage } from "./format3Forms";
+import { searchDayOf, upgradeDrafts, upgradeForms } from "./frozen";
 
 const OFFICE_TYPE = `officeType TEXT NOT NULL CHECK (officeType IN
   ('health', 'welfare', 'police', 'microchip', 'other'))`;
@@ -88,10 +89,15 @@ async function tickWhatIsDone(db) {
   }
 }
 
-export async function toFormat3(db) {
+export async function toFormat3(db, appLanguage) {
   await db.execAsync(NEW_TABLES + FILL_TABLES);
   await tickWhatIsDone(db);
   const offices = await db.getAllAsync("SELECT * FROM offices");
   const entries = await db.getAllAsync("SELECT * FROM contactRecords");
-  await upgradeForms(db, (form) => upgradedForm(form, { offices, entries }));
+  const preferences = await db.getFirstAsync("SELECT * FROM preferences");
+  const language = preferences?.scriptLanguage ?? appLanguage;
+  await upgradeDrafts(db, (edits) => withLanguage(edits, language));
+  await upgradeForms(db, (form) =>
+    upgradedForm(form, { offices, entries, language }),
+  );
 }

@@ -1,8 +1,22 @@
-// Unsaved calls, from format 2.
+// Drafts and unsaved forms, from format 2.
+import { parseObject } from "./frozen";
 
 const DATE_FIELDS = { match: "goBy", notCalled: "callOn" };
 
-export function upgradedForm(form, { offices, entries }) {
+/** Format 2 did not keep an edit's language, so it is taken to be today's. */
+export function withLanguage(edits, language) {
+  const upgraded = { ...edits };
+  for (const [name, basis] of Object.entries(upgraded)) {
+    if (!name.endsWith("Basis") || !basis) continue;
+    upgraded[name] = JSON.stringify({ language, ...parseObject(basis) });
+  }
+  return upgraded;
+}
+
+export function upgradedForm(form, { offices, entries, language }) {
+  if (form.screen === "Post" || form.screen === "Poster") {
+    return { ...form, values: withLanguage(form.values, language) };
+  }
   if (form.screen !== "ContactEditor") return null;
   // What `typed` began the form with is in its values too.
   const { typed, ...params } = form.params ?? {};

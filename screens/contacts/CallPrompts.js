@@ -1,8 +1,8 @@
 import { memo, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Card } from "../../components/Card";
 import { Chip } from "../../components/Chip";
-import { IconLine } from "../../components/IconLine";
+import { Detail, Text } from "../../components/Text";
 import { Wrap } from "../../components/Wrap";
 import officeKinds from "../../content/offices.json";
 import { entriesAt, withEntries } from "../../helpers/callLog";
@@ -17,17 +17,12 @@ import { KindGuide } from "./KindGuide";
 import { EarlierCalls, SaidLast } from "./SaidBefore";
 
 function Questions({ officeType }) {
-  const { language, words } = useScriptLanguage();
+  const { language, words, isForeign } = useScriptLanguage();
   return officeKinds[officeType].questions.map((id) => (
-    <IconLine
-      key={id}
-      icon="arrow-right"
-      variant="body"
-      ink="onSurface"
-      language={language}
-    >
-      {words(`questions.${id}`)}
-    </IconLine>
+    <View key={id}>
+      <Text language={language}>{words(`questions.${id}`)}</Text>
+      {isForeign && <Detail>{t(`questions.${id}`)}</Detail>}
+    </View>
   ));
 }
 
@@ -39,6 +34,7 @@ export const CallPrompts = memo(function CallPrompts({
   entryId,
   animalId,
   isFound,
+  today,
 }) {
   const [opened, setOpened] = useState({});
   const known = withEntries(
@@ -54,14 +50,14 @@ export const CallPrompts = memo(function CallPrompts({
     script: () => <ReadAloud call={purposeOf(known, isFound)} />,
     ...(!isFound && { ask: () => <Questions officeType={officeType} /> }),
     ...(calls.length > 0 && {
-      earlier: () => <EarlierCalls calls={calls} />,
+      earlier: () => <EarlierCalls {...{ calls, today }} />,
     }),
   };
   const names = Object.keys(panels);
 
   return (
     <>
-      <SaidLast office={known} animalId={animalId} />
+      <SaidLast office={known} {...{ animalId, today }} />
       <Wrap>
         {names.map((name) => (
           <Chip

@@ -50,7 +50,7 @@ export function ContactFields({ editor }) {
       />
       <PhoneField editor={editor} phone={phone} />
       <CallPrompts
-        {...{ officeType, log, office, isFound }}
+        {...{ officeType, log, office, isFound, today }}
         entryId={saved.id}
         animalId={params.animalId ?? saved.animalId}
       />

@@ -25,7 +25,7 @@ export const EntryCard = memo(function EntryCard({ entry, own, isWaiting }) {
   const { id, officeType, officeName, contactDate } = entry;
   const ago = isCall(entry) && formatDaysAgo(daysSince(contactDate, today));
   const day = ago && formatDay(contactDate);
-  const outcome = outcomeLine(entry);
+  const outcome = outcomeLine(entry, today);
   const reference = referenceLine(entry.referenceNo);
   const notes = excerpt(entry.notes, NOTES_SHOWN);
   return (

@@ -41,7 +41,7 @@ export function AnimalField({ draft, office, value, ...field }) {
   return (
     <ChoiceField
       icon="pets"
-      options={animalAnswers(animals)}
+      options={animalAnswers(draft, animals)}
       value={findById(animals, value)?.id ?? (isAnswered && NEW)}
       least="100%"
       {...field}

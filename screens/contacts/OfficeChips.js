@@ -34,7 +34,9 @@ export function OfficeChips({ form, draft }) {
       {shown.map((office) =>
         chip(
           office.id,
-          hasNamesake(office) ? officeLabel(office) : officeTitle(office),
+          hasNamesake(office)
+            ? officeLabel(office, draft.today)
+            : officeTitle(office),
         ),
       )}
       {offices.length > shown.length && (

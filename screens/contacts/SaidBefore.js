@@ -22,14 +22,16 @@ function Said({ heading, notes }) {
   );
 }
 
-function headingOf(entry) {
+function headingOf(entry, today) {
   if (!isCall(entry)) return t("editor.yourNote");
-  const said = t("editor.saidOn", { day: formatNearDay(entry.contactDate) });
-  return joinParts([said, isMatch(entry) && outcomeLine(entry)], " · ");
+  const said = t("editor.saidOn", {
+    day: formatNearDay(entry.contactDate, today),
+  });
+  return joinParts([said, isMatch(entry) && outcomeLine(entry, today)], " · ");
 }
 
 /** The office's reference and last notes, or those about one animal. Always open. */
-export function SaidLast({ office, animalId }) {
+export function SaidLast({ office, animalId, today }) {
   const animal = findById(animalsIn(office.calls), animalId);
   const entry = animal
     ? { ...animal.calls[0], notes: animal.notes, nextDay: animal.goBy }
@@ -44,7 +46,7 @@ export function SaidLast({ office, animalId }) {
       )}
       {entry && (
         <Said
-          heading={headingOf(entry)}
+          heading={headingOf(entry, today)}
           notes={excerpt(entry.notes, OPEN_CHARACTERS)}
         />
       )}
@@ -52,11 +54,11 @@ export function SaidLast({ office, animalId }) {
   );
 }
 
-export function EarlierCalls({ calls }) {
+export function EarlierCalls({ calls, today }) {
   const lineOf = (call) =>
     joinParts([
-      formatNearDay(call.contactDate),
-      outcomeLine(call),
+      formatNearDay(call.contactDate, today),
+      outcomeLine(call, today),
       referenceLine(call.referenceNo),
     ]);
   return calls

@@ -9,6 +9,7 @@ import { t } from "../../helpers/language";
 import { minutesToNextStage, stageAt, stageTitle } from "../../helpers/stages";
 import { excerpt } from "../../helpers/text";
 import { formatDuration, formatMoment } from "../../helpers/wording";
+import { selectToday } from "../../redux/clock";
 import {
   selectElapsedMinutes,
   selectFoundAt,
@@ -22,8 +23,8 @@ const INK = "onPrimaryContainer";
 // Any more would push the first thing to do off the screen.
 const NAME_SHOWN = { roomy: 32, short: 16 };
 
-function asideOf(minutes, foundAt) {
-  if (foundAt) return formatMoment(foundAt);
+function asideOf(minutes, foundAt, today) {
+  if (foundAt) return formatMoment(foundAt, today);
   const left = minutesToNextStage(minutes);
   return left === null
     ? t("notices.support")
@@ -38,6 +39,7 @@ export function Hero() {
   const pet = useSelector(selectPet);
   const foundAt = useSelector(selectFoundAt);
   const minutes = useSelector(selectElapsedMinutes);
+  const today = useSelector(selectToday);
   const duration = formatDuration(minutes);
   const name =
     excerpt(pet.name, NAME_SHOWN[hasRoom ? "roomy" : "short"]) ||
@@ -74,7 +76,7 @@ export function Hero() {
           {foundAt ? t("found.title") : stageTitle(stageAt(minutes))}
         </Text>
         <Text variant="detail" ink={INK} style={styles.aside}>
-          {asideOf(minutes, foundAt)}
+          {asideOf(minutes, foundAt, today)}
         </Text>
       </Wrap>
     </View>

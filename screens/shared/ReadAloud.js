@@ -15,22 +15,22 @@ import { selectFacts } from "../../redux/search";
 import { copyWithToast } from "./copyWithToast";
 import { useScriptLanguage } from "./ScriptLanguage";
 
-function Lines({ sentences, gap, ...type }) {
+/** What `write(words, gap)` gives, with each gap for an empty field in grey. */
+function Lines({ write, words, ...type }) {
+  const gap = words("script.notEntered");
+  const pieces = write(words, gap).join("\n").split(gap);
   return (
     <Text {...type}>
-      {sentences
-        .join("\n")
-        .split(gap)
-        .map((piece, index) => (
-          <Fragment key={index}>
-            {index > 0 && (
-              <Text {...type} ink="onSurfaceFaint">
-                {gap}
-              </Text>
-            )}
-            {piece}
-          </Fragment>
-        ))}
+      {pieces.map((piece, index) => (
+        <Fragment key={index}>
+          {index > 0 && (
+            <Text {...type} ink="onSurfaceFaint">
+              {gap}
+            </Text>
+          )}
+          {piece}
+        </Fragment>
+      ))}
     </Text>
   );
 }
@@ -39,23 +39,27 @@ function Lines({ sentences, gap, ...type }) {
 export function ReadAloud({ call }) {
   const navigation = useNavigation();
   const facts = { ...useSelector(selectFacts), ...call };
-  const { language, words } = useScriptLanguage();
-  const gap = words("script.notEntered");
+  const { language, words, isForeign } = useScriptLanguage();
+  const script = (...wording) => scriptSentences(facts, ...wording);
+  const extras = (...wording) => extraSentences(facts, ...wording);
   const copy = () => copyWithToast(scriptText(facts, words));
+  const askForHelp = isForeign && t("script.askForInterpreter");
+  const meaning = { words: t, variant: "detail", ink: "onSurfaceVariant" };
   return (
     <>
-      <Touch accessibilityHint={t("script.longPress")} onLongPress={copy}>
-        <Lines
-          variant="title"
-          sentences={scriptSentences(facts, words, gap)}
-          {...{ language, gap }}
-        />
+      {Boolean(askForHelp) && <Text variant="strong">{askForHelp}</Text>}
+      <Touch
+        accessibilityHint={t("script.longPress")}
+        accessibilityLanguage={language}
+        onLongPress={copy}
+      >
+        <Lines variant="title" write={script} {...{ language, words }} />
       </Touch>
+      {isForeign && <Detail>{t("script.meaning")}</Detail>}
+      {isForeign && <Lines write={script} {...meaning} />}
       <Detail>{t("script.mayAsk")}</Detail>
-      <Lines
-        sentences={extraSentences(facts, words, gap)}
-        {...{ language, gap }}
-      />
+      <Lines write={extras} {...{ language, words }} />
+      {isForeign && <Lines write={extras} {...meaning} />}
       <Detail>
         {t(facts.species === "dog" ? "script.beReadyDog" : "script.beReady")}
       </Detail>

@@ -1,20 +1,26 @@
 import { useDispatch, useSelector } from "react-redux";
-import { Choices } from "../../components/ChoiceField";
+import { ChoiceField } from "../../components/ChoiceField";
 import { showWriteFailure } from "../../components/Toasts";
 import { LANGUAGES, t, wordsIn } from "../../helpers/language";
-import { chooseScriptLanguage, selectScriptLanguage } from "../../redux/locale";
+import {
+  chooseScriptLanguage,
+  selectLanguage,
+  selectScriptLanguage,
+} from "../../redux/locale";
 
-/** The `language` of what others hear or read, and its `words`. */
+/** The `language` of what others hear or read, its `words`, and if it `isForeign` to the app. */
 export function useScriptLanguage() {
   const language = useSelector(selectScriptLanguage);
-  return { language, words: wordsIn(language) };
+  const isForeign = language !== useSelector(selectLanguage);
+  return { language, words: wordsIn(language), isForeign };
 }
 
 export function ScriptLanguageChoice() {
   const dispatch = useDispatch();
   const names = LANGUAGES.map((code) => [code, wordsIn(code)("app.language")]);
   return (
-    <Choices
+    <ChoiceField
+      icon="translate"
       label={t("script.language")}
       options={Object.fromEntries(names)}
       value={useSelector(selectScriptLanguage)}

@@ -1,9 +1,16 @@
 import { Button } from "../../components/Button";
 import { IconLine } from "../../components/IconLine";
 import { TextField } from "../../components/TextField";
+import { showToast } from "../../components/Toasts";
 import { Wrap } from "../../components/Wrap";
-import { draftText } from "../../helpers/drafts";
+import {
+  draftText,
+  dropSection,
+  editSection,
+  keepSection,
+} from "../../helpers/drafts";
 import { t } from "../../helpers/language";
+import { joinParts } from "../../helpers/wording";
 import { FormPage } from "../forms/FormPage";
 import { copyWithToast } from "../shared/copyWithToast";
 import { ScriptLanguageChoice } from "../shared/ScriptLanguage";
@@ -16,23 +23,30 @@ const ICONS = {
   contact: "person",
 };
 
-function StaleNotice({ draft, name }) {
+function StaleNotice({ draft: { form, source, stale }, name }) {
   const section = t(`draft.sections.${name}`);
+  const notice = stale[name].includes("unknown")
+    ? t("draft.stale.unknown")
+    : t("draft.stale.notice", {
+        fields: joinParts(stale[name].map((field) => t(`pet.fields.${field}`))),
+      });
   return (
     <>
       <IconLine icon="warning" variant="strong" ink="tertiary">
-        {t("draft.stale.notice")}
+        {notice}
       </IconLine>
       <Wrap>
         <Button
-          label={t("draft.stale.update", { section })}
-          onPress={() => draft.update(name)}
-        />
-        <Button
-          look="plain"
+          look="outlined"
           label={t("draft.stale.keep")}
           accessibilityHint={section}
-          onPress={() => draft.keep(name)}
+          onPress={() => form.change(keepSection(source, name))}
+        />
+        <Button
+          look="outlined"
+          label={t("draft.stale.drop")}
+          aria-label={joinParts([t("draft.stale.drop"), section])}
+          onPress={() => form.change(dropSection(name))}
         />
       </Wrap>
     </>
@@ -41,7 +55,7 @@ function StaleNotice({ draft, name }) {
 
 /** The editor that the post and the poster share. */
 export function DraftPage({ title, draft, afterHeadline, children }) {
-  const { form, sections, stale } = draft;
+  const { form, source, sections, stale } = draft;
   const [headline, ...others] = Object.entries(sections).map(([name, text]) => (
     <TextField
       key={name}
@@ -52,13 +66,17 @@ export function DraftPage({ title, draft, afterHeadline, children }) {
       language={draft.language}
       {...form.field(name)}
       value={text}
-      onChange={(typed) => draft.edit(name, typed)}
-      footer={stale.includes(name) && <StaleNotice {...{ draft, name }} />}
+      onChange={(typed) =>
+        form.change((edits) => editSection(source, edits, name, typed))
+      }
+      footer={stale[name] && <StaleNotice {...{ draft, name }} />}
     />
   ));
 
   async function copyAll() {
-    if (await draft.confirmFacts()) await copyWithToast(draftText(sections));
+    const text = draftText(sections);
+    if (!text) return showToast(t("draft.nothingToCopy"));
+    if (await draft.confirmFacts()) await copyWithToast(text);
   }
 
   return (

@@ -173,6 +173,15 @@ describe("the poster", () => {
       false,
       { Contact: "山田まで０９０－０１２３－４５６７ 03-0123-4567" },
     ],
+    [
+      "address",
+      false,
+      {
+        Headline: "迷子の犬を探してます ラッキー",
+        Contact:
+          "山田（０９０－０１２３－４５６７） mugi.sagashiteimasu@example.com",
+      },
+    ],
     ["many-lines-photo", true, { Description: "a\n".repeat(250) }],
   ])("%s fits and downloads as A4, offline", async (name, hasPhoto, texts) => {
     const app = await openPoster({ hasPhoto });
@@ -189,6 +198,54 @@ describe("the poster", () => {
     expect(width).toBeGreaterThanOrEqual(1654);
     expect(height / width).toBeCloseTo(297 / 210, 2);
   });
+
+  // Each line of the preview's sections, as the browser broke them.
+  const linesOf = (app) =>
+    app.page.evaluate(() =>
+      [...document.querySelectorAll('[style*="line-height"]')].flatMap(
+        ({ firstChild: text }) => {
+          const lines = new Map();
+          for (let index = 0; index < text.length; index++) {
+            if (text.data[index] === "\u2060") continue;
+            const range = new Range();
+            range.setStart(text, index);
+            range.setEnd(text, index + 1);
+            const top = Math.round(range.getBoundingClientRect().top / 4);
+            lines.set(top, (lines.get(top) ?? "") + text.data[index]);
+          }
+          return [...lines.values()];
+        },
+      ),
+    );
+
+  test.each([
+    [
+      "迷子の犬を探してます ラッキー",
+      "mugi.sagashiteimasu@example.com",
+      "mugi.sagashiteimasu@example.com",
+    ],
+    [
+      "迷子の三毛猫を捜索中ですチョコ",
+      "山田 hanako-yamada@example.jp",
+      "hanako-yamada@example.jp",
+    ],
+    [
+      "迷子の三毛猫を探すチョコ",
+      "佐藤 ０８０・０１２３・４５６７",
+      "080・0123・4567",
+    ],
+  ])(
+    "%s starts no line with a small kana, and %s stays whole",
+    async (Headline, Contact, whole) => {
+      const app = await openPoster({});
+      await app.tap("日本語", "radio");
+      await fillIn(app, { Headline, Contact });
+      await sectionsFit(app);
+      const lines = await linesOf(app);
+      expect(lines).toContainEqual(expect.stringContaining(whole));
+      expect(lines.filter((line) => /^[ーッョ]/.test(line))).toEqual([]);
+    },
+  );
 
   test("its photo outlives a restart but not Delete everything", async () => {
     const app = await openPoster({ hasPhoto: true });

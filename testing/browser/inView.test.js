@@ -3,7 +3,9 @@ import {
   logCall,
   openNewCall,
   openTab,
+  openTool,
   startSearch,
+  startUnlocked,
   tapAll,
 } from "../owner";
 import { withLargeText } from "./largeText";
@@ -72,4 +74,14 @@ test("Missing again shows all of its buttons on the smallest phone", async () =>
   for (const name of ["電話の記録をコピー", "新しく始める"]) {
     await expectInView(app.control("button", name));
   }
+});
+
+test("Check first brings the flagged section into view, under a labelled language choice", async () => {
+  const app = await startUnlocked(onScreen(360, 640));
+  await openTool(app, "Poster template");
+  await expectInView(app.page.getByText("Language for others to hear or read"));
+  await app.type("Headline", "Have you seen her?");
+  await app.tap("日本語", "radio");
+  await tapAll(app, "Copy all", "Check first");
+  await expectInView(app.control("button", "Keep mine"));
 });

@@ -58,11 +58,11 @@ test("a call is logged, falls due and is made again in Japanese", async () => {
   await comeBack(app, "2027-01-15T09:00");
   await app.expectText("3日前、2027年1月12日(火)");
   await openTab(app, "やること");
-  await app.expectText("電話が1日遅れています");
+  await app.expectText("かける予定の日を1日過ぎています");
   await app.tap("北保健所に電話する");
-  await app.tap("似た子がいる", "radio");
+  await app.tap("似た子の情報あり", "radio");
   await app.tap("保存");
-  await app.expectText("北保健所に似た子がいます");
+  await app.expectText("北保健所から、似た子の情報があります");
 });
 
 test("the script and the post are Japanese on a Japanese phone", async () => {
@@ -75,11 +75,11 @@ test("the script and the post are Japanese on a Japanese phone", async () => {
   await app.tap("コピー");
   await app.expectText("コピーしました");
   expect(await app.clipboard()).toBe(
-    "飼っている猫が迷子になりました。届け出をお願いします。いなくなったのは1月12日(火) 15:30ごろで、場所は多摩川の近くです。ペットの名前は「もち」です。毛色は白です。",
+    "うちの猫が、1月12日(火) 15:30ごろに迷子になりました。\n場所：多摩川の近く\n名前：もち\n毛色：白。",
   );
   await tapAll(app, "戻る", "投稿文を作る（有料）", "購入する");
   await app.expectText("すべての機能を使えるようになりました");
-  await app.expectValue("見出し", "迷子の猫「もち」");
+  await app.expectValue("見出し", "迷子の猫を探しています");
 });
 
 test("on a French phone the app is English, and one choice turns what others read", async () => {
@@ -87,13 +87,18 @@ test("on a French phone the app is English, and one choice turns what others rea
   await openTool(app, "Phone script");
   await app.expectText(/^My dog went missing/);
   await app.tap("日本語", "radio");
-  await app.expectText(/^飼っている犬が迷子になり/);
+  await app.expectText(/^うちの犬が/);
+  await app.expectText(/^My dog went missing/);
+  await app.expectText(/eigo o hanaseru kata/);
+  await app.tap("Copy");
+  expect(await app.clipboard()).not.toMatch(/[a-z]/);
   await app.restart();
   await openTool(app, "Poster template");
   await app.expectValue("Headline", "迷子の犬を探しています");
   await openNewCall(app, "Police");
   await app.tap("Ask them");
   await app.expectText("受理番号を教えていただけますか？");
-  await app.tap("English", "radio");
   await app.expectText("What is my report number (受理番号)?");
+  await app.tap("English", "radio");
+  await app.expectNoText("受理番号を教えていただけますか？");
 });

@@ -112,7 +112,7 @@ test("a change of the phone's language keeps ticks and the open form", async () 
   await app.expectValue("メモ", TYPED.Notes);
   await app.tap("保存");
   await app.tap("話せた", "radio");
-  await app.expectText("4か所中1か所に連絡");
+  await app.expectText("連絡した窓口 1/4");
   await openTab(app, "やること");
   await app.expectControl("checkbox", /^家からの迷子なら/, {
     checked: true,

@@ -10,6 +10,7 @@ import { Platform } from "react-native";
 import { App } from "../../App";
 import { openDatabase } from "../../database/connection";
 import { openBilling } from "../../device/billing";
+import { appLanguage } from "../../device/locale";
 import { formatDay } from "../../helpers/wording";
 import { getTestStore } from "../../redux/entitlement";
 import { createAppStore } from "../../redux/store";
@@ -51,7 +52,7 @@ export async function openApp({
 
   async function launch() {
     app.store = createAppStore({
-      database: openDatabase(),
+      database: openDatabase(appLanguage()),
       ...openBilling(),
       ...services,
     });

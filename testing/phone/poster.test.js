@@ -28,7 +28,7 @@ async function choosePhoto(app, contents) {
   await app.tap(/^(Choose|Change) photo/);
 }
 
-const exportSheet = () => screen.UNSAFE_getAllByType(PosterSheet)[1];
+const exportSheet = () => screen.UNSAFE_queryAllByType(PosterSheet)[1];
 
 function layOutText(height) {
   for (const text of exportSheet().findAllByType(FittedText)) {

@@ -177,9 +177,9 @@ describe("a format 1 file", () => {
       Contact: values.contact,
       Where: values.where,
     });
-    expect(await app.namesOf("button", /^Update/)).toEqual([
-      "Update Where",
-      "Update Contact",
+    expect(await app.namesOf("button", /^Use the template/)).toEqual([
+      "Use the template, Where",
+      "Use the template, Contact",
     ]);
   });
 
@@ -236,6 +236,23 @@ describe("a format 2 file", () => {
       "Possible match at Shelter, Go by Thu 14 Jan, White cat",
     ]);
   });
+
+  test.each([
+    ["ja", "English"],
+    [null, "日本語"],
+  ])(
+    "with the script in %s, flags a draft only once something changes",
+    async (stored, other) => {
+      const app = await upgradeWith(
+        () => stored ?? disk.query("DELETE FROM preferences"),
+      );
+      await openTool(app, "Post template");
+      await app.expectValue("Headline", "Have you seen Mochi?");
+      await app.expectNoText("Keep mine");
+      await app.tap(other, "radio");
+      await app.expectText("Changed since you edited this: Language.");
+    },
+  );
 
   test("leaves open a task that the owner had unticked", async () => {
     const app = await upgradeWith(() =>

@@ -1,15 +1,29 @@
 import { useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { inLanguage } from "../../../components/Text";
+import { longestWord, posterText } from "../../../helpers/posterText";
 
 const LINE_HEIGHT = 1.25;
+// A link that needs more would leave the whole section too small to read.
+const MOST_EMS = 64;
 
 /**
  * Text centred in a box, shrunk by measuring until all of it fits; `onFit` is
  * then called. Give it a new key when the text or the box changes.
  */
-export function FittedText({ text, language, height, largest, style, onFit }) {
-  const [{ fontSize, top }, setFit] = useState({ fontSize: largest });
+export function FittedText({
+  text,
+  language,
+  width,
+  height,
+  largest,
+  style,
+  onFit,
+}) {
+  const [shown] = useState(() => posterText(text));
+  const [{ fontSize, top }, setFit] = useState(() => ({
+    fontSize: Math.min(largest, width / Math.min(longestWord(shown), MOST_EMS)),
+  }));
 
   function measure({ nativeEvent: { layout } }) {
     if (layout.height > height) {
@@ -31,7 +45,7 @@ export function FittedText({ text, language, height, largest, style, onFit }) {
             { fontSize, lineHeight: fontSize * LINE_HEIGHT },
           ])}
         >
-          {text || " "}
+          {shown || " "}
         </Text>
       </View>
     </View>

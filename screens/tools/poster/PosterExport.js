@@ -8,6 +8,7 @@ import { openSystemSettings } from "../../../device/app";
 import { maySaveImages, saveViewAsImage } from "../../../device/photoLibrary";
 import { photoUri } from "../../../device/photos";
 import { t } from "../../../helpers/language";
+import { checkText } from "../../../helpers/text";
 import { PosterSheet } from "./PosterSheet";
 
 // A4 at 200 dots an inch. The sheet is laid out at this size, because Android
@@ -16,7 +17,11 @@ const EXPORT_PIXELS = 1654;
 const PREVIEW_WIDTH = 280;
 
 export function PosterExport({ draft, photo }) {
-  const { sections, language } = draft;
+  const { sections, language, rules } = draft;
+  // Such text cannot be exported, and fitting it would hold up the typing.
+  const isTooLong = Object.entries(rules).some(
+    ([name, rule]) => checkText(sections[name], rule).error,
+  );
   const poster = { sections, language, photoUri: photo.uri };
   const sheet = useRef(null);
   // What is being exported; typing meanwhile does not change it.
@@ -60,7 +65,7 @@ export function PosterExport({ draft, photo }) {
   return (
     <>
       <View aria-hidden style={styles.preview}>
-        <PosterSheet width={PREVIEW_WIDTH} {...poster} />
+        {!isTooLong && <PosterSheet width={PREVIEW_WIDTH} {...poster} />}
       </View>
       <IconLine icon="info">{t("poster.askFirst")}</IconLine>
       {problem && <Problem message={t(`poster.problems.${problem}`)} />}

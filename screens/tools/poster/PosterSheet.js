@@ -1,8 +1,5 @@
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { Image, StyleSheet, View } from "react-native";
-import { useSelector } from "react-redux";
-import { posterText } from "../../../helpers/posterText";
-import { selectRegion } from "../../../redux/locale";
 import { posterPalette } from "../../../theme/palettes";
 import { FittedText } from "./FittedText";
 
@@ -21,7 +18,6 @@ export function PosterSheet({
   onReady,
   onError,
 }) {
-  const region = useSelector(selectRegion);
   const mm = width / PAGE.width;
   const [drawn, setDrawn] = useState({ photo: !photoUri });
   const markDrawn = useCallback(
@@ -49,8 +45,9 @@ export function PosterSheet({
   const fitted = (name, style) => (
     <FittedText
       key={`${sections[name]}${heights[name] * mm}`}
-      text={posterText(sections[name], region)}
+      text={sections[name]}
       language={language}
+      width={(PAGE.width - 2 * PAGE.margin) * mm}
       height={heights[name] * mm}
       largest={LARGEST_TYPE[name] * mm}
       style={style}
@@ -94,5 +91,5 @@ const styles = StyleSheet.create({
   band: { backgroundColor: posterPalette.band },
   middle: { flex: 1, justifyContent: "space-between" },
   loud: { color: posterPalette.onBand, fontWeight: "700", textAlign: "center" },
-  body: { color: posterPalette.ink, textAlign: "center" },
+  body: { color: posterPalette.ink },
 });

@@ -1,0 +1,32 @@
+import { longestWord, posterText } from "./posterText";
+
+// Here ~ is a word joiner and _ a no-break space.
+const shown = (typed) =>
+  posterText(typed)
+    .replace(/\u2060+/g, "~")
+    .replace(/\u00a0/g, "_");
+
+test.each([
+  ["Ring 090-0123 4567 now", "Ring 090~-~0123~_~4567 now"],
+  ["090-0123-4567 03-0123-4567", "090~-~0123~-~4567 03~-~0123~-~4567"],
+  ["160-0022 03-0123-4567", "160~-~0022~_~03~-~0123~-~4567"],
+  ["03(0123)4567", "03~(~0123~)~4567"],
+  ["山田（０９０－０１２３－４５６７）", "山田（090~-~0123~-~4567）"],
+  ["佐藤 ０８０・０１２３・４５６７", "佐藤 080~・~0123~・~4567"],
+  ["北町２丁目", "北町２丁目"],
+  ["山田 hanako-yamada@example.jp", "山田 hanako~-~yamada~@~example~.~jp"],
+  ["https://example.jp/a?b", "https~:~/~/~example~.~jp~/~a~?~b"],
+  ["探してます ラッキー", "探してます ラ~ッキ~ー"],
+  ["捜索中ですチョコ", "捜索中ですチ~ョコ"],
+  ["a\n\n b\n".repeat(9), "a\n\n b\n".repeat(9)],
+])("a poster sets %j as %j", (typed, set) => {
+  expect(shown(typed)).toBe(set);
+});
+
+test("an address is measured whole, and prose by its longest word", () => {
+  const ems = (typed) => longestWord(posterText(typed));
+  expect(ems("連絡は mugi.sagashiteimasu@example.com まで")).toBeGreaterThan(
+    31 * 0.7,
+  );
+  expect(ems("Ring us at any time 迷子の猫を探しています")).toBeLessThan(4);
+});
