@@ -12,9 +12,9 @@ const NUMBER = new RegExp(
 );
 const LATIN_RUN = /[!-~！-～\u2060]+/g;
 const ADDRESS_SIGN = /\w[@./-]\w/;
-// Phones let a line start with these, which Japanese readers take for a slip.
+// No line starts with a long-vowel mark or a small kana, or inside a katakana word.
 const NEVER_FIRST =
-  /(?<=\S)[ーｰぁぃぅぇぉっゃゅょゎァィゥェォッャュョヮヵヶｧ-ｯ]/g;
+  /(?<=\S)[ーｰぁぃぅぇぉっゃゅょゎｧ-ｯァィゥェォッャュョヮヵヶ]|(?<=[ァ-ヺー])[ァ-ヺ]/g;
 
 const unbreakable = (text) =>
   text.replace(
@@ -36,12 +36,17 @@ export const posterText = (text) =>
 
 // On the wide side for bold type on either phone, as a word that outgrows its
 // line is broken whatever joins it.
-const emsOf = (word) =>
-  [...word.replaceAll(JOINER, "")].reduce(
-    (sum, sign) => sum + (/[^!-~\u00a0]|[A-Z@mw%&]/.test(sign) ? 1.05 : 0.72),
-    0,
-  );
+function emsOf(sign) {
+  if (sign === JOINER) return 0;
+  if (/[./:ijl\u00a0]/.test(sign)) return 0.45;
+  return /[^!-~]|[A-Z@mw%&]/.test(sign) ? 1.05 : 0.72;
+}
 
 /** The width, in ems, of the longest thing in `posterText` that must stay whole. */
 export const longestWord = (text) =>
-  Math.max(1, ...(text.match(/(?:[!-~]|\u2060+.?)+/g) ?? []).map(emsOf));
+  Math.max(
+    1,
+    ...(text.match(/(?:[!-~]|\u2060+.?)+/g) ?? []).map((word) =>
+      [...word].reduce((sum, sign) => sum + emsOf(sign), 0),
+    ),
+  );
