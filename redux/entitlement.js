@@ -70,6 +70,10 @@ export const checkPurchases =
     const purchases = await orUnavailable(billing.restore(options));
     if (purchases === UNAVAILABLE) return UNAVAILABLE;
     if (purchases.length === 0) return "none";
+    if (purchases.every(({ isPending }) => isPending)) {
+      dispatch(approval.actions.awaited());
+      return "pending";
+    }
     await dispatch(grant("purchase"));
     return "purchased";
   };
@@ -98,7 +102,8 @@ export const checkEntitlement = (options) => async (dispatch, getState) => {
   ];
   if (outcomes.includes("purchased")) return "purchased";
   if (outcomes.includes(UNAVAILABLE)) return UNAVAILABLE;
-  return selectIsUnlocked(getState()) ? "purchased" : "none";
+  if (selectIsUnlocked(getState())) return "purchased";
+  return selectWasPending(getState()) ? "pending" : "none";
 };
 
 /** Unlocks when a purchase completes later. Returns how to stop. */

@@ -35,9 +35,15 @@ export function createStoreBilling(bridge, platform) {
   // Syncing can ask the owner to sign in, so only their own tap does it.
   async function restore({ isFromTap = false } = {}) {
     const [sync] = await Promise.allSettled([isFromTap && store.sync(bridge)]);
-    const owned = settle(await bridge.getPurchases());
-    const isUnsure = owned.length === 0 && sync.status === "rejected";
-    return isUnsure ? unavailable() : owned;
+    const purchases = await bridge.getPurchases();
+    // Play lists a payment that is still pending, and StoreKit does not.
+    const pending = purchases.filter(
+      (p) => p.productId === PRODUCT_ID && p.isPending,
+    );
+    const held = [...settle(purchases), ...pending];
+    return held.length === 0 && sync.status === "rejected"
+      ? unavailable()
+      : held;
   }
 
   const getOriginalPurchase = async ({ isFromTap = false } = {}) =>

@@ -50,6 +50,7 @@ export function fakeBridge(platform, settings) {
   function purchaseOnAndroid() {
     if (store.isOwned) return PLAY_CODES.alreadyOwned;
     store.isOwned = store.outcome === "purchased";
+    store.isPending = store.outcome === "pending";
     const responseCode = PLAY_CODES[store.outcome] ?? 0;
     const purchases = responseCode ? [] : [facts(store.outcome === "pending")];
     setTimeout(() => emit({ responseCode, purchases }));
@@ -62,7 +63,9 @@ export function fakeBridge(platform, settings) {
       return { remove: () => listeners.delete(listener) };
     },
     getPrice: online(() => "¥480"),
-    getPurchases: online(() => (store.isOwned ? [facts()] : [])),
+    getPurchases: online(() =>
+      store.isOwned || store.isPending ? [facts(!store.isOwned)] : [],
+    ),
     finish: online((token) => store.finished.push(token)),
   };
   const bridge =

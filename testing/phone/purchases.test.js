@@ -125,3 +125,21 @@ test("an owner who is unlocked has no receipt check at launch", async () => {
   await app.restart();
   expect(store.receiptChecks).toBe(1);
 });
+
+test("Restore says that a payment is pending, on Android also after a restart", async () => {
+  const { app } = await installWithStore({ outcome: "pending" });
+  async function expectRestore(message) {
+    await openTab(app, "Settings");
+    await app.wait(10_000);
+    await app.tap("Restore purchases");
+    await app.expectText(message);
+    expect(storedSource()).toBeUndefined();
+  }
+  await app.tap("Post template, locked");
+  await app.tap("Buy");
+  await expectRestore("Awaiting approval");
+  await app.restart();
+  await expectRestore(
+    Platform.OS === "android" ? "Awaiting approval" : /^No earlier/,
+  );
+});
