@@ -5,8 +5,10 @@ const SIGNS = {
   full: /disk is full|SQLITE_FULL|quota|no space/i,
   otherTab: /another open Access Handle|NoModificationAllowed/i,
   newer: /newer version/,
+  // SQLite's own words for SQLITE_CORRUPT and SQLITE_NOTADB, and no others:
+  // "malformed JSON" or "no such column" is our mistake, in a healthy file.
   damaged:
-    /malformed|corrupt|not a database|no such (table|column)|constraint/i,
+    /database disk image is malformed|malformed database schema|file is not a database/,
 };
 
 export function causeOf(error) {

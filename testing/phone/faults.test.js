@@ -113,14 +113,25 @@ describe("a database that cannot be used is never replaced", () => {
     await app.expectControl("button", "Start");
   });
 
-  test("whose migration fails half-way", async () => {
+  test("with a page that SQLite finds corrupt", async () => {
+    const app = await startSearch();
+    fs.writeFileSync(disk.file, fs.readFileSync(disk.file).fill(0xff, 4096));
+    await expectRefusal(app, "Your search could not be opened");
+    await app.expectControl("button", "Erase and start again");
+  });
+
+  test.each([
+    "SELECT * FROM nowhere",
+    "SELECT corrupt FROM cases",
+    "UPDATE cases SET status = 'lost'",
+    "SELECT json('{')",
+  ])("or offered for erasing, when our own %s fails half-way", async (sql) => {
     const app = await startSearch({ name: "Mochi" });
-    MIGRATIONS.push((db) =>
-      db.execAsync("DELETE FROM pets; SELECT * FROM nowhere"),
-    );
+    MIGRATIONS.push((db) => db.execAsync(`DELETE FROM pets; ${sql}`));
     await expectRefusal(app, "Your search could not be opened").finally(() =>
       MIGRATIONS.pop(),
     );
+    await app.expectNoText("Erase and start again");
     await app.kill();
     await app.expectText("Mochi has been missing for");
   });
