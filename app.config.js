@@ -17,16 +17,27 @@ if (FREE_SINCE && !isInstant(FREE_SINCE)) {
   throw new Error("FREE_SINCE must be an ISO date and time with an offset.");
 }
 
+// Expo builds a native call's options by reflection, which R8's optimiser breaks
+// (expo/expo#49081). Opening the database is such a call.
+const KEPT_FROM_R8 = [
+  "expo.modules.kotlin.allocators",
+  "expo.modules.kotlin.records",
+  "expo.modules.kotlin.types",
+  "lostpetsearch.storebridge",
+];
+
 const BRAND = "#E8243C";
 const supportedLocales = Object.keys(languages);
 const wordingIn = (language) => languages[language]().app;
-const { name, photosPermission, savePhotosPermission } = wordingIn("en");
+const { name, cameraPermission, photosPermission, savePhotosPermission } =
+  wordingIn("en");
 
 function nativeStrings(language) {
   const wording = wordingIn(language);
   return {
     ios: {
       CFBundleDisplayName: wording.name,
+      NSCameraUsageDescription: wording.cameraPermission,
       NSPhotoLibraryUsageDescription: wording.photosPermission,
       NSPhotoLibraryAddUsageDescription: wording.savePhotosPermission,
     },
@@ -63,6 +74,7 @@ module.exports = {
     },
     // Expo's template and libraries would add these.
     blockedPermissions: [
+      "android.permission.CAMERA",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.READ_MEDIA_VISUAL_USER_SELECTED",
       "android.permission.SYSTEM_ALERT_WINDOW",
@@ -73,14 +85,28 @@ module.exports = {
   plugins: [
     "./plugins/withNoAndroidBackup",
     "./plugins/withLastingActivity",
-    // Built with Xcode 27, an app without scenes stops at launch on iOS 27.
-    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    "./plugins/withOptimisingR8",
+    [
+      "expo-build-properties",
+      {
+        // Built with Xcode 27, an app without scenes stops at launch on iOS 27.
+        ios: { enableSceneSupport: true },
+        android: {
+          enableMinifyInReleaseBuilds: true,
+          enableShrinkResourcesInReleaseBuilds: true,
+          extraProguardRules: KEPT_FROM_R8.map(
+            (classes) => `-keep class ${classes}.** { *; }`,
+          ).join("\n"),
+        },
+      },
+    ],
     ["expo-localization", { supportedLocales }],
     [
       "expo-image-picker",
       {
         photosPermission,
-        cameraPermission: false,
+        // The picker links the camera API, so Apple's upload check wants this.
+        cameraPermission,
         microphonePermission: false,
       },
     ],

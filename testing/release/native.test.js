@@ -92,6 +92,36 @@ describe("Android", () => {
     expect(captures(manifest, /launchMode="(\w+)"/g)).toEqual(["singleTop"]);
   });
 
+  test("is shrunk and optimised for release, keeping what is found by reflection", () => {
+    const properties = read(copy, "android/gradle.properties");
+    expect(properties).toMatch(/^android.enableMinifyInReleaseBuilds=true$/m);
+    expect(properties).toMatch(
+      /^android.enableShrinkResourcesInReleaseBuilds=true$/m,
+    );
+    expect(
+      captures(
+        read(copy, "android/app/build.gradle"),
+        /ProguardFile\("(.+?)"/g,
+      ),
+    ).toEqual(["proguard-android-optimize.txt"]);
+    const rules = read(copy, "android/app/proguard-rules.pro");
+    const sources = {
+      "lostpetsearch.storebridge": BRIDGE,
+      "expo.modules.kotlin.records": path.join(
+        ROOT,
+        "node_modules/expo-modules-core",
+      ),
+    };
+    for (const [name, folder] of Object.entries(sources)) {
+      expect(rules).toContain(`-keep class ${name}.** { *; }`);
+      expect(
+        fs.existsSync(
+          path.join(folder, "android/src/main/java", ...name.split(".")),
+        ),
+      ).toBe(true);
+    }
+  });
+
   test("declares both languages, and has a Japanese name", () => {
     const locales = read(main, "res/xml/locales_config.xml");
     expect(captures(locales, /android:name="(\w+)"/g)).toEqual(["en", "ja"]);
@@ -125,7 +155,7 @@ describe("Android", () => {
   });
 });
 
-test("iOS explains its two photo permissions, asks for no others, and may dial", () => {
+test("iOS explains its photo permissions and the unused camera, asks for no others, and may dial", () => {
   const plist = read(copy, "ios/LostPetSearch/Info.plist");
   const purposes = [
     ...plist.matchAll(/(\w+UsageDescription)<\/key>\s*<string>(.*)</g),
@@ -133,6 +163,7 @@ test("iOS explains its two photo permissions, asks for no others, and may dial",
   expect(
     Object.fromEntries(purposes.map(([, key, text]) => [key, text])),
   ).toEqual({
+    NSCameraUsageDescription: expect.stringMatching(/does not use the camera/),
     NSPhotoLibraryAddUsageDescription:
       expect.stringMatching(/saves your poster/),
     NSPhotoLibraryUsageDescription: expect.stringMatching(
@@ -163,6 +194,7 @@ test("iOS declares both languages, with its name and permissions in Japanese", (
   );
   expect(captures(strings, /^(\w+) = "[^a-z"]+";$/gm)).toEqual([
     "CFBundleDisplayName",
+    "NSCameraUsageDescription",
     "NSPhotoLibraryUsageDescription",
     "NSPhotoLibraryAddUsageDescription",
   ]);
