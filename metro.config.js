@@ -1,5 +1,4 @@
 const { getDefaultConfig } = require("expo/metro-config");
-const { withCompileHint } = require("./scripts/withCompileHint");
 
 const config = getDefaultConfig(__dirname);
 
@@ -27,4 +26,4 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-module.exports = withCompileHint(config);
+module.exports = config;
