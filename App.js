@@ -17,7 +17,7 @@ import { useForeground } from "./lifecycle/useForeground";
 import { useLaunchChecks } from "./lifecycle/useLaunchChecks";
 import { useWarmUp } from "./lifecycle/useWarmUp";
 import { RootNavigator } from "./navigation/RootNavigator";
-import { selectLanguage } from "./redux/locale";
+import { useDrawingKey } from "./navigation/useDrawingKey";
 import { selectStorage } from "./redux/storage";
 import { StorageFault } from "./screens/StorageFault";
 import { darkTheme, lightTheme } from "./theme/themes";
@@ -46,7 +46,7 @@ function OpenApp({ generation }) {
 
 function Launch() {
   const { isOpen, fault, generation } = useSelector(selectStorage);
-  const language = useSelector(selectLanguage);
+  const drawingKey = useDrawingKey();
   const isReady = useIconFont() && (isOpen || fault !== null);
 
   useEffect(() => {
@@ -56,11 +56,11 @@ function Launch() {
   if (!isReady) return null;
   return (
     <>
-      <ConfirmProvider language={language}>
+      <ConfirmProvider drawingKey={drawingKey}>
         {isOpen ? (
           <OpenApp generation={generation} />
         ) : (
-          <StorageFault cause={fault} />
+          <StorageFault key={drawingKey} cause={fault} />
         )}
       </ConfirmProvider>
       <Toasts />

@@ -12,7 +12,7 @@ const ConfirmContext = createContext(null);
  */
 export const useConfirm = () => use(ConfirmContext);
 
-export function ConfirmProvider({ language, children }) {
+export function ConfirmProvider({ drawingKey, children }) {
   const [asked, setAsked] = useState(null);
 
   const confirm = useCallback((question) => {
@@ -22,8 +22,8 @@ export function ConfirmProvider({ language, children }) {
     return new Promise((resolve) => setAsked({ question, resolve }));
   }, []);
 
-  // The screen that asked is drawn afresh in a new language.
-  useEffect(() => () => setAsked(null), [language]);
+  // The screen that asked is drawn afresh with each key.
+  useEffect(() => () => setAsked(null), [drawingKey]);
 
   function answer(result) {
     setAsked(null);

@@ -27,7 +27,7 @@ export function Header({ title, isHeading = true, hasBack = true, action }) {
       <Text
         variant="title"
         role={isHeading ? "heading" : undefined}
-        maxFontSizeMultiplier={1.5}
+        maxScale={1.5}
         style={[styles.title, !isLeading && styles.centred]}
       >
         {title}

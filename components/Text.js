@@ -1,5 +1,6 @@
 import { memo } from "react";
-import { Text as NativeText, StyleSheet } from "react-native";
+import { Text as NativeText, PixelRatio, StyleSheet } from "react-native";
+import { isAppLanguage } from "../helpers/language";
 import { SCRIPT_FONTS, TYPE } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
 
@@ -12,33 +13,44 @@ const useInks = themedStyles((colors) =>
   ),
 );
 
-/** Props for text whose language may not be the app's: its voice and glyphs. */
-export const inLanguage = (language, style) =>
-  language
-    ? {
-        lang: language,
-        accessibilityLanguage: language,
-        style: [style, { fontFamily: SCRIPT_FONTS[language] }],
-      }
-    : { style };
+export const spokenIn = (language) =>
+  language && { lang: language, accessibilityLanguage: language };
+
+/** The glyph forms for text that is not in the app's language. */
+export const fontFor = (language) =>
+  language &&
+  !isAppLanguage(language) && { fontFamily: SCRIPT_FONTS[language] };
+
+// Not maxFontSizeMultiplier, which on Android leaves the line height to grow.
+function scaledBy(scale, { fontSize, lineHeight }) {
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}
 
 /** `variant` names a size in the type scale and `ink` a colour role. */
 export const Text = memo(function Text({
   variant = "body",
   ink = "onSurface",
   language,
+  maxScale,
   style,
   ...props
 }) {
   const inks = useInks();
+  const isCapped =
+    maxScale !== undefined && PixelRatio.getFontScale() > maxScale;
+  const cap = isCapped && scaledBy(maxScale, TYPE[variant]);
   return (
     <NativeText
-      {...inLanguage(language, [
+      allowFontScaling={!isCapped}
+      style={[
         styles.base,
         styles[variant],
         inks[ink],
         style,
-      ])}
+        fontFor(language),
+        cap,
+      ]}
+      {...spokenIn(language)}
       {...props}
     />
   );

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput } from "react-native";
 import { cleanText, countCharacters } from "../helpers/text";
 import { Field, useFieldStyles } from "./Field";
 import { memoControl } from "./memoControl";
-import { Detail, inLanguage } from "./Text";
+import { Detail, spokenIn } from "./Text";
 
 const COUNTER_FROM = 0.8;
 const LINE_HEIGHT = 21;
@@ -27,7 +27,9 @@ const Input = memoControl(function Input({
         scrollEnabled={false}
         autoComplete="off"
         placeholderTextColor={colors.onSurfaceFaint}
-        {...inLanguage(language, [
+        // No font of its own: Hiragino would clip Latin letters in an input.
+        {...spokenIn(language)}
+        style={[
           fieldStyles.box,
           fieldStyles.input,
           rule.multiline && [
@@ -35,7 +37,7 @@ const Input = memoControl(function Input({
             { minHeight: (lines + 1) * LINE_HEIGHT },
           ],
           isInvalid && fieldStyles.invalid,
-        ])}
+        ]}
         {...props}
       />
       {length >= rule.limit * COUNTER_FROM && (

@@ -2,6 +2,7 @@ import { useId } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import { isStrayTap } from "../helpers/taps";
 import { TARGET } from "../theme/metrics";
+import { withSpokenState } from "./spokenState";
 
 let lastTap = null;
 
@@ -33,7 +34,7 @@ export function Touch({ style, series, onPress, ...props }) {
         pressed && styles.pressed,
         props.disabled && styles.disabled,
       ]}
-      {...props}
+      {...withSpokenState(props)}
     />
   );
 }

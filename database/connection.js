@@ -58,6 +58,7 @@ export function openDatabase(language) {
         await inTransaction(db, change);
         onWritten?.();
       }),
+    whenIdle: () => queue,
     /** Rebuilds the file, leaving no copy of deleted text in its gaps. */
     compact: () => enqueue((db) => db.execAsync("VACUUM")),
     /** Deletes a file that cannot be read. The app must then start again. */

@@ -27,6 +27,8 @@ export function setAppLanguage(language) {
   appLanguage = language;
 }
 
+export const isAppLanguage = (language) => language === appLanguage;
+
 /** Wording in the app's language. Call it when drawing, never at load. */
 export const t = (key, values) => wordsIn(appLanguage)(key, values);
 

@@ -3,11 +3,11 @@ import { useDispatch, useSelector } from "react-redux";
 import { watchForeground } from "../device/clock";
 import { msToNextTick } from "../helpers/stages";
 import { refreshClock } from "../redux/clock";
-import { refreshLocale } from "../redux/locale";
+import { followPhone } from "../redux/locale";
 import { selectMissingAt } from "../redux/search";
 import { flushForms } from "../redux/unsavedForms";
 
-/** Keeps the clock and language true, and open forms stored, as the app comes and goes. */
+/** Keeps the clock, zone and language true, and open forms stored, as the app comes and goes. */
 export function useForeground() {
   const dispatch = useDispatch();
   const missingAt = useSelector(selectMissingAt);
@@ -17,15 +17,14 @@ export function useForeground() {
     // Timers stop in the background, so the time is read and never counted.
     function tick() {
       clearTimeout(timer);
+      dispatch(followPhone());
       const action = dispatch(refreshClock());
       timer = setTimeout(tick, msToNextTick(missingAt, action.payload));
     }
     tick();
-    const stopWatching = watchForeground((isInFront) => {
-      if (!isInFront) return dispatch(flushForms());
-      dispatch(refreshLocale());
-      tick();
-    });
+    const stopWatching = watchForeground((isInFront) =>
+      isInFront ? tick() : dispatch(flushForms()),
+    );
     return () => {
       clearTimeout(timer);
       stopWatching();

@@ -1,12 +1,11 @@
 import { memo } from "react";
 import { Platform, View } from "react-native";
-import { useSelector } from "react-redux";
 import { Icon } from "../components/Icon";
 import { Text } from "../components/Text";
 import { Touch } from "../components/Touch";
 import { t } from "../helpers/language";
-import { selectLanguage } from "../redux/locale";
 import { themedStyles } from "../theme/themes";
+import { useDrawingKey } from "./useDrawingKey";
 
 // VoiceOver says "tab, 1 of 4" only inside a "tabbar".
 const BAR_ROLE = Platform.OS === "ios" ? "tabbar" : "tablist";
@@ -22,7 +21,7 @@ const TabFace = memo(function TabFace({ title, icon, isActive }) {
       <Text
         variant="caption"
         ink={ink}
-        maxFontSizeMultiplier={2}
+        maxScale={2}
         style={isActive && styles.activeLabel}
       >
         {title}
@@ -34,7 +33,7 @@ const TabFace = memo(function TabFace({ title, icon, isActive }) {
 /** The stock bar has a fixed height, which clips large text. */
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
-  const language = useSelector(selectLanguage);
+  const drawingKey = useDrawingKey();
 
   function open(route, isActive) {
     // A stack listens for this, to go back to its root on a second tap.
@@ -48,7 +47,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 
   return (
     <View
-      key={language}
+      key={drawingKey}
       accessibilityRole={BAR_ROLE}
       // Flattened, the bar would not contain its tabs for a screen reader.
       collapsable={false}

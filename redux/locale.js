@@ -1,10 +1,12 @@
 import { createSlice } from "@reduxjs/toolkit";
 import { putScriptLanguage } from "../database/write";
+import { restartApp } from "../device/app";
 import { appLanguage, phonePlace } from "../device/locale";
 import { declareLanguage } from "../device/pageLanguage";
 import { LANGUAGES, setAppLanguage } from "../helpers/language";
 import { commit } from "./commit";
 import { everythingDeleted, storageOpened } from "./events";
+import { flushForms } from "./unsavedForms";
 
 const { reducer, actions } = createSlice({
   name: "locale",
@@ -37,6 +39,18 @@ export const refreshLocale = () => (dispatch) => {
   declareLanguage(language);
   dispatch(actions.changed({ language, ...phonePlace() }));
 };
+
+/** Hermes keeps its first zone until it restarts, while the pickers move on. */
+export const followPhone =
+  () =>
+  async (dispatch, getState, { database }) => {
+    const { zone } = getState().locale;
+    dispatch(refreshLocale());
+    if (getState().locale.zone === zone) return;
+    await dispatch(flushForms());
+    await database.whenIdle();
+    await restartApp();
+  };
 
 export const chooseScriptLanguage = (scriptLanguage) =>
   commit(async (db) => {

@@ -65,7 +65,7 @@ export function Hero() {
           <Text variant="detail" ink={INK}>
             {lead}
           </Text>
-          <Text variant="section" ink={INK} maxFontSizeMultiplier={1.4}>
+          <Text variant="section" ink={INK} maxScale={1.4}>
             {duration}
           </Text>
         </View>

@@ -38,7 +38,7 @@ export const StageStrip = memo(function StageStrip({
             <Text
               variant="detail"
               ink={isCurrent ? "onPrimary" : "onSurfaceVariant"}
-              maxFontSizeMultiplier={1.2}
+              maxScale={1.2}
               style={[styles.label, isCurrent && styles.currentLabel]}
             >
               {t(`stages.${stage.index}.short`)}

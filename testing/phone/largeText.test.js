@@ -1,5 +1,5 @@
-import { screen } from "@testing-library/react-native";
-import { logCall, openTab, startSearch } from "../owner";
+import { act, screen } from "@testing-library/react-native";
+import { logCall, openNewCall, openTab, startSearch } from "../owner";
 import { setScreen } from "./system";
 
 /** Whether the control named `name` comes before the stage strip. */
@@ -34,4 +34,23 @@ test("at large text, another stage leaves no live checkbox above it", async () =
   const app = await startSearch();
   await app.tap("3–6 hours, upcoming");
   expect(await app.namesOf("checkbox")).toEqual([]);
+});
+
+test("a new text size mounts all text afresh, and keeps the open form", async () => {
+  const app = await startSearch();
+  await openNewCall(app, "Police");
+  await app.type("Notes", "On hold");
+  const texts = () => screen.root.findAll(({ type }) => type === "Text");
+  const before = texts();
+  await act(async () => setScreen({ width: 390, height: 844, fontScale: 2 }));
+  expect(texts().filter((text) => before.includes(text))).toEqual([]);
+  await app.expectValue("Notes", "On hold");
+});
+
+test("text that stops growing has a line height that stops with it", async () => {
+  setScreen({ width: 390, height: 844, fontScale: 3 });
+  await startSearch();
+  const [title] = screen.getAllByText("Now");
+  expect(title).toHaveProp("allowFontScaling", false);
+  expect(title).toHaveStyle({ fontSize: 19 * 1.5, lineHeight: 25 * 1.5 });
 });

@@ -26,6 +26,17 @@ function textOf(node) {
   return typeof node === "string" ? node : node.children.map(textOf).join("");
 }
 
+/** On a Japanese iPhone, a tick or a choice is a button that may be selected. */
+function queryFor(role, name, { checked, ...state } = {}) {
+  const isButton =
+    Platform.OS === "ios" &&
+    system.locales[0].startsWith("ja") &&
+    /checkbox|radio/.test(role);
+  return isButton
+    ? ["button", { name, selected: checked, ...state }]
+    : [role, { name, checked, ...state }];
+}
+
 function setAppState(state) {
   return act(async () =>
     [...system.appStateListeners].forEach((listener) => listener(state)),
@@ -65,7 +76,7 @@ export async function openApp({
 
     async tap(name, role = "button") {
       app.taps += 1;
-      fireEvent.press(screen.getByRole(role, { name }));
+      fireEvent.press(screen.getByRole(...queryFor(role, name)));
       await pass(FRAME_MS);
     },
     async doubleTap(name) {
@@ -130,7 +141,9 @@ export async function openApp({
       expect(screen.queryAllByText(text).map(textOf)).toEqual([]);
     },
     async expectControl(role, name, state) {
-      expect(screen.getByRole(role, { name, ...state })).toBeOnTheScreen();
+      expect(
+        screen.getByRole(...queryFor(role, name, state)),
+      ).toBeOnTheScreen();
     },
     async expectValue(label, value) {
       expect(screen.getByLabelText(label)).toHaveProp("value", value);

@@ -6,11 +6,13 @@ import {
   install,
   logCall,
   MINUTE,
+  openNewCall,
   saveProfile,
   startSearch,
 } from "../owner";
 import { answerPicker, pickerTime } from "./pickers";
 import { disk } from "./sqlite";
+import { system } from "./system";
 
 const storedDates = () =>
   disk
@@ -98,3 +100,25 @@ test("a clock set back does not block editing the profile", async () => {
   await saveProfile(app, { Name: "Mochi" });
   await app.expectText("Mochi has been missing for");
 });
+
+// Only the phone's zone moves here. Like Hermes, the process keeps its own.
+test.each([
+  ["in the background", (app) => comeBack(app, "2027-01-12T18:05")],
+  ["with the app open", (app) => app.wait(MINUTE)],
+])(
+  "a change of zone %s restarts the app once, and keeps what was typed",
+  async (_, pass) => {
+    const app = await startSearch();
+    await openNewCall(app, "Police");
+    await pass(app);
+    expect(system.restarts).toBe(0);
+    system.zone = "Pacific/Honolulu";
+    await app.type("Notes", "On hold");
+    await pass(app);
+    await app.wait(MINUTE);
+    expect(system.restarts).toBe(1);
+    await app.restart(system.zone);
+    await app.expectValue("Notes", "On hold");
+    expect(system.restarts).toBe(1);
+  },
+);

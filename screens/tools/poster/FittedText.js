@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
-import { inLanguage } from "../../../components/Text";
+import { fontFor, spokenIn } from "../../../components/Text";
 import { longestWord, posterText } from "../../../helpers/posterText";
 
 const LINE_HEIGHT = 1.25;
@@ -40,10 +40,12 @@ export function FittedText({
       <View key={fontSize} onLayout={measure} style={[styles.loose, { top }]}>
         <Text
           allowFontScaling={false}
-          {...inLanguage(language, [
+          {...spokenIn(language)}
+          style={[
             style,
+            fontFor(language),
             { fontSize, lineHeight: fontSize * LINE_HEIGHT },
-          ])}
+          ]}
         >
           {shown || " "}
         </Text>
