@@ -34,6 +34,13 @@ module.exports = defineConfig([
       eqeqeq: ["error", "smart"],
       "no-shadow": "error",
       "prefer-const": "error",
+      "import/order": [
+        "error",
+        {
+          groups: [["builtin", "external"], "parent", "sibling"],
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
+      ],
       "import/no-cycle": ["error", { ignoreExternal: true }],
     },
   },

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { t } from "../helpers/language";
-import { joinParts } from "../helpers/wording";
+import { joinParts } from "../helpers/wording/format";
+import { t } from "../helpers/wording/translate";
 import { GAP } from "../theme/metrics";
 import { Icon } from "./Icon";
 import { Detail, Text } from "./Text";

@@ -4,9 +4,9 @@ import DateTimePicker, {
 import { useTheme } from "@react-navigation/native";
 import { useState } from "react";
 import { Keyboard, Platform, StyleSheet } from "react-native";
-import { dayOf, noonOf } from "../helpers/days";
-import { t } from "../helpers/language";
-import { formatDay, formatMoment } from "../helpers/wording";
+import { dayOf, noonOf } from "../helpers/timeline/days";
+import { formatDay, formatMoment } from "../helpers/wording/format";
+import { t } from "../helpers/wording/translate";
 import { Field, useFieldStyles } from "./Field";
 import { Icon } from "./Icon";
 import { Text } from "./Text";

@@ -1,5 +1,5 @@
 import { Component } from "react";
-import { t } from "../helpers/language";
+import { t } from "../helpers/wording/translate";
 import { FaultPage } from "./FaultPage";
 
 /** `children` is called with whether a rendering error has happened before. */

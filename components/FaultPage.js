@@ -1,6 +1,6 @@
 import { ScrollView } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { t } from "../helpers/language";
+import { t } from "../helpers/wording/translate";
 import { PAGE_PADDING } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
 import { Button } from "./Button";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { t } from "../helpers/language";
+import { t } from "../helpers/wording/translate";
 import { PAGE_PADDING } from "../theme/metrics";
 import { IconButton } from "./Button";
 import { Text } from "./Text";

@@ -1,4 +1,4 @@
-import { t } from "../helpers/language";
+import { t } from "../helpers/wording/translate";
 import { GAP, RADIUS } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
 import { Icon } from "./Icon";

@@ -1,4 +1,4 @@
-import { t } from "../helpers/language";
+import { t } from "../helpers/wording/translate";
 import { IconLine } from "./IconLine";
 
 export function SafetyNotice() {

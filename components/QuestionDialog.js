@@ -1,7 +1,7 @@
 import { useTheme } from "@react-navigation/native";
 import { ScrollView, View } from "react-native";
 import { Modal, Surface, ThemeProvider } from "react-native-paper";
-import { t } from "../helpers/language";
+import { t } from "../helpers/wording/translate";
 import { themedStyles } from "../theme/themes";
 import { Button } from "./Button";
 import { Heading, Text } from "./Text";

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { Text as NativeText, PixelRatio, StyleSheet } from "react-native";
-import { isAppLanguage } from "../helpers/language";
+import { isAppLanguage } from "../helpers/wording/translate";
 import { SCRIPT_FONTS, TYPE } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
 

@@ -1,6 +1,6 @@
 import { useTheme } from "@react-navigation/native";
 import { StyleSheet, TextInput } from "react-native";
-import { cleanText, countCharacters } from "../helpers/text";
+import { cleanText, countCharacters } from "../helpers/forms/typedText";
 import { Field, useFieldStyles } from "./Field";
 import { memoControl } from "./memoControl";
 import { Detail, spokenIn } from "./Text";

@@ -1,7 +1,7 @@
 import { AccessibilityInfo, Keyboard, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
-import { writeFailureMessage } from "../helpers/faults";
+import { writeFailureMessage } from "../helpers/app/faults";
 import { PAGE_PADDING, RADIUS } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
 import { Text } from "./Text";

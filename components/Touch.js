@@ -1,6 +1,6 @@
 import { useId } from "react";
 import { Pressable, StyleSheet } from "react-native";
-import { isStrayTap } from "../helpers/taps";
+import { isStrayTap } from "../helpers/app/taps";
 import { TARGET } from "../theme/metrics";
 import { withSpokenState } from "./spokenState";
 

@@ -1,5 +1,5 @@
 import { Platform } from "react-native";
-import { isAppLanguage, t } from "../helpers/language";
+import { isAppLanguage, t } from "../helpers/wording/translate";
 
 /**
  * React Native has only English for a checkbox, a radio and their states on iOS.

@@ -1,10 +1,10 @@
 import { Linter } from "eslint";
 import fs from "node:fs";
 import path from "node:path";
-import { chooseLanguage, LANGUAGES } from "../helpers/language";
+import { chooseLanguage, LANGUAGES } from "../helpers/wording/translate";
+import { WORDING_RULES } from "../scripts/wordingRules";
 import { FILE, privacyMarkdown } from "../scripts/writePrivacy";
 import { phrasesIn } from "../testing/words";
-import { WORDING_RULES } from "../scripts/wordingRules";
 import checklist from "./checklist.json";
 import guide from "./guide.json";
 import offices from "./offices.json";

@@ -1,5 +1,5 @@
-import { ROW_FIELDS } from "../helpers/entryFields";
-import { readDraft, readForm } from "../helpers/storedForms";
+import { readDraft, readForm } from "../helpers/forms/storedForms";
+import { ROW_FIELDS } from "../helpers/log/entryFields";
 
 const columnsOf = (names) => names.split(/\s+/).map((n) => `'${n}', ${n}`);
 const objectOf = (names) => `json_object(${columnsOf(names)})`;

@@ -1,5 +1,5 @@
 import { AppState } from "react-native";
-import { dayOf } from "../helpers/days";
+import { dayOf } from "../helpers/timeline/days";
 
 export const currentTime = () => Date.now();
 

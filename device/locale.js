@@ -1,5 +1,5 @@
 import { getCalendars, getLocales } from "expo-localization";
-import { chooseLanguage } from "../helpers/language";
+import { chooseLanguage } from "../helpers/wording/translate";
 
 const JAPAN_ZONES = ["Asia/Tokyo", "Japan"];
 

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { watchForeground } from "../device/clock";
-import { msToNextTick } from "../helpers/stages";
+import { msToNextTick } from "../helpers/timeline/stages";
 import { refreshClock } from "../redux/clock";
 import { followPhone } from "../redux/locale";
 import { selectMissingAt } from "../redux/search";

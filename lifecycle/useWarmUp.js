@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { loadDialog } from "../components/QuestionDialog";
-import { checkPhone } from "../helpers/phone";
+import { checkPhone } from "../helpers/phone/phoneNumbers";
 
 const PAUSE_MS = 300;
 

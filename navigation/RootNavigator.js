@@ -1,7 +1,7 @@
 import { NavigationContainer, useTheme } from "@react-navigation/native";
 import { useState } from "react";
 import { useStore } from "react-redux";
-import { t } from "../helpers/language";
+import { t } from "../helpers/wording/translate";
 import { selectUnsavedForms } from "../redux/unsavedForms";
 import { Stack } from "./Stack";
 import { Tabs } from "./Tabs";

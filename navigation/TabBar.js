@@ -3,7 +3,7 @@ import { Platform, View } from "react-native";
 import { Icon } from "../components/Icon";
 import { Text } from "../components/Text";
 import { Touch } from "../components/Touch";
-import { t } from "../helpers/language";
+import { t } from "../helpers/wording/translate";
 import { themedStyles } from "../theme/themes";
 import { useDrawingKey } from "./useDrawingKey";
 

@@ -1,12 +1,12 @@
 // On Android 12+, allowBackup=false stops cloud backup but not the transfer to
 // a new phone. Only these rules stop that, and Expo has no option for them.
-const fs = require("node:fs");
-const path = require("node:path");
 const {
   AndroidConfig,
   withAndroidManifest,
   withDangerousMod,
 } = require("expo/config-plugins");
+const fs = require("node:fs");
+const path = require("node:path");
 
 const RULES_NAME = "data_extraction_rules";
 const DOMAINS = ["root", "file", "database", "sharedpref", "external"];

@@ -1,7 +1,7 @@
 import { createSelector, createSlice } from "@reduxjs/toolkit";
 import { currentTime } from "../device/clock";
-import { dayOf } from "../helpers/days";
-import { searchDayOf } from "../helpers/tasks";
+import { dayOf } from "../helpers/timeline/days";
+import { searchDayOf } from "../helpers/timeline/tasks";
 import { storageOpened } from "./events";
 
 const { reducer, actions } = createSlice({

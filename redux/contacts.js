@@ -3,10 +3,10 @@ import { createSelector, createSlice, isAnyOf } from "@reduxjs/toolkit";
 import { putLog } from "../database/write";
 import { currentDay, currentInstant } from "../device/clock";
 import { newId } from "../device/ids";
-import { EMPTY_LOG, forEachKind, OFFICE_TYPES } from "../helpers/callLog";
-import { withEntry, withoutEntry, withRuling } from "../helpers/logChanges";
-import { gotThrough, isCall } from "../helpers/outcomes";
-import { tickFollowingLog } from "../helpers/tasks";
+import { EMPTY_LOG, forEachKind, OFFICE_TYPES } from "../helpers/log/entries";
+import { withEntry, withoutEntry, withRuling } from "../helpers/log/logChanges";
+import { gotThrough, isCall } from "../helpers/log/outcomes";
+import { tickFollowingLog } from "../helpers/timeline/tasks";
 import { commit } from "./commit";
 import {
   everythingDeleted,

@@ -1,7 +1,7 @@
 import { createSlice } from "@reduxjs/toolkit";
 import { putEntitlement } from "../database/write";
 import { currentInstant } from "../device/clock";
-import { isLegacyBuyer, LOCKED, withGrant } from "../helpers/entitlement";
+import { isLegacyBuyer, LOCKED, withGrant } from "../helpers/app/entitlement";
 import { commit } from "./commit";
 import { storageOpened } from "./events";
 

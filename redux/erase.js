@@ -7,9 +7,9 @@ import {
 } from "../database/write";
 import { currentDay, currentInstant } from "../device/clock";
 import { removeAllPhotos } from "../device/photos";
-import { EMPTY_LOG } from "../helpers/callLog";
-import { asPlans } from "../helpers/logChanges";
-import { isCallForm } from "../helpers/storedForms";
+import { isCallForm } from "../helpers/forms/storedForms";
+import { EMPTY_LOG } from "../helpers/log/entries";
+import { asPlans } from "../helpers/log/logChanges";
 import { selectLogs } from "./contacts";
 import { removeUnusedPhotos, selectDraft, writeDraft } from "./drafts";
 import { everythingDeleted, recordsDeleted, searchRestarted } from "./events";

@@ -6,14 +6,14 @@ import {
   isAside,
   KINDS,
   officesWithEntries,
-} from "../helpers/callLog";
+} from "../helpers/log/entries";
 import {
   byUrgency,
   countWaiting,
   waitsForOpening,
   withFollowUp,
-} from "../helpers/followUp";
-import { nextOpeningDay } from "../helpers/officeHours";
+} from "../helpers/log/followUp";
+import { nextOpeningDay } from "../helpers/log/officeHours";
 import { selectNow, selectToday } from "./clock";
 import { selectLog } from "./contacts";
 import { selectInJapan } from "./locale";

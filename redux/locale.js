@@ -3,7 +3,7 @@ import { putScriptLanguage } from "../database/write";
 import { restartApp } from "../device/app";
 import { appLanguage, phonePlace } from "../device/locale";
 import { declareLanguage } from "../device/pageLanguage";
-import { LANGUAGES, setAppLanguage } from "../helpers/language";
+import { LANGUAGES, setAppLanguage } from "../helpers/wording/translate";
 import { commit } from "./commit";
 import { everythingDeleted, storageOpened } from "./events";
 import { flushForms } from "./unsavedForms";

@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf } from "@reduxjs/toolkit";
 import { currentTime } from "../device/clock";
-import { causeOf } from "../helpers/faults";
+import { causeOf } from "../helpers/app/faults";
 import { everythingDeleted, searchRestarted, storageOpened } from "./events";
 
 const { reducer, actions } = createSlice({

@@ -1,9 +1,9 @@
 import * as fc from "fast-check";
 import { openDatabase } from "../database/connection";
 import { createStandInBilling } from "../device/billing/standIn";
-import { NEW } from "../helpers/callLog";
-import { decideSave } from "../helpers/decideSave";
-import { EMPTY_PET } from "../helpers/petForm";
+import { decideSave } from "../helpers/log/decideSave";
+import { NEW } from "../helpers/log/entries";
+import { EMPTY_PET } from "../helpers/timeline/petForm";
 import { fill, openEditor, tapChip } from "../testing/editor";
 import { disk } from "../testing/phone/sqlite";
 import { deleteEntry, ruleOnMatch, saveEntry } from "./contacts";

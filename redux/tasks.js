@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { taskRows, tasksFilledBy } from "../helpers/tasks";
-import { closingLine } from "../helpers/taskWording";
+import { taskRows, tasksFilledBy } from "../helpers/timeline/tasks";
+import { closingLine } from "../helpers/timeline/taskWording";
 import { selectSearchDay, selectToday } from "./clock";
 import { selectReachedKinds } from "./contacts";
 import { selectCallsToMake, selectMatches, selectOpeningDay } from "./followUp";

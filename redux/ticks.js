@@ -1,7 +1,7 @@
 import { createSelector, createSlice, isAnyOf, nanoid } from "@reduxjs/toolkit";
 import { putChecklistTick, putTaskTick } from "../database/write";
 import { currentTime } from "../device/clock";
-import { tickAt } from "../helpers/tasks";
+import { tickAt } from "../helpers/timeline/tasks";
 import {
   everythingDeleted,
   recordsDeleted,

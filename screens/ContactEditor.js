@@ -1,6 +1,6 @@
 import { Button } from "../components/Button";
-import { t } from "../helpers/language";
-import { isPlan } from "../helpers/outcomes";
+import { isPlan } from "../helpers/log/outcomes";
+import { t } from "../helpers/wording/translate";
 import { ContactFields } from "./contacts/ContactFields";
 import { useContactForm } from "./contacts/useContactForm";
 import { FormPage } from "./forms/FormPage";

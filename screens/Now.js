@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from "react-redux";
 import { Button } from "../components/Button";
 import { Page } from "../components/Page";
 import { showWriteFailure } from "../components/Toasts";
-import { t } from "../helpers/language";
+import { t } from "../helpers/wording/translate";
 import { markFound, selectHasCase, selectIsFound } from "../redux/search";
 import { Found } from "./now/Found";
 import { Searching } from "./now/Searching";

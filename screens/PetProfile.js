@@ -1,8 +1,8 @@
 import { Button } from "../components/Button";
 import { ChoiceField } from "../components/ChoiceField";
 import { Detail } from "../components/Text";
-import { labelsOf, t } from "../helpers/language";
-import { SIZES } from "../helpers/petForm";
+import { SIZES } from "../helpers/timeline/petForm";
+import { labelsOf, t } from "../helpers/wording/translate";
 import { FormPage } from "./forms/FormPage";
 import {
   MissingSinceField,

@@ -5,7 +5,7 @@ import { MenuRow } from "../components/MenuRow";
 import { Page } from "../components/Page";
 import { Heading } from "../components/Text";
 import { showToast } from "../components/Toasts";
-import { t } from "../helpers/language";
+import { t } from "../helpers/wording/translate";
 import { selectEntitlement } from "../redux/entitlement";
 import { deleteEverything, deleteRecords } from "../redux/erase";
 import { useRestore } from "./unlock/useBillingRequest";

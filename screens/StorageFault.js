@@ -4,7 +4,7 @@ import { useConfirm } from "../components/Confirm";
 import { FaultPage } from "../components/FaultPage";
 import { showToast } from "../components/Toasts";
 import { restartApp } from "../device/app";
-import { t } from "../helpers/language";
+import { t } from "../helpers/wording/translate";
 import { eraseDamagedFile } from "../redux/erase";
 
 /** Stands in for the app when its database cannot be opened. */

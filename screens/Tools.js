@@ -4,7 +4,7 @@ import { MenuRow } from "../components/MenuRow";
 import { Page } from "../components/Page";
 import { Tile } from "../components/Tile";
 import { Wrap } from "../components/Wrap";
-import { t } from "../helpers/language";
+import { t } from "../helpers/wording/translate";
 import { selectIsUnlocked } from "../redux/entitlement";
 import { GAP } from "../theme/metrics";
 import { useOpenWithCase } from "./shared/useOpenWithCase";

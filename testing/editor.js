@@ -1,10 +1,10 @@
 // The contact editor without its screen: the same rules, called in the same order.
-import { EMPTY_LOG } from "../helpers/callLog";
-import { contactValues } from "../helpers/contactForm";
-import { decideSave } from "../helpers/decideSave";
-import { withEntry } from "../helpers/logChanges";
-import { typeDetail } from "../helpers/officeDetails";
-import { changeFor, withChange } from "../helpers/saveQuestions";
+import { contactValues } from "../helpers/log/contactForm";
+import { decideSave } from "../helpers/log/decideSave";
+import { EMPTY_LOG } from "../helpers/log/entries";
+import { withEntry } from "../helpers/log/logChanges";
+import { typeDetail } from "../helpers/log/officeDetails";
+import { changeFor, withChange } from "../helpers/log/saveQuestions";
 
 let lastId = 0;
 

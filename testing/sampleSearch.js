@@ -1,7 +1,7 @@
 // Writes an invented search to a database file, for benchmarks and pictures.
+const { Database } = require("node-sqlite3-wasm");
 const fs = require("node:fs");
 const path = require("node:path");
-const { Database } = require("node-sqlite3-wasm");
 const write = require("../database/write");
 
 // Emptied first. It brings the tables, as the app itself made them.

@@ -1,8 +1,8 @@
-import { isLegacyBuyer } from "../../helpers/entitlement";
+import { isLegacyBuyer } from "../../helpers/app/entitlement";
 import { fakeBridge } from "../../testing/phone/bridge";
-import { openBilling } from ".";
 import { createStandInBilling } from "./standIn";
 import { createStoreBilling } from "./storeBilling";
+import { openBilling } from ".";
 
 const OWNED = [{ productId: "unlock_all" }];
 const CALLS = ["getProduct", "buy", "restore", "getOriginalPurchase"];

@@ -1,4 +1,4 @@
-import { PRODUCT_ID } from "../../helpers/entitlement";
+import { PRODUCT_ID } from "../../helpers/app/entitlement";
 import { appStore } from "./appStore";
 import { playStore } from "./playStore";
 

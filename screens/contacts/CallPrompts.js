@@ -5,9 +5,9 @@ import { Chip } from "../../components/Chip";
 import { Detail, Text } from "../../components/Text";
 import { Wrap } from "../../components/Wrap";
 import officeKinds from "../../content/offices.json";
-import { entriesAt, withEntries } from "../../helpers/callLog";
-import { t } from "../../helpers/language";
-import { purposeOf } from "../../helpers/script";
+import { purposeOf } from "../../helpers/drafts/phoneScript";
+import { entriesAt, withEntries } from "../../helpers/log/entries";
+import { t } from "../../helpers/wording/translate";
 import { ReadAloud } from "../shared/ReadAloud";
 import {
   ScriptLanguageChoice,

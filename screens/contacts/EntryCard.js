@@ -7,12 +7,16 @@ import { IconLine } from "../../components/IconLine";
 import { Detail, Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { Wrap } from "../../components/Wrap";
-import { daysSince } from "../../helpers/days";
-import { t } from "../../helpers/language";
-import { outcomeLine, referenceLine } from "../../helpers/logWording";
-import { isCall, meaningOf } from "../../helpers/outcomes";
-import { excerpt } from "../../helpers/text";
-import { formatDay, formatDaysAgo, joinParts } from "../../helpers/wording";
+import { excerpt } from "../../helpers/forms/typedText";
+import { outcomeLine, referenceLine } from "../../helpers/log/logWording";
+import { isCall, meaningOf } from "../../helpers/log/outcomes";
+import { daysSince } from "../../helpers/timeline/days";
+import {
+  formatDay,
+  formatDaysAgo,
+  joinParts,
+} from "../../helpers/wording/format";
+import { t } from "../../helpers/wording/translate";
 import { selectToday } from "../../redux/clock";
 import { GAP } from "../../theme/metrics";
 

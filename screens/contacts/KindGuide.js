@@ -1,6 +1,6 @@
 import { IconLine } from "../../components/IconLine";
 import officeKinds from "../../content/offices.json";
-import { t } from "../../helpers/language";
+import { t } from "../../helpers/wording/translate";
 
 /** What a kind of office is, how to find it and when it answers. */
 export function KindGuide({ officeType }) {

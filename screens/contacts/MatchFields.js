@@ -4,9 +4,9 @@ import { Card } from "../../components/Card";
 import { ChoiceField } from "../../components/ChoiceField";
 import { Text } from "../../components/Text";
 import { showWriteFailure } from "../../components/Toasts";
-import { findById, NEW } from "../../helpers/callLog";
-import { t } from "../../helpers/language";
-import { animalAnswers, animalsOffered } from "../../helpers/saveQuestions";
+import { findById, NEW } from "../../helpers/log/entries";
+import { animalAnswers, animalsOffered } from "../../helpers/log/saveQuestions";
+import { t } from "../../helpers/wording/translate";
 import { ruleOnMatch, selectLog } from "../../redux/contacts";
 
 /** A saved match: what to bring, or that it was ruled out and how to undo that. */

@@ -1,10 +1,10 @@
 import { Button } from "../../components/Button";
 import { DateField } from "../../components/DateField";
 import { IconLine } from "../../components/IconLine";
-import { suggestedDay } from "../../helpers/contactForm";
-import { t } from "../../helpers/language";
-import { isClosedDay } from "../../helpers/officeHours";
-import { isMatch, meaningOf } from "../../helpers/outcomes";
+import { suggestedDay } from "../../helpers/log/contactForm";
+import { isClosedDay } from "../../helpers/log/officeHours";
+import { isMatch, meaningOf } from "../../helpers/log/outcomes";
+import { t } from "../../helpers/wording/translate";
 
 /** The date that the outcome calls for. It follows the rule until it is set. */
 export function NextDayField({ form, draft, office }) {

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { Chip } from "../../components/Chip";
 import { Wrap } from "../../components/Wrap";
-import { NEW } from "../../helpers/callLog";
-import { t } from "../../helpers/language";
-import { officeLabel, officeTitle } from "../../helpers/logWording";
-import { chosenOffice, pickOffice } from "../../helpers/placement";
-import { officesOffered } from "../../helpers/saveQuestions";
+import { NEW } from "../../helpers/log/entries";
+import { officeLabel, officeTitle } from "../../helpers/log/logWording";
+import { chosenOffice, pickOffice } from "../../helpers/log/placement";
+import { officesOffered } from "../../helpers/log/saveQuestions";
+import { t } from "../../helpers/wording/translate";
 
 const FIRST_SHOWN = 3;
 

@@ -4,13 +4,13 @@ import { useSelector } from "react-redux";
 import { Badge } from "../../components/Badge";
 import { Detail, Heading } from "../../components/Text";
 import { Wrap } from "../../components/Wrap";
-import { t } from "../../helpers/language";
 import {
   followUpLine,
   officeTitle,
   referenceLine,
-} from "../../helpers/logWording";
-import { joinParts } from "../../helpers/wording";
+} from "../../helpers/log/logWording";
+import { joinParts } from "../../helpers/wording/format";
+import { t } from "../../helpers/wording/translate";
 import { selectToday } from "../../redux/clock";
 import { OfficeCallButton } from "../shared/OfficeCallButton";
 

@@ -7,13 +7,13 @@ import { TextField } from "../../components/TextField";
 import { Wrap } from "../../components/Wrap";
 import { currentDay } from "../../device/clock";
 import { dial } from "../../device/dialler";
-import { findById } from "../../helpers/callLog";
-import { checkContactPhone } from "../../helpers/contactForm";
-import { t } from "../../helpers/language";
-import { typeDetail } from "../../helpers/officeDetails";
-import { isPlan } from "../../helpers/outcomes";
-import { checkPhone, diallable } from "../../helpers/phone";
-import { hasDigit } from "../../helpers/phoneText";
+import { checkContactPhone } from "../../helpers/log/contactForm";
+import { findById } from "../../helpers/log/entries";
+import { typeDetail } from "../../helpers/log/officeDetails";
+import { isPlan } from "../../helpers/log/outcomes";
+import { hasDigit } from "../../helpers/phone/pastedNumbers";
+import { checkPhone, diallable } from "../../helpers/phone/phoneNumbers";
+import { t } from "../../helpers/wording/translate";
 import { copyWithToast } from "../shared/copyWithToast";
 
 // The iOS phone pad has no hyphen, space or brackets.

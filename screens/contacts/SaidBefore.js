@@ -1,12 +1,12 @@
 import { View } from "react-native";
 import { Card } from "../../components/Card";
 import { Detail, Text } from "../../components/Text";
-import { animalsIn, findById } from "../../helpers/callLog";
-import { t } from "../../helpers/language";
-import { outcomeLine, referenceLine } from "../../helpers/logWording";
-import { isCall, isMatch } from "../../helpers/outcomes";
-import { excerpt } from "../../helpers/text";
-import { formatNearDay, joinParts } from "../../helpers/wording";
+import { excerpt } from "../../helpers/forms/typedText";
+import { animalsIn, findById } from "../../helpers/log/entries";
+import { outcomeLine, referenceLine } from "../../helpers/log/logWording";
+import { isCall, isMatch } from "../../helpers/log/outcomes";
+import { formatNearDay, joinParts } from "../../helpers/wording/format";
+import { t } from "../../helpers/wording/translate";
 
 // Enough for an extension or a name, without pushing Outcome off the screen.
 const OPEN_CHARACTERS = 110;

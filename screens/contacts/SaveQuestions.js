@@ -1,15 +1,15 @@
 import { Fragment, useState } from "react";
 import { Choices } from "../../components/ChoiceField";
 import { Detail, Heading } from "../../components/Text";
-import { t } from "../../helpers/language";
-import { isMatch } from "../../helpers/outcomes";
+import { excerpt } from "../../helpers/forms/typedText";
+import { isMatch } from "../../helpers/log/outcomes";
 import {
   changeFor,
   openQuestions,
   withChange,
-} from "../../helpers/saveQuestions";
-import { excerpt } from "../../helpers/text";
-import { joinParts } from "../../helpers/wording";
+} from "../../helpers/log/saveQuestions";
+import { joinParts } from "../../helpers/wording/format";
+import { t } from "../../helpers/wording/translate";
 
 function Typed({ officeName, phone }) {
   const details = excerpt(joinParts([officeName, phone]).trim(), 60);

@@ -1,7 +1,7 @@
 import { Button } from "../../components/Button";
 import { Page } from "../../components/Page";
 import { Problem } from "../../components/Problem";
-import { t } from "../../helpers/language";
+import { t } from "../../helpers/wording/translate";
 
 /**
  * Save stays in the header, above any keyboard, with a failed write below it.

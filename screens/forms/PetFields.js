@@ -2,9 +2,13 @@ import { Button } from "../../components/Button";
 import { ChoiceField } from "../../components/ChoiceField";
 import { DateField } from "../../components/DateField";
 import { TextField } from "../../components/TextField";
-import { changesFrom, checkTexts, gatherChecks } from "../../helpers/forms";
-import { labelsOf, t } from "../../helpers/language";
-import { PET_RULES, SPECIES } from "../../helpers/petForm";
+import {
+  changesFrom,
+  checkTexts,
+  gatherChecks,
+} from "../../helpers/forms/checks";
+import { PET_RULES, SPECIES } from "../../helpers/timeline/petForm";
+import { labelsOf, t } from "../../helpers/wording/translate";
 import { useMissingAgain } from "../shared/useMissingAgain";
 
 export function PetTextField({ form, name, ...props }) {

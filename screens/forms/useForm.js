@@ -3,10 +3,10 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useDispatch, useStore } from "react-redux";
 import { useConfirm } from "../../components/Confirm";
 import { showWriteFailure } from "../../components/Toasts";
-import { writeFailureMessage } from "../../helpers/faults";
-import { changesFrom } from "../../helpers/forms";
-import { t } from "../../helpers/language";
-import { isOversized } from "../../helpers/text";
+import { writeFailureMessage } from "../../helpers/app/faults";
+import { changesFrom } from "../../helpers/forms/checks";
+import { isOversized } from "../../helpers/forms/typedText";
+import { t } from "../../helpers/wording/translate";
 import {
   discardForm,
   flushForms,

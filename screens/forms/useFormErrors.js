@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
-import { pickEntries } from "../../helpers/forms";
-import { t } from "../../helpers/language";
+import { pickEntries } from "../../helpers/forms/checks";
+import { t } from "../../helpers/wording/translate";
 
 const oversized = (names) =>
   Object.fromEntries(

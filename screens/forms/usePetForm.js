@@ -2,15 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import { useStore } from "react-redux";
 import { useConfirm } from "../../components/Confirm";
 import { currentInstant, currentTime } from "../../device/clock";
-import { dayOf } from "../../helpers/days";
-import { t } from "../../helpers/language";
+import { dayOf } from "../../helpers/timeline/days";
 import {
   checkPetForm,
   forNewSearch,
   mayBeAnotherPet,
   mayBeNewSearch,
-} from "../../helpers/petForm";
-import { formatDay } from "../../helpers/wording";
+} from "../../helpers/timeline/petForm";
+import { formatDay } from "../../helpers/wording/format";
+import { t } from "../../helpers/wording/translate";
 import { startNewSearch } from "../../redux/erase";
 import {
   selectCase,

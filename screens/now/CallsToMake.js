@@ -5,13 +5,13 @@ import { useSelector } from "react-redux";
 import { Icon } from "../../components/Icon";
 import { Detail, Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
-import { t } from "../../helpers/language";
 import {
   followUpLine,
   officeOrKindTitle,
   openingLine,
-} from "../../helpers/logWording";
-import { joinParts } from "../../helpers/wording";
+} from "../../helpers/log/logWording";
+import { joinParts } from "../../helpers/wording/format";
+import { t } from "../../helpers/wording/translate";
 import { selectToday } from "../../redux/clock";
 import { selectCallsToMake } from "../../redux/followUp";
 import { GAP } from "../../theme/metrics";

@@ -5,7 +5,7 @@ import { useConfirm } from "../../components/Confirm";
 import { MenuRow } from "../../components/MenuRow";
 import { AfterFoundNotice } from "../../components/Notices";
 import { showWriteFailure } from "../../components/Toasts";
-import { t } from "../../helpers/language";
+import { t } from "../../helpers/wording/translate";
 import { selectIsUnlocked } from "../../redux/entitlement";
 import { resumeSearch } from "../../redux/search";
 import { useMissingAgain } from "../shared/useMissingAgain";

@@ -5,10 +5,14 @@ import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { Wrap } from "../../components/Wrap";
-import { t } from "../../helpers/language";
-import { minutesToNextStage, stageAt, stageTitle } from "../../helpers/stages";
-import { excerpt } from "../../helpers/text";
-import { formatDuration, formatMoment } from "../../helpers/wording";
+import { excerpt } from "../../helpers/forms/typedText";
+import {
+  minutesToNextStage,
+  stageAt,
+  stageTitle,
+} from "../../helpers/timeline/stages";
+import { formatDuration, formatMoment } from "../../helpers/wording/format";
+import { t } from "../../helpers/wording/translate";
 import { selectToday } from "../../redux/clock";
 import {
   selectElapsedMinutes,

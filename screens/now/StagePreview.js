@@ -3,9 +3,9 @@ import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { CheckRow } from "../../components/CheckRow";
 import { Text } from "../../components/Text";
-import { t } from "../../helpers/language";
-import { stageLabel } from "../../helpers/stages";
-import { taskWording } from "../../helpers/taskWording";
+import { stageLabel } from "../../helpers/timeline/stages";
+import { taskWording } from "../../helpers/timeline/taskWording";
+import { t } from "../../helpers/wording/translate";
 import { selectToday } from "../../redux/clock";
 import { selectTasks } from "../../redux/tasks";
 

@@ -3,9 +3,9 @@ import { View } from "react-native";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import stages from "../../content/stages.json";
-import { t } from "../../helpers/language";
-import { stageLabel, stagePosition } from "../../helpers/stages";
-import { joinParts } from "../../helpers/wording";
+import { stageLabel, stagePosition } from "../../helpers/timeline/stages";
+import { joinParts } from "../../helpers/wording/format";
+import { t } from "../../helpers/wording/translate";
 import { TARGET } from "../../theme/metrics";
 import { themedStyles } from "../../theme/themes";
 

@@ -2,7 +2,7 @@ import { use, useEffect, useRef, useState } from "react";
 import { useSelector } from "react-redux";
 import { Card } from "../../components/Card";
 import { RevealContext } from "../../components/Page";
-import { taskOrder } from "../../helpers/tasks";
+import { taskOrder } from "../../helpers/timeline/tasks";
 import { selectCallsToMake, selectMatches } from "../../redux/followUp";
 import { selectTasks } from "../../redux/tasks";
 import { useOnReturn } from "../shared/useOnReturn";

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../../components/Button";
 import { Notices } from "../../components/Notices";
 import { Text } from "../../components/Text";
-import { t } from "../../helpers/language";
+import { t } from "../../helpers/wording/translate";
 import { GAP } from "../../theme/metrics";
 import { themedStyles } from "../../theme/themes";
 import { useHasRoom } from "./useHasRoom";

@@ -5,7 +5,7 @@ import { Notices } from "../../components/Notices";
 import { Page } from "../../components/Page";
 import { Detail, Heading } from "../../components/Text";
 import { appVersion } from "../../device/app";
-import { t } from "../../helpers/language";
+import { t } from "../../helpers/wording/translate";
 
 export function About({ navigation }) {
   return (

@@ -5,7 +5,7 @@ import { Heading, Text } from "../../components/Text";
 import { showToast } from "../../components/Toasts";
 import sections from "../../content/privacy.json";
 import { openLink, privacyPolicyUrl } from "../../device/app";
-import { t } from "../../helpers/language";
+import { t } from "../../helpers/wording/translate";
 
 /** The policy that PRIVACY.md is written from, so it needs no connection. */
 export function Privacy() {

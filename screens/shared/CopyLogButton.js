@@ -1,7 +1,7 @@
 import { useSelector, useStore } from "react-redux";
 import { Button } from "../../components/Button";
-import { t } from "../../helpers/language";
-import { logText } from "../../helpers/logWording";
+import { logText } from "../../helpers/log/logWording";
+import { t } from "../../helpers/wording/translate";
 import { selectOffices } from "../../redux/followUp";
 import { selectFacts } from "../../redux/search";
 import { copyWithToast } from "./copyWithToast";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { Button } from "../../components/Button";
-import { t } from "../../helpers/language";
-import { officeOrKindTitle } from "../../helpers/logWording";
+import { officeOrKindTitle } from "../../helpers/log/logWording";
+import { t } from "../../helpers/wording/translate";
 
 /** Opens a new call to the office. It dials from there, so none goes unlogged. */
 export function OfficeCallButton({

@@ -5,12 +5,12 @@ import { Button } from "../../components/Button";
 import { Detail, Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { Wrap } from "../../components/Wrap";
-import { t } from "../../helpers/language";
 import {
   extraSentences,
   scriptSentences,
   scriptText,
-} from "../../helpers/script";
+} from "../../helpers/drafts/phoneScript";
+import { t } from "../../helpers/wording/translate";
 import { selectFacts } from "../../redux/search";
 import { copyWithToast } from "./copyWithToast";
 import { useScriptLanguage } from "./ScriptLanguage";

@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from "react-redux";
 import { ChoiceField } from "../../components/ChoiceField";
 import { showWriteFailure } from "../../components/Toasts";
-import { LANGUAGES, t, wordsIn } from "../../helpers/language";
+import { LANGUAGES, t, wordsIn } from "../../helpers/wording/translate";
 import {
   chooseScriptLanguage,
   selectLanguage,

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useConfirm } from "../../components/Confirm";
-import { t } from "../../helpers/language";
+import { t } from "../../helpers/wording/translate";
 import { CopyLogButton } from "./CopyLogButton";
 
 /** Asks, then opens Setup for a new search with any `typed` values in it. */

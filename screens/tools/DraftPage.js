@@ -8,9 +8,9 @@ import {
   dropSection,
   editSection,
   keepSection,
-} from "../../helpers/drafts";
-import { t } from "../../helpers/language";
-import { joinParts } from "../../helpers/wording";
+} from "../../helpers/drafts/sections";
+import { joinParts } from "../../helpers/wording/format";
+import { t } from "../../helpers/wording/translate";
 import { FormPage } from "../forms/FormPage";
 import { copyWithToast } from "../shared/copyWithToast";
 import { ScriptLanguageChoice } from "../shared/ScriptLanguage";

@@ -3,7 +3,7 @@ import { SafetyNotice } from "../../components/Notices";
 import { Page } from "../../components/Page";
 import { Heading, Text } from "../../components/Text";
 import steps from "../../content/guide.json";
-import { t } from "../../helpers/language";
+import { t } from "../../helpers/wording/translate";
 
 export function Guide() {
   return (

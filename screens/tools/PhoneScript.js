@@ -1,7 +1,7 @@
 import { Card } from "../../components/Card";
 import { IconLine } from "../../components/IconLine";
 import { Page } from "../../components/Page";
-import { t } from "../../helpers/language";
+import { t } from "../../helpers/wording/translate";
 import { ReadAloud } from "../shared/ReadAloud";
 import { ScriptLanguageChoice } from "../shared/ScriptLanguage";
 

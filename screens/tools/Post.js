@@ -1,4 +1,4 @@
-import { t } from "../../helpers/language";
+import { t } from "../../helpers/wording/translate";
 import { UnlockGate } from "../unlock/UnlockGate";
 import { DraftPage } from "./DraftPage";
 import { useDraft } from "./useDraft";

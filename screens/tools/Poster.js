@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useDispatch } from "react-redux";
-import { t } from "../../helpers/language";
+import { t } from "../../helpers/wording/translate";
 import { removeUnusedPhotos } from "../../redux/drafts";
 import { UnlockGate } from "../unlock/UnlockGate";
 import { DraftPage } from "./DraftPage";

@@ -8,9 +8,9 @@ import {
   sourceOf,
   staleSections,
   withEdits,
-} from "../../helpers/drafts";
-import { t } from "../../helpers/language";
-import { joinParts } from "../../helpers/wording";
+} from "../../helpers/drafts/sections";
+import { joinParts } from "../../helpers/wording/format";
+import { t } from "../../helpers/wording/translate";
 import { saveDraft, selectDraft } from "../../redux/drafts";
 import { selectScriptLanguage } from "../../redux/locale";
 import { selectFacts } from "../../redux/search";

@@ -7,7 +7,7 @@ import { IconLine } from "../../components/IconLine";
 import { AfterFoundNotice } from "../../components/Notices";
 import { Page } from "../../components/Page";
 import { Detail, Heading, Text } from "../../components/Text";
-import { t } from "../../helpers/language";
+import { t } from "../../helpers/wording/translate";
 import {
   buyUnlock,
   fetchPrice,

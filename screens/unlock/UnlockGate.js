@@ -3,7 +3,7 @@ import { useSelector } from "react-redux";
 import { Button } from "../../components/Button";
 import { Page } from "../../components/Page";
 import { Text } from "../../components/Text";
-import { t } from "../../helpers/language";
+import { t } from "../../helpers/wording/translate";
 import { selectIsUnlocked } from "../../redux/entitlement";
 import { selectHasCase } from "../../redux/search";
 import { Unlock } from "./Unlock";

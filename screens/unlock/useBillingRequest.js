@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import { useDispatch } from "react-redux";
 import { showToast, showWriteFailure } from "../../components/Toasts";
-import { t } from "../../helpers/language";
+import { t } from "../../helpers/wording/translate";
 import { checkEntitlement } from "../../redux/entitlement";
 
 /** Asks the store one request at a time, and says how it ended. */

@@ -1,6 +1,6 @@
 import fs from "node:fs";
 import { MIGRATIONS } from "../../database/migrations";
-import * as script from "../../helpers/script";
+import * as script from "../../helpers/drafts/phoneScript";
 import {
   expectTicked,
   install,

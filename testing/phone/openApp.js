@@ -11,7 +11,7 @@ import { App } from "../../App";
 import { openDatabase } from "../../database/connection";
 import { openBilling } from "../../device/billing";
 import { appLanguage } from "../../device/locale";
-import { formatDay } from "../../helpers/wording";
+import { formatDay } from "../../helpers/wording/format";
 import { getTestStore } from "../../redux/entitlement";
 import { createAppStore } from "../../redux/store";
 import { answerPicker } from "./pickers";

@@ -1,8 +1,8 @@
 import { cleanup } from "@testing-library/react-native";
 import * as fc from "fast-check";
-import { setAppLanguage } from "../../helpers/language";
-import { resetSystem } from "./system";
+import { setAppLanguage } from "../../helpers/wording/translate";
 import { disk } from "./sqlite";
+import { resetSystem } from "./system";
 
 jest.mock("expo-sqlite", () => require("./sqlite"));
 jest.mock("expo-crypto", () => require("node:crypto"));

@@ -1,8 +1,8 @@
 // expo-sqlite's async API over a real SQLite file in a temporary folder.
+import { Database } from "node-sqlite3-wasm";
 import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
-import { Database } from "node-sqlite3-wasm";
 
 export const disk = {
   folder: null,

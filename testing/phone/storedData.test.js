@@ -2,8 +2,8 @@
 import * as fc from "fast-check";
 import fs from "node:fs";
 import path from "node:path";
-import { FORM_FIELDS } from "../../helpers/entryFields";
-import { EMPTY_PET } from "../../helpers/petForm";
+import { FORM_FIELDS } from "../../helpers/log/entryFields";
+import { EMPTY_PET } from "../../helpers/timeline/petForm";
 import {
   answer,
   expectTicked,

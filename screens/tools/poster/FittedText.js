@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { fontFor, spokenIn } from "../../../components/Text";
-import { longestWord, posterText } from "../../../helpers/posterText";
+import { longestWord, posterText } from "../../../helpers/drafts/posterText";
 
 const LINE_HEIGHT = 1.25;
 // A link that needs more would leave the whole section too small to read.

@@ -7,7 +7,7 @@ import { showToast } from "../../../components/Toasts";
 import { Wrap } from "../../../components/Wrap";
 import { restartApp } from "../../../device/app";
 import { needsRestart, pickPhoto } from "../../../device/photos";
-import { t } from "../../../helpers/language";
+import { t } from "../../../helpers/wording/translate";
 
 export function PhotoField({ form, photo }) {
   const confirm = useConfirm();

@@ -7,8 +7,8 @@ import { showToast } from "../../../components/Toasts";
 import { openSystemSettings } from "../../../device/app";
 import { maySaveImages, saveViewAsImage } from "../../../device/photoLibrary";
 import { photoUri } from "../../../device/photos";
-import { t } from "../../../helpers/language";
-import { checkText } from "../../../helpers/text";
+import { checkText } from "../../../helpers/forms/typedText";
+import { t } from "../../../helpers/wording/translate";
 import { PosterSheet } from "./PosterSheet";
 
 // A4 at 200 dots an inch. The sheet is laid out at this size, because Android

@@ -1,0 +1,56 @@
+import { gotThrough } from "../log/outcomes";
+import { formatMoment } from "../wording/format";
+import {
+  animalWord,
+  factSentence,
+  looksSentences,
+  placePhrase,
+  sentence,
+} from "./factSentences";
+
+/** Why the owner is ringing an office that has these other `calls`. */
+export function purposeOf({ calls, referenceNo }, isFound) {
+  const isKnown = Boolean(referenceNo) || calls.some(gotThrough);
+  const searching = isKnown ? "followUp" : "report";
+  return { purpose: isFound ? "found" : searching, referenceNo };
+}
+
+/**
+ * The phone script's sentences in the language of `words`. `facts` is the pet
+ * with `missingAt` and `today`, and during a call with its `purposeOf`. An empty field reads
+ * as `placeholder`, or without one is left out.
+ */
+export function scriptSentences(facts, words, placeholder = "") {
+  const { purpose, species, breed } = facts;
+  const fact = (name, typed) => factSentence(words, name, typed, placeholder);
+  const place = placePhrase(facts.lostPlace || placeholder, words);
+  const loss = [
+    sentence(words, place ? "script.lostWithPlace" : "script.lost", {
+      animal: animalWord(species, words),
+      moment: formatMoment(facts.missingAt, facts.today, words),
+      place,
+    }),
+    // "My pet" does not say what it is. The English template has no such line.
+    breed &&
+      (species ?? "other") === "other" &&
+      words("script.animal", { value: breed }),
+  ];
+  const isLost = purpose !== "found";
+  return [
+    purpose && words(`script.purposes.${purpose}`),
+    factSentence(words, "reference", facts.referenceNo),
+    ...(isLost ? loss : []),
+    fact("name", facts.name),
+    ...(isLost ? looksSentences(words, facts, placeholder) : []),
+    fact("contact", facts.ownerContact),
+  ].filter(Boolean);
+}
+
+export const scriptText = (facts, words) =>
+  scriptSentences(facts, words).join(words("grammar.between"));
+
+/** What offices often ask beyond the script. */
+export const extraSentences = (pet, words, placeholder) => [
+  factSentence(words, "breed", pet.breed, placeholder),
+  factSentence(words, "idInfo", pet.idInfo, placeholder),
+];

@@ -1,0 +1,89 @@
+import officeKinds from "../../content/offices.json";
+import { earlierDay, isFromWrongClock, shiftDay } from "../timeline/days";
+import { isAside } from "./entries";
+import { isClosedDay, openDayFrom } from "./officeHours";
+import { gotThrough, isMatch, meaningOf } from "./outcomes";
+
+/** The day to ring again after a conversation, or null if there is no need. */
+export function usualNextDay({ officeType, contactDate }, inJapan) {
+  const { followUpDays } = officeKinds[officeType];
+  if (followUpDays === null) return null;
+
+  // The holding time may run on while an office is closed, so ring before.
+  for (let days = followUpDays; days > 0; days--) {
+    const day = shiftDay(contactDate, days);
+    if (!isClosedDay(day, inJapan)) return day;
+  }
+  return openDayFrom(shiftDay(contactDate, followUpDays), inJapan);
+}
+
+/** The latest day that the owner set for a call, until a call meets or ends it. */
+function ownersDayIn(entries) {
+  // A match's own date is for the visit.
+  const setsDay = (entry) => entry.nextDay && !isMatch(entry);
+  const index = entries.findIndex((e) => setsDay(e) || !meaningOf(e).due);
+  const day = entries[index]?.nextDay;
+  const since = entries.slice(0, index);
+  return day && since.every((e) => e.contactDate < day) ? day : null;
+}
+
+/** Police take a first report at any hour. */
+const isAlwaysOpen = ({ officeType, isNotReached }) =>
+  officeType === "police" && isNotReached;
+
+/** An office's `dueDay`, and whether it `isDue`, `isNotReached` or `isOwnersDay`. */
+export function followUpOf({ officeType, calls, entries }, { today, inJapan }) {
+  const deciding = calls.length > 0 ? calls : entries;
+  const { contactDate } = deciding[0];
+  const { due } = meaningOf(deciding[0]);
+  const isOffice = !isAside({ officeType });
+  const isNotReached = isOffice && !calls.some(gotThrough);
+  const ownersDay = ownersDayIn(deciding);
+  const on = (dueDay, isDue = dueDay !== null && dueDay <= today) => ({
+    ...{ dueDay, isDue, isNotReached },
+    isOwnersDay: ownersDay !== null,
+  });
+
+  if (ownersDay || !due || !isOffice) return on(ownersDay);
+  if (due === "atOnce") {
+    const day = earlierDay(contactDate, today);
+    const isOpen = isAlwaysOpen({ officeType, isNotReached });
+    return on(isOpen ? day : openDayFrom(day, inJapan), true);
+  }
+  const day = usualNextDay({ officeType, contactDate }, inJapan);
+  // A call whose real day is unknown is not waited on.
+  return on(day && isFromWrongClock(contactDate, today) ? today : day);
+}
+
+/** Longest waiting first. Offices that need no call keep their order, last. */
+export function byUrgency(a, b) {
+  if (isAside(a) !== isAside(b)) return isAside(a) - isAside(b);
+  if (a.isDue !== b.isDue) return b.isDue - a.isDue;
+  if (a.dueDay === b.dueDay) return b.isNotReached - a.isNotReached;
+  if (!a.dueDay || !b.dueDay) return a.dueDay ? -1 : 1;
+  return a.dueDay < b.dueDay ? -1 : 1;
+}
+
+const NOTHING_DUE = { dueDay: null, isDue: false, isNotReached: false };
+
+/** Adds its follow-up to each of a kind's offices, and sorts them by urgency. */
+export const withFollowUp = (offices, when) =>
+  offices
+    .map((office) => ({
+      ...office,
+      ...(when.isFound ? NOTHING_DUE : followUpOf(office, when)),
+    }))
+    .sort(byUrgency);
+
+export function countWaiting(offices) {
+  const count = (isCounted) =>
+    offices.filter((o) => !isAside(o) && isCounted(o)).length;
+  return {
+    notReachedCount: count((office) => office.isNotReached),
+    againCount: count((office) => office.isDue && !office.isNotReached),
+  };
+}
+
+/** An office's own word on when to ring stands, whatever the hour. */
+export const waitsForOpening = (office) =>
+  !office.isOwnersDay && !isAlwaysOpen(office);

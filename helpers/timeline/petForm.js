@@ -1,0 +1,90 @@
+import { addDays } from "date-fns/addDays";
+import {
+  changesFrom,
+  checkTexts,
+  checkYear,
+  gatherChecks,
+  refusal,
+} from "../forms/checks";
+import { nameKey } from "../forms/typedText";
+import { t } from "../wording/translate";
+import { dayOf } from "./days";
+
+export const SPECIES = ["dog", "cat", "other"];
+export const SIZES = ["small", "medium", "large"];
+
+const PET_TEXT = { limit: 200 };
+
+// In screen order, so that the first error is the highest on the page.
+export const PET_RULES = {
+  lostPlace: PET_TEXT,
+  name: PET_TEXT,
+  breed: PET_TEXT,
+  coatColour: PET_TEXT,
+  marks: { ...PET_TEXT, multiline: true },
+  idInfo: PET_TEXT,
+  ownerContact: { ...PET_TEXT, multiline: true },
+};
+
+export const EMPTY_PET = {
+  ...Object.fromEntries(Object.keys(PET_RULES).map((name) => [name, ""])),
+  species: null,
+  size: null,
+};
+
+// 23:30 picked at 00:15 means last night.
+function yesterdayOffers(picked, times) {
+  if (dayOf(picked) !== dayOf(times.now)) return [];
+  const missingAt = addDays(picked, -1).toISOString();
+  if (checkMissingAt(missingAt, times).error) return [];
+  return [{ label: t("pet.useYesterday"), change: { missingAt } }];
+}
+
+/** `foundAt` is given while the pet is found, and the time must precede it. */
+export function checkMissingAt(missingAt, { now, savedMissingAt, foundAt }) {
+  if (!missingAt) return refusal("pet.noTime");
+  // A clock set back must not block editing the rest of the profile.
+  if (missingAt === savedMissingAt) return { value: missingAt };
+  const picked = new Date(missingAt);
+  if (picked > now) {
+    return refusal("pet.futureTime", yesterdayOffers(picked, { now, foundAt }));
+  }
+  if (foundAt && picked > new Date(foundAt)) {
+    return { error: { message: t("pet.afterFound"), isAfterFound: true } };
+  }
+  return checkYear(picked, missingAt);
+}
+
+/** Checks Setup and the Pet profile, which edit the same values. */
+export function checkPetForm(values, times) {
+  return gatherChecks({
+    missingAt: checkMissingAt(values.missingAt, times),
+    species: { value: values.species },
+    size: { value: values.size },
+    ...checkTexts(values, PET_RULES),
+  });
+}
+
+const DAY_MS = 24 * 60 * 60_000;
+
+/** Whether a time is too late to be plainly a correction within the saved search. */
+export function mayBeNewSearch(missingAt, activeCase) {
+  if (!activeCase) return false;
+  // A time that was confirmed as a correction is not asked about again.
+  const known = Math.max(
+    ...[activeCase.createdAt, activeCase.missingAt].map(Date.parse),
+  );
+  return Date.parse(missingAt) > known + DAY_MS;
+}
+
+export const mayBeAnotherPet = (saved, { name, species }) =>
+  nameKey(name) !== nameKey(saved.name) || species !== saved.species;
+
+/** The form for a new search: what was just entered, over what still holds. */
+export function forNewSearch(saved, clean, isSamePet) {
+  const { missingAt, species, ownerContact } = clean;
+  const kept = isSamePet
+    ? clean
+    : { ...EMPTY_PET, missingAt, species, ownerContact };
+  return { ...kept, lostPlace: "", ...changesFrom(saved, clean) };
+}

@@ -1,0 +1,110 @@
+// A task's `id` is its job, and has one tick across stages and species.
+import stages from "../../content/stages.json";
+import { dayOf, isFromWrongClock, shiftDay } from "./days";
+
+// A search that runs past midnight still belongs to the evening before.
+const DAILY_RESET_HOUR = 4;
+const DAYS_UNTIL_OPEN = { daily: 1, weekly: 7 };
+
+/** A stage's tasks for one pet. An unset species gets the neutral versions. */
+export function tasksFor(stage, species) {
+  return stage.tasks.filter(
+    ({ versions }) => versions?.includes(species ?? "other") ?? true,
+  );
+}
+
+/** The day whose 04:00 most recently passed. */
+export function searchDayOf(instant) {
+  const date = new Date(instant);
+  const day = dayOf(date);
+  return date.getHours() < DAILY_RESET_HOUR ? shiftDay(day, -1) : day;
+}
+
+/** Its day is fixed now, so that a change of zone cannot move it. */
+export const tickAt = (now) => ({
+  doneAt: new Date(now).toISOString(),
+  doneDay: searchDayOf(now),
+});
+
+export const reopeningDay = ({ repeats }, tick) =>
+  shiftDay(tick.doneDay, DAYS_UNTIL_OPEN[repeats]);
+
+export function isTicked(task, tick, searchDay) {
+  if (!tick || !task.repeats) return Boolean(tick);
+  return (
+    searchDay < reopeningDay(task, tick) &&
+    !isFromWrongClock(tick.doneDay, searchDay)
+  );
+}
+
+const allReached = (offices, reachedKinds) =>
+  offices.every((officeType) => reachedKinds[officeType]);
+
+const isFilled = ({ fills }, pet) => fills?.every((field) => pet[field]);
+
+/** The ids of the tasks that saving this profile does. */
+export const tasksFilledBy = (pet) =>
+  new Set(
+    stages.flatMap(({ tasks }) =>
+      tasks.filter((task) => isFilled(task, pet)).map(({ id }) => id),
+    ),
+  );
+
+/** Which wording asks for no more than the log and the profile leave to do. */
+function wordingOf(task, { pet, reachedKinds }, tick) {
+  const { id, versions, offices } = task;
+  if (versions) return `${id}.${pet.species ?? "other"}`;
+  const left = offices?.filter((officeType) => !reachedKinds[officeType]);
+  if (left?.length === 0 || isFilled(task, pet))
+    return tick ? id : `${id}-done`;
+  return left?.length < offices?.length ? `${id}-${left[0]}` : id;
+}
+
+/**
+ * A stage's tasks as rows, each with its standing `tick`, its `wording`, and the
+ * day that its office `opensOn` if that is closed.
+ */
+export function taskRows(stage, state) {
+  const { pet, ticks, searchDay, reachedKinds, openingDay } = state;
+  return tasksFor(stage, pet.species).map((task) => {
+    const tick = isTicked(task, ticks[task.id], searchDay)
+      ? ticks[task.id]
+      : null;
+    // A report that was ticked by hand is not done until a call gets through.
+    const isAwaitingCall =
+      task.needsCall && !allReached(task.offices, reachedKinds);
+    const isDone = tick !== null && !isAwaitingCall;
+    const opensOn = task.keepsHours && !isDone ? openingDay : null;
+    return {
+      ...{ task, tick, isDone, opensOn },
+      wording: wordingOf(task, state, tick),
+      offersPolice: Boolean(opensOn && task.needsCall && !reachedKinds.police),
+    };
+  });
+}
+
+/** Ids of the `open` tasks, with those whose office is closed last, and of the `done`. */
+export function taskOrder(rows) {
+  const idsOf = (isKept) => rows.filter(isKept).map(({ task }) => task.id);
+  return {
+    open: [
+      ...idsOf((row) => !row.isDone && !row.opensOn),
+      ...idsOf((row) => row.opensOn && !row.task.needsCall),
+      ...idsOf((row) => row.opensOn && row.task.needsCall),
+    ],
+    done: idsOf((row) => row.isDone),
+  };
+}
+
+/**
+ * How the tick of the task for one kind of office follows a change in which
+ * kinds are reached: `{ id, isDone }`, or null if it stays.
+ */
+export function tickFollowingLog(officeType, reachedBefore, reachedAfter) {
+  const { id, offices = [] } =
+    stages.at(-1).tasks.find((task) => task.offices?.includes(officeType)) ??
+    {};
+  const wasDone = allReached(offices, reachedBefore);
+  const isDone = allReached(offices, reachedAfter);
+  return wasDone === isDone ? null : { id, isDone };
+}

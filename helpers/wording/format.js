@@ -1,0 +1,61 @@
+import { noonOf } from "../timeline/days";
+import { t } from "./translate";
+
+/** Joins the parts that are present. */
+export function joinParts(parts, separator = t("grammar.comma")) {
+  return parts.filter(Boolean).join(separator);
+}
+
+export const joinLines = (parts) => joinParts(parts, "\n");
+
+const twoDigits = (number) => String(number).padStart(2, "0");
+
+// Not Intl, whose output follows the phone's calendar and may count by era.
+function formatDate(style, date, words) {
+  return words(`date.${style}`, {
+    year: date.getFullYear(),
+    month: words(`date.months.${date.getMonth()}`),
+    day: date.getDate(),
+    weekday: words(`date.weekdays.${date.getDay()}`),
+    time: `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`,
+  });
+}
+
+export const formatDay = (day) => formatDate("day", noonOf(day), t);
+
+const isThisYear = (date, today) => today?.startsWith(date.getFullYear());
+
+/** Without the year, if that is this one. */
+export const formatNearDay = (day, today) =>
+  formatDate(
+    isThisYear(noonOf(day), today) ? "nearDay" : "day",
+    noonOf(day),
+    t,
+  );
+
+export function formatMoment(instant, today, words = t) {
+  const date = new Date(instant);
+  return formatDate(
+    isThisYear(date, today) ? "nearMoment" : "moment",
+    date,
+    words,
+  );
+}
+
+/** "35 min", "2 h 30 min", "3 days 4 h". */
+export function formatDuration(totalMinutes) {
+  const minutes = totalMinutes % 60;
+  const hours = Math.floor(totalMinutes / 60) % 24;
+  const count = Math.floor(totalMinutes / (60 * 24));
+  if (count) {
+    return t(hours ? "duration.daysHours" : "duration.days", { count, hours });
+  }
+  if (!hours) return t("duration.minutes", { minutes });
+  const key = minutes ? "duration.hoursMinutes" : "duration.hours";
+  return t(key, { hours, minutes });
+}
+
+export function formatDaysAgo(count) {
+  if (count === 1) return t("date.yesterday");
+  return count <= 0 ? t("date.today") : t("date.daysAgo", { count });
+}
