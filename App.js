@@ -15,7 +15,6 @@ import { hideSplash } from "./device/app";
 import { useApprovalNotice } from "./lifecycle/useApprovalNotice";
 import { useForeground } from "./lifecycle/useForeground";
 import { useLaunchChecks } from "./lifecycle/useLaunchChecks";
-import { useWarmUp } from "./lifecycle/useWarmUp";
 import { RootNavigator } from "./navigation/RootNavigator";
 import { useDrawingKey } from "./navigation/useDrawingKey";
 import { selectStorage } from "./redux/storage";
@@ -26,7 +25,6 @@ function Background() {
   useForeground();
   useLaunchChecks();
   useApprovalNotice();
-  useWarmUp();
   return null;
 }
 

@@ -24,6 +24,16 @@ const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
   message: `${folder}/ may not import this; see docs/architecture.md.`,
 }));
 
+const BROWSER_NAMESAKES = [
+  "Image",
+  "Keyboard",
+  "StyleSheet",
+  "Text",
+  "confirm",
+  "name",
+  "navigation",
+];
+
 const TESTS = ["**/*.test.js", "testing/**"];
 
 module.exports = defineConfig([
@@ -71,6 +81,8 @@ module.exports = defineConfig([
     files: ["App.js", "{components,lifecycle,navigation,screens}/**"],
     ignores: TESTS,
     rules: {
+      // A browser has these, so a forgotten import would otherwise pass.
+      "no-restricted-globals": ["error", ...BROWSER_NAMESAKES],
       "no-restricted-syntax": [
         "error",
         {

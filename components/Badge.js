@@ -1,12 +1,10 @@
 import { themedStyles } from "../theme/themes";
 import { Text } from "./Text";
 
-/** A few words on amber, for a call that is waiting. Nothing without a label. */
+/** A few words on amber, for something that is waiting. */
 export function Badge({ label }) {
-  const styles = useStyles();
-  if (!label) return null;
   return (
-    <Text variant="detail" ink="onTertiaryContainer" style={styles.badge}>
+    <Text variant="detail" ink="onTertiaryContainer" style={useStyles().badge}>
       {label}
     </Text>
   );

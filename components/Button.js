@@ -10,16 +10,19 @@ import { Touch } from "./Touch";
 const INKS = {
   filled: "onPrimary",
   tonal: "onPrimaryContainer",
+  chosen: "onPrimaryContainer",
   outlined: "primary",
   plain: "primary",
   quiet: "onSurface",
+  chip: "onSurface",
 };
 
-/** `look` is filled, tonal, outlined, plain or quiet. */
+/** `look` is one of those above. A button that `isSquare` shows only its icon. */
 export const Button = memoControl(function Button({
   label,
-  icon,
   look = "tonal",
+  icon = look === "chosen" && "check",
+  isSquare,
   isBusy = false,
   style,
   ...props
@@ -27,37 +30,33 @@ export const Button = memoControl(function Button({
   const styles = useStyles();
   const { colors } = useTheme();
   const ink = INKS[look];
+  const isChip = look === "chip" || look === "chosen";
   return (
     <Touch
       aria-label={label}
       aria-busy={isBusy}
-      style={[styles.pill, styles[look], style]}
+      style={[
+        styles.pill,
+        isChip && styles.chip,
+        styles[look],
+        isSquare && styles.square,
+        style,
+      ]}
       {...props}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[ink]} />}
-      {!isBusy && icon && <Icon name={icon} size={20} ink={ink} />}
-      <Text variant="strong" ink={ink} style={styles.label}>
-        {label}
-      </Text>
-    </Touch>
-  );
-});
-
-export const IconButton = memoControl(function IconButton({
-  label,
-  icon,
-  look = "plain",
-  style,
-  ...props
-}) {
-  const styles = useStyles();
-  return (
-    <Touch
-      aria-label={label}
-      style={[styles.square, styles[look], style]}
-      {...props}
-    >
-      <Icon name={icon} ink={look === "plain" ? "onSurface" : INKS[look]} />
+      {!isBusy && icon && (
+        <Icon name={icon} size={isSquare ? 24 : 20} ink={ink} />
+      )}
+      {!isSquare && (
+        <Text
+          variant={isChip ? "body" : "strong"}
+          ink={ink}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      )}
     </Touch>
   );
 });
@@ -67,19 +66,27 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: 8,
+    gap: 6,
     maxWidth: "100%",
     paddingHorizontal: 18,
-    paddingVertical: 8,
+    paddingVertical: 6,
     borderRadius: TARGET / 2,
+    borderColor: colors.outline,
   },
-  square: {
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADIUS,
-  },
+  square: { paddingHorizontal: 0, borderRadius: RADIUS },
   filled: { backgroundColor: colors.primary },
   tonal: { backgroundColor: colors.primaryContainer },
-  outlined: { borderWidth: 1, borderColor: colors.outline },
+  outlined: { borderWidth: 1 },
+  chip: {
+    gap: 4,
+    paddingHorizontal: 12,
+    borderRadius: 8,
+    borderWidth: 1,
+    backgroundColor: colors.surface,
+  },
+  chosen: {
+    borderColor: colors.primaryContainer,
+    backgroundColor: colors.primaryContainer,
+  },
   label: { flexShrink: 1, textAlign: "center" },
 }));

@@ -2,47 +2,31 @@ import { View } from "react-native";
 import { RADIUS } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
 
-/** `tone` is plain, or urgent for the amber of something that cannot wait. */
-export function Card({ isFlush, tone = "plain", ...props }) {
+/**
+ * `tone` is plain, or urgent for the amber of something that cannot wait. A
+ * `strip` of none, contacted or waiting repeats what the card's words say.
+ */
+export function Card({ isFlush, tone = "plain", strip, style, ...props }) {
   const styles = useStyles();
+  const stripStyle = strip && [styles.none, styles[strip]];
+  const padding = !isFlush && !strip && styles.padded;
   return (
     <View
-      style={[styles.card, styles[tone], !isFlush && styles.padded]}
+      style={[styles.card, styles[tone], stripStyle, padding, style]}
       {...props}
     />
   );
 }
 
-/** A card whose strip repeats its words: none, contacted or waiting. */
-export function StatusCard({ isContacted, isWaiting, children }) {
-  const styles = useStyles();
-  return (
-    <View style={[styles.card, styles.plain, styles.row]}>
-      <View
-        style={[
-          styles.strip,
-          isContacted && styles.contacted,
-          isWaiting && styles.waiting,
-        ]}
-      />
-      {children}
-    </View>
-  );
-}
+export const stripFor = (isContacted, isWaiting) =>
+  isWaiting ? "waiting" : isContacted ? "contacted" : "none";
 
 const useStyles = themedStyles((colors) => ({
   card: { borderRadius: RADIUS },
   plain: { backgroundColor: colors.surface },
   urgent: { backgroundColor: colors.tertiaryContainer },
   padded: { padding: 14, gap: 8 },
-  row: { flexDirection: "row", alignItems: "center" },
-  strip: {
-    alignSelf: "stretch",
-    width: RADIUS,
-    borderTopLeftRadius: RADIUS,
-    borderBottomLeftRadius: RADIUS,
-    backgroundColor: colors.outlineVariant,
-  },
-  contacted: { backgroundColor: colors.contacted },
-  waiting: { backgroundColor: colors.waiting },
+  none: { borderLeftWidth: RADIUS, borderColor: colors.outlineVariant },
+  contacted: { borderColor: colors.contacted },
+  waiting: { borderColor: colors.waiting },
 }));

@@ -1,33 +1,29 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { joinParts } from "../helpers/wording/format";
 import { t } from "../helpers/wording/translate";
-import { GAP } from "../theme/metrics";
+import { GAP, RADIUS } from "../theme/metrics";
+import { themedStyles } from "../theme/themes";
 import { Icon } from "./Icon";
-import { Detail, Text } from "./Text";
+import { Words } from "./Text";
 import { Touch } from "./Touch";
 
-/**
- * A checkbox the size of its text, or one line if `isBrief`. Without `onChange`
- * it is read-only.
- */
+/** A checkbox card, or one line if `isBrief`. Without `onChange` it is read-only. */
 export function CheckRow({ text, how, note, isDone, isBrief, onChange }) {
+  const styles = useStyles();
+  const ink = isDone ? "onSurfaceFaint" : "onSurface";
   const explanation = !isBrief && how;
+  const lines = [
+    [text, isBrief ? "body" : "strong", ink],
+    [!onChange && isDone && t("now.ticked")],
+    [note, "caption", isBrief ? ink : "tertiary"],
+    [explanation],
+  ];
   const words = (
-    <View style={styles.words}>
-      <Text
-        variant={isBrief ? "body" : "strong"}
-        ink={isDone ? "onSurfaceFaint" : "onSurface"}
-        numberOfLines={isBrief ? 1 : undefined}
-      >
-        {text}
-      </Text>
-      {Boolean(note) && (
-        <Text variant="caption" ink={isBrief ? "onSurfaceFaint" : "tertiary"}>
-          {note}
-        </Text>
-      )}
-      {explanation && <Detail>{explanation}</Detail>}
-    </View>
+    <Words
+      lines={lines}
+      numberOfLines={isBrief && !note ? 1 : undefined}
+      style={styles.words}
+    />
   );
 
   if (!onChange) {
@@ -35,7 +31,6 @@ export function CheckRow({ text, how, note, isDone, isBrief, onChange }) {
       <View accessible style={styles.row}>
         <Icon name={isDone ? "check" : "remove"} size={28} ink="outline" />
         {words}
-        {isDone && <Detail>{t("now.ticked")}</Detail>}
       </View>
     );
   }
@@ -57,8 +52,14 @@ export function CheckRow({ text, how, note, isDone, isBrief, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: GAP, padding: GAP },
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: "row",
+    gap: GAP,
+    padding: GAP,
+    borderRadius: RADIUS,
+    backgroundColor: colors.surface,
+  },
   brief: { alignItems: "center", paddingVertical: 4 },
-  words: { flex: 1, gap: 2, paddingVertical: 2 },
-});
+  words: { flex: 1, paddingVertical: 2 },
+}));

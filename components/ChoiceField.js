@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { Chip } from "./Chip";
+import { Button } from "./Button";
 import { Field } from "./Field";
 import { Wrap } from "./Wrap";
 
@@ -18,11 +18,11 @@ export function Choices({
   return (
     <Wrap role="radiogroup" collapsable={false} aria-label={label}>
       {Object.entries(options).map(([option, optionLabel]) => (
-        <Chip
+        <Button
           key={option}
           role="radio"
           aria-checked={option === value}
-          isSelected={option === value}
+          look={option === value ? "chosen" : "chip"}
           label={optionLabel}
           style={[styles.growing, least && { minWidth: least }]}
           onPress={() =>

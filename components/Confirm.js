@@ -6,20 +6,21 @@ import { hideToast } from "./Toasts";
 const ConfirmContext = createContext(null);
 
 /**
- * Gives `confirm({ title, text, yes, other, cancel, Body, Extra })`. It resolves to
- * true for `yes`, false for the `other` answer, null if it is dismissed, or
- * whatever `Body` passes to its `onAnswer`. `Extra` joins the buttons.
+ * Gives `confirm(scope, { Body, Extra, ...values })`, which asks the question
+ * whose wording is under `scope`. It resolves to true for its `yes`, false for its
+ * `other` answer, null if it is dismissed, or whatever `Body` passes to its
+ * `onAnswer`. `Extra` joins the buttons.
  */
 export const useConfirm = () => use(ConfirmContext);
 
 export function ConfirmProvider({ drawingKey, children }) {
   const [asked, setAsked] = useState(null);
 
-  const confirm = useCallback((question) => {
+  const confirm = useCallback((scope, options) => {
     Keyboard.dismiss();
     // A toast would lie over the dialog's buttons on a small screen.
     hideToast();
-    return new Promise((resolve) => setAsked({ question, resolve }));
+    return new Promise((resolve) => setAsked({ scope, options, resolve }));
   }, []);
 
   // The screen that asked is drawn afresh with each key.
@@ -41,7 +42,7 @@ export function ConfirmProvider({ drawingKey, children }) {
       >
         {children}
       </View>
-      {asked && <QuestionDialog {...asked.question} onAnswer={answer} />}
+      {asked && <QuestionDialog {...asked} onAnswer={answer} />}
     </ConfirmContext>
   );
 }

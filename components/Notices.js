@@ -17,11 +17,3 @@ export function Notices() {
     </>
   );
 }
-
-export function AfterFoundNotice() {
-  return (
-    <IconLine icon="healing" variant="body" ink="onSurface">
-      {t("notices.afterFound")}
-    </IconLine>
-  );
-}

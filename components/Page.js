@@ -1,5 +1,11 @@
 import { createContext, useCallback, useRef } from "react";
-import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
+import {
+  FlatList,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GAP, PAGE_PADDING } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
@@ -50,7 +56,27 @@ export function Page({ pinned, isReading, children, ...header }) {
   );
 }
 
-export const usePageStyles = themedStyles((colors) => ({
+/** A page whose rows are drawn only as they come near the screen. */
+export function ListPage({ title, bottom = 0, children, ...list }) {
+  const styles = usePageStyles();
+  return (
+    <View style={styles.page}>
+      <Header title={title} />
+      <FlatList
+        windowSize={3}
+        maxToRenderPerBatch={4}
+        contentContainerStyle={[
+          styles.column,
+          { paddingBottom: PAGE_PADDING + bottom },
+        ]}
+        {...list}
+      />
+      {children}
+    </View>
+  );
+}
+
+const usePageStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.background },
   column: {
     alignSelf: "center",

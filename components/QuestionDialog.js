@@ -1,35 +1,30 @@
 import { useTheme } from "@react-navigation/native";
 import { ScrollView, View } from "react-native";
-import { Modal, Surface, ThemeProvider } from "react-native-paper";
+import { Modal } from "react-native-paper";
 import { t } from "../helpers/wording/translate";
 import { themedStyles } from "../theme/themes";
 import { Button } from "./Button";
 import { Heading, Text } from "./Text";
 import { Wrap } from "./Wrap";
 
-/** Metro runs a module when one of its names is first read. */
-export const loadDialog = () => [Modal, Surface, ThemeProvider];
-
 // Paper's Modal and not its Dialog, which names the backdrop only in English.
-export function QuestionDialog({
-  title,
-  text,
-  yes,
-  other,
-  cancel = t("common.cancel"),
-  Body,
-  Extra,
-  onAnswer,
-}) {
+export function QuestionDialog({ scope, options = {}, onAnswer }) {
   const styles = useStyles();
-  const dismiss = () => onAnswer(null);
+  const { Body, Extra, ...values } = options;
+  // Only the title is required; `_` is what Polyglot gives for a missing key.
+  const [text, yes, other, cancel] = ["text", "yes", "other", "cancel"].map(
+    (name) => t(`${scope}.${name}`, { ...values, _: "" }) || null,
+  );
+  const title = t(`${scope}.title`);
+  const button = (look, label, answer) =>
+    label && <Button {...{ look, label }} onPress={() => onAnswer(answer)} />;
   const Actions = other || Extra ? View : Wrap;
   return (
     <View role="dialog" aria-modal aria-label={title} style={styles.overlay}>
       <Modal
         visible
         theme={useTheme()}
-        onDismiss={dismiss}
+        onDismiss={() => onAnswer(null)}
         overlayAccessibilityLabel={t("common.close")}
         contentContainerStyle={styles.dialog}
       >
@@ -40,22 +35,10 @@ export function QuestionDialog({
         </ScrollView>
         <Actions style={styles.actions}>
           {Extra && <Extra />}
-          <Button look="plain" label={cancel} onPress={dismiss} />
-          {other && (
-            <Button
-              look="outlined"
-              label={other}
-              onPress={() => onAnswer(false)}
-            />
-          )}
+          {button("plain", cancel ?? t("common.cancel"), null)}
+          {button("outlined", other, false)}
           {/* Between two real answers, neither is the one to press by habit. */}
-          {yes && (
-            <Button
-              look={other ? "outlined" : "filled"}
-              label={yes}
-              onPress={() => onAnswer(true)}
-            />
-          )}
+          {button(other ? "outlined" : "filled", yes, true)}
         </Actions>
       </Modal>
     </View>

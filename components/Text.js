@@ -21,11 +21,6 @@ export const fontFor = (language) =>
   language &&
   !isAppLanguage(language) && { fontFamily: SCRIPT_FONTS[language] };
 
-// Not maxFontSizeMultiplier, which on Android leaves the line height to grow.
-function scaledBy(scale, { fontSize, lineHeight }) {
-  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
-}
-
 /** `variant` names a size in the type scale and `ink` a colour role. */
 export const Text = memo(function Text({
   variant = "body",
@@ -38,7 +33,11 @@ export const Text = memo(function Text({
   const inks = useInks();
   const isCapped =
     maxScale !== undefined && PixelRatio.getFontScale() > maxScale;
-  const cap = isCapped && scaledBy(maxScale, TYPE[variant]);
+  // Not maxFontSizeMultiplier, which on Android leaves the line height to grow.
+  const cap = isCapped && {
+    fontSize: TYPE[variant].fontSize * maxScale,
+    lineHeight: TYPE[variant].lineHeight * maxScale,
+  };
   return (
     <NativeText
       allowFontScaling={!isCapped}
@@ -55,6 +54,22 @@ export const Text = memo(function Text({
     />
   );
 });
+
+/** Those `[text, variant, ink]` lines that have text, as one native view. */
+export function Words({ lines, style, children, ...props }) {
+  const inks = useInks();
+  const shown = lines.filter(([text]) => text);
+  return (
+    <NativeText style={[styles.base, styles.caption, style]} {...props}>
+      {shown.map(([text, variant = "detail", ink = "onSurfaceVariant"], i) => (
+        <NativeText key={i} style={[styles[variant], inks[ink]]}>
+          {i < shown.length - 1 ? `${text}\n` : text}
+        </NativeText>
+      ))}
+      {children}
+    </NativeText>
+  );
+}
 
 export function Heading(props) {
   return <Text variant="section" role="heading" aria-level={2} {...props} />;

@@ -1,5 +1,5 @@
 import { useTheme } from "@react-navigation/native";
-import { StyleSheet, TextInput } from "react-native";
+import { Platform, StyleSheet, TextInput } from "react-native";
 import { cleanText, countCharacters } from "../helpers/forms/typedText";
 import { Field, useFieldStyles } from "./Field";
 import { memoControl } from "./memoControl";
@@ -7,28 +7,50 @@ import { Detail, spokenIn } from "./Text";
 
 const COUNTER_FROM = 0.8;
 const LINE_HEIGHT = 21;
+const KEYBOARDS = {
+  name: { autoCapitalize: "words", autoCorrect: false },
+  code: { autoCapitalize: "none", autoCorrect: false },
+  // The iOS phone pad has no hyphen, space or brackets.
+  phone: {
+    keyboardType:
+      Platform.OS === "ios" ? "numbers-and-punctuation" : "phone-pad",
+    autoCorrect: false,
+  },
+};
 
-const Input = memoControl(function Input({
+/**
+ * Echoes typing untouched. There is no `maxLength`: it cuts pastes silently
+ * and breaks Japanese conversion, so `rule` only drives the counter.
+ */
+export const TextField = memoControl(function TextField({
+  value,
   rule = {},
   lines = 3,
   language,
-  isInvalid,
-  ...props
+  keyboard,
+  placeholder,
+  onChange,
+  ...field
 }) {
   const fieldStyles = useFieldStyles();
   const { colors } = useTheme();
-  const length = countCharacters(cleanText(props.value, rule));
+  const length = countCharacters(cleanText(value, rule));
   return (
-    <>
+    <Field {...field}>
       <TextInput
-        aria-invalid={isInvalid}
+        aria-label={field.label}
+        aria-invalid={Boolean(field.error)}
+        value={value}
+        onChangeText={onChange}
         multiline={rule.multiline}
         // The field grows instead, so that iOS scrolls the page to the caret.
         scrollEnabled={false}
         autoComplete="off"
+        placeholder={placeholder}
         placeholderTextColor={colors.onSurfaceFaint}
         // No font of its own: Hiragino would clip Latin letters in an input.
         {...spokenIn(language)}
+        {...KEYBOARDS[keyboard]}
         style={[
           fieldStyles.box,
           fieldStyles.input,
@@ -36,42 +58,15 @@ const Input = memoControl(function Input({
             styles.multiline,
             { minHeight: (lines + 1) * LINE_HEIGHT },
           ],
-          isInvalid && fieldStyles.invalid,
+          field.error && fieldStyles.invalid,
         ]}
-        {...props}
       />
       {length >= rule.limit * COUNTER_FROM && (
         <Detail style={styles.counter}>{`${length}/${rule.limit}`}</Detail>
       )}
-    </>
-  );
-}, "onChangeText");
-
-/**
- * Echoes typing untouched. There is no `maxLength`: it cuts pastes silently
- * and breaks Japanese conversion, so `rule` only drives the counter.
- */
-export function TextField({
-  icon,
-  label,
-  error,
-  wanted,
-  onOffer,
-  footer,
-  onChange,
-  ...props
-}) {
-  return (
-    <Field {...{ icon, label, error, wanted, onOffer, footer }}>
-      <Input
-        aria-label={label}
-        isInvalid={Boolean(error)}
-        onChangeText={onChange}
-        {...props}
-      />
     </Field>
   );
-}
+}, "onChange");
 
 const styles = StyleSheet.create({
   multiline: { textAlignVertical: "top" },

@@ -1,28 +1,23 @@
-import { View } from "react-native";
 import { GAP, RADIUS } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
 import { Icon } from "./Icon";
-import { lockedLabel } from "./MenuRow";
+import { lockedLabel } from "./Row";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
 
-export function Tile({ icon, label, isLocked, onPress }) {
+export function Tile({ icon, label, isLocked, ...props }) {
   const styles = useStyles();
   return (
     <Touch
       aria-label={lockedLabel(label, isLocked)}
-      onPress={onPress}
       style={styles.tile}
+      {...props}
     >
       <Icon name={icon} size={48} />
       <Text ink="onSurfaceVariant" style={styles.label}>
         {label}
       </Text>
-      {isLocked && (
-        <View style={styles.lock}>
-          <Icon name="lock" size={20} />
-        </View>
-      )}
+      {isLocked && <Icon name="lock" size={20} style={styles.lock} />}
     </Touch>
   );
 }

@@ -1,4 +1,5 @@
-import { useId } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { use, useId } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import { isStrayTap } from "../helpers/app/taps";
 import { TARGET } from "../theme/metrics";
@@ -18,16 +19,19 @@ function acceptTap(control, event) {
 /**
  * The base of every control: big enough for a thumb, shows the press, and
  * ignores a double tap meant for what was here before. Controls that share a
- * `series` may be tapped in a quick run.
+ * `series` may be tapped in a quick run. One that only leads `to` a screen needs
+ * no `onPress`.
  */
-export function Touch({ style, series, onPress, ...props }) {
+export function Touch({ style, series, to, params, onPress, ...props }) {
   const id = useId();
+  const navigation = use(NavigationContext);
+  const act = () => (to ? navigation.navigate(to, params) : onPress?.());
   return (
     <Pressable
       role="button"
       // As on a phone; a browser would wait 50 ms before showing the press.
       delayPressIn={0}
-      onPress={(event) => acceptTap(series ?? id, event) && onPress?.()}
+      onPress={(event) => acceptTap(series ?? id, event) && act()}
       style={({ pressed }) => [
         styles.target,
         style,

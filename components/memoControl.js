@@ -8,7 +8,7 @@ import useLatestCallback from "use-latest-callback";
 export function memoControl(Control, handler = "onPress") {
   const Memoised = memo(Control);
   return function SteadyControl(props) {
-    const steady = useLatestCallback(props[handler]);
+    const steady = useLatestCallback((...given) => props[handler]?.(...given));
     return <Memoised {...props} {...{ [handler]: steady }} />;
   };
 }

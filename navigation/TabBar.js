@@ -1,6 +1,6 @@
-import { memo } from "react";
 import { Platform, View } from "react-native";
 import { Icon } from "../components/Icon";
+import { memoControl } from "../components/memoControl";
 import { Text } from "../components/Text";
 import { Touch } from "../components/Touch";
 import { t } from "../helpers/wording/translate";
@@ -9,15 +9,30 @@ import { useDrawingKey } from "./useDrawingKey";
 
 // VoiceOver says "tab, 1 of 4" only inside a "tabbar".
 const BAR_ROLE = Platform.OS === "ios" ? "tabbar" : "tablist";
+const ICONS = {
+  NowTab: "schedule",
+  ContactsTab: "call",
+  ToolsTab: "widgets",
+  SettingsTab: "settings",
+};
 
-const TabFace = memo(function TabFace({ title, icon, isActive }) {
+const Tab = memoControl(function Tab({ name, isActive, onPress }) {
   const styles = useStyles();
+  const title = t(`tabs.${name}`);
   const ink = isActive ? "onPrimaryContainer" : "onSurface";
   return (
-    <>
-      <View style={[styles.pill, isActive && styles.activePill]}>
-        <Icon name={icon} ink={ink} />
-      </View>
+    <Touch
+      role="tab"
+      aria-label={title}
+      aria-selected={isActive}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Icon
+        name={ICONS[name]}
+        ink={ink}
+        style={[styles.pill, isActive && styles.activePill]}
+      />
       <Text
         variant="caption"
         ink={ink}
@@ -26,12 +41,12 @@ const TabFace = memo(function TabFace({ title, icon, isActive }) {
       >
         {title}
       </Text>
-    </>
+    </Touch>
   );
 });
 
 /** The stock bar has a fixed height, which clips large text. */
-export function TabBar({ state, descriptors, navigation, insets }) {
+export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   const drawingKey = useDrawingKey();
 
@@ -53,23 +68,14 @@ export function TabBar({ state, descriptors, navigation, insets }) {
       collapsable={false}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
-      {state.routes.map((route, index) => {
-        const { icon } = descriptors[route.key].options;
-        const title = t(`tabs.${route.name}`);
-        const isActive = index === state.index;
-        return (
-          <Touch
-            key={route.key}
-            role="tab"
-            aria-label={title}
-            aria-selected={isActive}
-            onPress={() => open(route, isActive)}
-            style={styles.tab}
-          >
-            <TabFace {...{ title, icon, isActive }} />
-          </Touch>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <Tab
+          key={route.key}
+          name={route.name}
+          isActive={index === state.index}
+          onPress={() => open(route, index === state.index)}
+        />
+      ))}
     </View>
   );
 }
@@ -87,7 +93,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: 16,
     paddingVertical: 3,
     borderRadius: 15,
-    backgroundColor: colors.tabBar,
+    overflow: "hidden",
   },
   activePill: { backgroundColor: colors.primaryContainer },
   activeLabel: { fontWeight: "600" },

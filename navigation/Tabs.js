@@ -14,22 +14,14 @@ export function Tabs() {
       // A tab always opens on its overview, except Tools with its drafts.
       screenOptions={{ headerShown: false, popToTopOnBlur: true }}
     >
-      <Screen name="NowTab" component={NowTab} options={{ icon: "schedule" }} />
-      <Screen
-        name="ContactsTab"
-        component={ContactsTab}
-        options={{ icon: "call" }}
-      />
+      <Screen name="NowTab" component={NowTab} />
+      <Screen name="ContactsTab" component={ContactsTab} />
       <Screen
         name="ToolsTab"
         component={ToolsTab}
-        options={{ icon: "widgets", popToTopOnBlur: false }}
+        options={{ popToTopOnBlur: false }}
       />
-      <Screen
-        name="SettingsTab"
-        component={SettingsTab}
-        options={{ icon: "settings" }}
-      />
+      <Screen name="SettingsTab" component={SettingsTab} />
     </Navigator>
   );
 }

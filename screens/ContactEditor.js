@@ -13,23 +13,24 @@ export function ContactEditor({ navigation }) {
   const editor = useContactForm();
   const { form, isSaved } = editor;
   const savedAs = isPlan(form.saved) ? "plan" : "saved";
-  const save = () => editor.saveThen(navigation.goBack);
   return (
     <FormPage
       title={t(`editor.titles.${isSaved ? savedAs : "new"}`)}
       form={form}
-      onSave={save}
+      onSave={() => editor.saveThen(navigation.goBack)}
+      endLabel={t("common.done")}
+      foot={
+        isSaved && (
+          <Button
+            look="plain"
+            icon="delete"
+            label={t("common.delete")}
+            onPress={editor.remove}
+          />
+        )
+      }
     >
       <ContactFields editor={editor} />
-      <Button look="filled" label={t("common.done")} onPress={save} />
-      {isSaved && (
-        <Button
-          look="plain"
-          icon="delete"
-          label={t("common.delete")}
-          onPress={editor.remove}
-        />
-      )}
     </FormPage>
   );
 }

@@ -1,15 +1,13 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSelector } from "react-redux";
+import { shallowEqual, useSelector } from "react-redux";
 import { Badge } from "../components/Badge";
-import { IconButton } from "../components/Button";
-import { StatusCard } from "../components/Card";
+import { Button } from "../components/Button";
+import { Card, stripFor } from "../components/Card";
 import { IconLine } from "../components/IconLine";
 import { Page } from "../components/Page";
-import { Detail, Heading, Text } from "../components/Text";
+import { Heading, Words } from "../components/Text";
 import { Touch } from "../components/Touch";
-import officeKinds from "../content/offices.json";
 import { isAside, KINDS } from "../helpers/log/entries";
 import { kindTitle, waitingLine } from "../helpers/log/logWording";
 import { daysSince } from "../helpers/timeline/days";
@@ -24,11 +22,16 @@ import { CopyLogButton } from "./shared/CopyLogButton";
 import { useOpenWithCase } from "./shared/useOpenWithCase";
 
 const KindRow = memo(function KindRow({ officeType }) {
-  const navigation = useNavigation();
   const openWithCase = useOpenWithCase();
   const today = useSelector(selectToday);
-  const kind = useSelector((state) => selectKind(state, officeType));
-  const { callCount: count, latestDay, matches } = kind;
+  const { count, latestDay, badges } = useSelector((state) => {
+    const kind = selectKind(state, officeType);
+    return {
+      count: kind.callCount,
+      latestDay: kind.latestDay,
+      badges: waitingLine(kind),
+    };
+  }, shallowEqual);
   const title = kindTitle(officeType);
   const isQuiet = isAside({ officeType });
   const none = isQuiet ? "contacts.others" : "contacts.none";
@@ -39,43 +42,30 @@ const KindRow = memo(function KindRow({ officeType }) {
       formatDaysAgo(daysSince(latestDay, today)),
       formatDay(latestDay),
     ]);
-  const waiting = waitingLine(kind);
-  const match =
-    matches.length > 0 && t("match.open", { count: matches.length });
+  const lines = isQuiet
+    ? [[joinParts([title, records], t("grammar.colon"))]]
+    : [[title, "title", "onSurface"], [records], [latest]];
+  const Frame = isQuiet ? View : Card;
 
-  const row = (
-    <>
+  return (
+    <Frame strip={stripFor(count > 0, badges)} style={styles.row}>
       <Touch
-        aria-label={joinParts([title, records, latest, match, waiting])}
-        onPress={() => navigation.navigate("KindList", { officeType })}
+        aria-label={joinParts([title, records, latest, badges])}
+        to="KindList"
+        params={{ officeType }}
         style={styles.words}
       >
-        {isQuiet ? (
-          <Detail>{joinParts([title, records], t("grammar.colon"))}</Detail>
-        ) : (
-          <>
-            <Text variant="title">{title}</Text>
-            <IconLine icon={officeKinds[officeType].icon}>{records}</IconLine>
-            {latest && <IconLine icon="event">{latest}</IconLine>}
-          </>
-        )}
-        <Badge label={match} />
-        <Badge label={waiting} />
+        <Words lines={lines} />
+        {badges !== "" && <Badge label={badges} />}
       </Touch>
-      <IconButton
-        look={isQuiet ? "plain" : "tonal"}
+      <Button
+        isSquare
+        look={isQuiet ? "quiet" : "tonal"}
         icon="add"
         label={t("contacts.add", { kind: title })}
         onPress={() => openWithCase("ContactEditor", { officeType })}
-        style={styles.add}
       />
-    </>
-  );
-  if (isQuiet) return <View style={styles.quiet}>{row}</View>;
-  return (
-    <StatusCard isContacted={count > 0} isWaiting={Boolean(match || waiting)}>
-      {row}
-    </StatusCard>
+    </Frame>
   );
 });
 
@@ -101,6 +91,5 @@ export function Contacts() {
 
 const styles = StyleSheet.create({
   words: { flex: 1, justifyContent: "center", gap: 4, padding: GAP },
-  quiet: { flexDirection: "row", alignItems: "center" },
-  add: { marginRight: GAP },
+  row: { flexDirection: "row", alignItems: "center", paddingRight: GAP },
 });

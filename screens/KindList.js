@@ -1,11 +1,10 @@
 import { useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
-import { Button, IconButton } from "../components/Button";
+import { Button } from "../components/Button";
 import { Card } from "../components/Card";
-import { Fold } from "../components/Fold";
-import { Header } from "../components/Header";
-import { usePageStyles } from "../components/Page";
+import { ListPage } from "../components/Page";
+import { folding, Row } from "../components/Row";
 import { listRows } from "../helpers/log/listRows";
 import { kindTitle, ownDetails } from "../helpers/log/logWording";
 import { t } from "../helpers/wording/translate";
@@ -22,12 +21,11 @@ const ADD_SIZE = 56;
 export function KindList({ route }) {
   const { officeType } = route.params;
   const title = kindTitle(officeType);
-  const pageStyles = usePageStyles();
   const openWithCase = useOpenWithCase();
   const { offices } = useSelector((state) => selectKind(state, officeType));
   const [unfoldedIds, setUnfoldedIds] = useState([]);
   const addContact = () => openWithCase("ContactEditor", { officeType });
-  const guide = <KindGuide officeType={officeType} />;
+  const [isGuideOpen, setGuideOpen] = useState(false);
 
   function renderRow({ item: { office, entry, foldedCount } }) {
     if (entry) {
@@ -48,45 +46,45 @@ export function KindList({ route }) {
   }
 
   return (
-    <View style={pageStyles.page}>
-      <Header title={title} />
-      <FlatList
-        data={listRows(offices, unfoldedIds)}
-        renderItem={renderRow}
-        initialNumToRender={6}
-        maxToRenderPerBatch={4}
-        windowSize={3}
-        contentContainerStyle={[pageStyles.column, styles.list]}
-        ListHeaderComponent={
-          offices.length === 0 ? (
-            <Card>{guide}</Card>
-          ) : (
-            <Fold icon="search" label={t("editor.panels.find")}>
-              {guide}
-            </Fold>
-          )
-        }
-        ListEmptyComponent={
-          <Button
-            look="filled"
-            label={t("call.logFirst")}
-            onPress={addContact}
-          />
-        }
-      />
-      <IconButton
+    <ListPage
+      title={title}
+      bottom={ADD_SIZE + PAGE_PADDING}
+      data={listRows(offices, unfoldedIds)}
+      renderItem={renderRow}
+      initialNumToRender={6}
+      ListHeaderComponent={
+        <>
+          {offices.length > 0 && (
+            <Row
+              icon="search"
+              lines={[[t("editor.panels.find"), "body"]]}
+              {...folding(isGuideOpen, setGuideOpen)}
+            />
+          )}
+          {(isGuideOpen || offices.length === 0) && (
+            <Card>
+              <KindGuide officeType={officeType} />
+            </Card>
+          )}
+        </>
+      }
+      ListEmptyComponent={
+        <Button look="filled" label={t("call.logFirst")} onPress={addContact} />
+      }
+    >
+      <Button
+        isSquare
         look="filled"
         icon="add"
         label={t("contacts.add", { kind: title })}
         onPress={addContact}
         style={styles.add}
       />
-    </View>
+    </ListPage>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingBottom: ADD_SIZE + 2 * PAGE_PADDING },
   add: {
     position: "absolute",
     right: PAGE_PADDING,

@@ -1,6 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
 import { useDispatch, useSelector } from "react-redux";
-import { Button } from "../components/Button";
 import { Page } from "../components/Page";
 import { showWriteFailure } from "../components/Toasts";
 import { t } from "../helpers/wording/translate";
@@ -9,21 +7,16 @@ import { Found } from "./now/Found";
 import { Searching } from "./now/Searching";
 import { Welcome } from "./now/Welcome";
 
-function FoundButton() {
+export function Now({ navigation }) {
   const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const finish = () =>
+  const hasCase = useSelector(selectHasCase);
+  const isFound = useSelector(selectIsFound);
+  if (!hasCase) return <Welcome />;
+  const onPress = () =>
     dispatch(markFound()).then(
       () => navigation.navigate("FoundChecklist"),
       showWriteFailure,
     );
-  return <Button look="outlined" label={t("now.petFound")} onPress={finish} />;
-}
-
-export function Now() {
-  const hasCase = useSelector(selectHasCase);
-  const isFound = useSelector(selectIsFound);
-  if (!hasCase) return <Welcome />;
   return (
     // The key starts each state at the top. The only heading is the stage.
     <Page
@@ -31,7 +24,9 @@ export function Now() {
       title={t("tabs.NowTab")}
       hasBack={false}
       isHeading={false}
-      action={!isFound && <FoundButton />}
+      action={
+        !isFound && { look: "outlined", label: t("now.petFound"), onPress }
+      }
     >
       {isFound ? <Found /> : <Searching />}
     </Page>

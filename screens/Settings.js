@@ -1,8 +1,8 @@
 import { useDispatch, useSelector } from "react-redux";
 import { useConfirm } from "../components/Confirm";
 import { IconLine } from "../components/IconLine";
-import { MenuRow } from "../components/MenuRow";
 import { Page } from "../components/Page";
+import { Row } from "../components/Row";
 import { Heading } from "../components/Text";
 import { showToast } from "../components/Toasts";
 import { t } from "../helpers/wording/translate";
@@ -21,21 +21,16 @@ function DeleteRow({ icon, scope, erase }) {
   const confirm = useConfirm();
   const line = (name) => t(`settings.${scope}.${name}`);
   async function askAndErase() {
-    const isConfirmed = await confirm({
-      title: line("title"),
-      text: line("text"),
-      yes: t("common.delete"),
-    });
-    if (!isConfirmed) return;
+    if (!(await confirm(`settings.${scope}`))) return;
     await dispatch(erase()).then(
       () => showToast(line("done")),
       () => showToast(t("settings.notDeleted")),
     );
   }
-  return <MenuRow icon={icon} label={line("label")} onPress={askAndErase} />;
+  return <Row icon={icon} label={line("label")} onPress={askAndErase} />;
 }
 
-export function Settings({ navigation }) {
+export function Settings() {
   const { unlocked, source } = useSelector(selectEntitlement);
   const restore = useRestore();
   return (
@@ -51,18 +46,14 @@ export function Settings({ navigation }) {
       <IconLine icon={unlocked ? "lock-open" : "lock"}>
         {t(`settings.status.${source}`)}
       </IconLine>
-      <MenuRow
+      <Row
         icon="restore"
         label={t("billing.restore")}
         endIcon={restore.isBusy ? "hourglass-top" : undefined}
         aria-busy={restore.isBusy}
         onPress={restore.run}
       />
-      <MenuRow
-        icon="info"
-        label={t("about.title")}
-        onPress={() => navigation.navigate("About")}
-      />
+      <Row icon="info" label={t("about.title")} to="About" />
       {TestStore && <TestStore />}
     </Page>
   );

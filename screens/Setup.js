@@ -1,5 +1,4 @@
 import { useSelector } from "react-redux";
-import { Button } from "../components/Button";
 import { Choices } from "../components/ChoiceField";
 import { Notices } from "../components/Notices";
 import { Detail } from "../components/Text";
@@ -8,7 +7,7 @@ import { MINUTE_MS } from "../helpers/timeline/stages";
 import { labelsOf, t } from "../helpers/wording/translate";
 import { selectNow } from "../redux/clock";
 import { FormPage } from "./forms/FormPage";
-import { MissingSinceField, SpeciesAndNameFields } from "./forms/PetFields";
+import { MissingSinceField, PetFields } from "./forms/PetFields";
 import { usePetForm } from "./forms/usePetForm";
 
 const MINUTES_AGO = [0, 30, 60, 180];
@@ -42,12 +41,12 @@ export function Setup() {
       title={t(isRestarting ? "setup.newTitle" : "setup.title")}
       form={form}
       onSave={save}
+      endLabel={t("setup.continue")}
     >
       <Detail>{t(isRestarting ? "setup.newIntro" : "setup.intro")}</Detail>
       <MissingSinceField form={form} footer={<QuickTimes form={form} />} />
-      <SpeciesAndNameFields form={form} />
+      <PetFields form={form} names={["species", "name"]} />
       <Notices />
-      <Button look="filled" label={t("setup.continue")} onPress={save} />
     </FormPage>
   );
 }

@@ -13,12 +13,7 @@ export function StorageFault({ cause }) {
   const confirm = useConfirm();
 
   async function erase() {
-    const isConfirmed = await confirm({
-      title: t("faults.erase.title"),
-      text: t("faults.erase.text"),
-      yes: t("common.delete"),
-    });
-    if (!isConfirmed) return;
+    if (!(await confirm("faults.erase"))) return;
     await dispatch(eraseDamagedFile()).then(
       () => restartApp(),
       () => showToast(t("settings.notDeleted")),

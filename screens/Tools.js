@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
-import { MenuRow } from "../components/MenuRow";
 import { Page } from "../components/Page";
+import { Row } from "../components/Row";
 import { Tile } from "../components/Tile";
 import { Wrap } from "../components/Wrap";
 import { t } from "../helpers/wording/translate";
@@ -22,11 +22,7 @@ export function Tools({ navigation }) {
   return (
     <Page title={t("tabs.ToolsTab")} hasBack={false}>
       <Wrap style={styles.tiles}>
-        <Tile
-          icon="directions-walk"
-          label={t("tools.guide")}
-          onPress={() => navigation.navigate("Guide")}
-        />
+        <Tile icon="directions-walk" label={t("tools.guide")} to="Guide" />
         <Tile
           icon="record-voice-over"
           label={t("tools.script")}
@@ -35,12 +31,12 @@ export function Tools({ navigation }) {
         <Tile icon="forum" label={t("tools.post")} {...paid("Post")} />
         <Tile icon="portrait" label={t("tools.poster")} {...paid("Poster")} />
       </Wrap>
-      <MenuRow
+      <Row
         icon="checklist"
         label={t("tools.checklist")}
         {...paid("FoundChecklist")}
       />
-      <MenuRow
+      <Row
         icon="pets"
         label={t("pet.title")}
         onPress={() => openWithCase("PetProfile")}

@@ -86,8 +86,9 @@ export const openingLine = (day, today) =>
     day: formatNearDay(day, today),
   });
 
-export function waitingLine({ notReachedCount, againCount }) {
+export function waitingLine({ notReachedCount, againCount, matches }) {
   return joinParts([
+    matches?.length && t("match.open", { count: matches.length }),
     notReachedCount && t("contacts.notReached", { count: notReachedCount }),
     againCount && t("contacts.toCallAgain", { count: againCount }),
   ]);

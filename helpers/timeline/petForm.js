@@ -50,7 +50,8 @@ export function checkMissingAt(missingAt, { now, savedMissingAt, foundAt }) {
     return refusal("pet.futureTime", yesterdayOffers(picked, { now, foundAt }));
   }
   if (foundAt && picked > new Date(foundAt)) {
-    return { error: { message: t("pet.afterFound"), isAfterFound: true } };
+    // This offer changes no value: it leads to a new search.
+    return refusal("pet.afterFound", [{ label: t("found.again.label") }]);
   }
   return checkYear(picked, missingAt);
 }

@@ -1,7 +1,7 @@
 import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
-import { Chip } from "../../components/Chip";
 import { Detail, Text } from "../../components/Text";
 import { Wrap } from "../../components/Wrap";
 import officeKinds from "../../content/offices.json";
@@ -60,7 +60,8 @@ export const CallPrompts = memo(function CallPrompts({
       <SaidLast office={known} {...{ animalId, today }} />
       <Wrap>
         {names.map((name) => (
-          <Chip
+          <Button
+            look="chip"
             key={name}
             label={t(`editor.panels.${name}`)}
             icon={opened[name] ? "expand-less" : "expand-more"}

@@ -41,7 +41,7 @@ export function ContactFields({ editor }) {
       {isMatch(saved) && <MatchStatus {...{ officeType }} id={saved.id} />}
       <TextField
         icon="business"
-        autoCapitalize="words"
+        keyboard="name"
         rule={CONTACT_RULES.officeName}
         footer={hasChips && <OfficeChips {...{ form, draft }} />}
         {...field("officeName")}
@@ -72,8 +72,7 @@ export function ContactFields({ editor }) {
       )}
       <TextField
         icon="tag"
-        autoCapitalize="none"
-        autoCorrect={false}
+        keyboard="code"
         rule={CONTACT_RULES.referenceNo}
         {...field("referenceNo")}
       />

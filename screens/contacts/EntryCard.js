@@ -1,12 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
-import { StatusCard } from "../../components/Card";
-import { IconLine } from "../../components/IconLine";
-import { Detail, Text } from "../../components/Text";
-import { Touch } from "../../components/Touch";
-import { Wrap } from "../../components/Wrap";
+import { Card, stripFor } from "../../components/Card";
+import { Row } from "../../components/Row";
 import { excerpt } from "../../helpers/forms/typedText";
 import { outcomeLine, referenceLine } from "../../helpers/log/logWording";
 import { isCall, meaningOf } from "../../helpers/log/outcomes";
@@ -18,13 +13,11 @@ import {
 } from "../../helpers/wording/format";
 import { t } from "../../helpers/wording/translate";
 import { selectToday } from "../../redux/clock";
-import { GAP } from "../../theme/metrics";
 
 const NOTES_SHOWN = 160;
 
 /** A call or a plan, which a tap opens. `own` is its details, if not its office's. */
 export const EntryCard = memo(function EntryCard({ entry, own, isWaiting }) {
-  const navigation = useNavigation();
   const today = useSelector(selectToday);
   const { id, officeType, officeName, contactDate } = entry;
   const ago = isCall(entry) && formatDaysAgo(daysSince(contactDate, today));
@@ -33,8 +26,18 @@ export const EntryCard = memo(function EntryCard({ entry, own, isWaiting }) {
   const reference = referenceLine(entry.referenceNo);
   const notes = excerpt(entry.notes, NOTES_SHOWN);
   return (
-    <StatusCard isContacted={isCall(entry)} isWaiting={isWaiting}>
-      <Touch
+    <Card strip={stripFor(isCall(entry), isWaiting)}>
+      <Row
+        isInCard
+        icon={meaningOf(entry).icon}
+        lines={[
+          [ago, "title", "onSurface"],
+          [day],
+          [own],
+          [outcome, "body", "onSurface"],
+          [reference],
+          [notes],
+        ]}
         aria-label={joinParts([
           t("call.edit"),
           own || officeName,
@@ -44,25 +47,9 @@ export const EntryCard = memo(function EntryCard({ entry, own, isWaiting }) {
           reference,
           notes,
         ])}
-        onPress={() => navigation.navigate("ContactEditor", { officeType, id })}
-        style={styles.entry}
-      >
-        {ago && (
-          <Wrap style={styles.when}>
-            <Text variant="title">{ago}</Text>
-            <Detail>{day}</Detail>
-          </Wrap>
-        )}
-        {Boolean(own) && <IconLine icon="business">{own}</IconLine>}
-        <IconLine icon={meaningOf(entry).icon}>{outcome}</IconLine>
-        {Boolean(reference) && <IconLine icon="tag">{reference}</IconLine>}
-        {Boolean(notes) && <IconLine icon="notes">{notes}</IconLine>}
-      </Touch>
-    </StatusCard>
+        to="ContactEditor"
+        params={{ officeType, id }}
+      />
+    </Card>
   );
-});
-
-const styles = StyleSheet.create({
-  entry: { flex: 1, gap: 4, padding: GAP },
-  when: { alignItems: "baseline", rowGap: 0 },
 });

@@ -1,17 +1,17 @@
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { ChoiceField } from "../../components/ChoiceField";
 import { Text } from "../../components/Text";
-import { showWriteFailure } from "../../components/Toasts";
 import { findById, NEW } from "../../helpers/log/entries";
 import { animalAnswers, animalsOffered } from "../../helpers/log/saveQuestions";
 import { t } from "../../helpers/wording/translate";
 import { ruleOnMatch, selectLog } from "../../redux/contacts";
+import { useWrite } from "../shared/useWrite";
 
 /** A saved match: what to bring, or that it was ruled out and how to undo that. */
 export function MatchStatus({ officeType, id }) {
-  const dispatch = useDispatch();
+  const write = useWrite();
   const call = useSelector((s) =>
     findById(selectLog(s, officeType).entries, id),
   );
@@ -24,7 +24,7 @@ export function MatchStatus({ officeType, id }) {
       </Card>
     );
   }
-  const undo = () => dispatch(ruleOnMatch(call, false)).catch(showWriteFailure);
+  const undo = () => write(ruleOnMatch(call, false));
   return (
     <Card>
       <Text>{t("match.isRuledOut")}</Text>

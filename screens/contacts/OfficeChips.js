@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Chip } from "../../components/Chip";
+import { Button } from "../../components/Button";
 import { Wrap } from "../../components/Wrap";
 import { NEW } from "../../helpers/log/entries";
 import { officeLabel, officeTitle } from "../../helpers/log/logWording";
@@ -19,10 +19,10 @@ export function OfficeChips({ form, draft }) {
   const hasNamesake = (office) =>
     offices.some((o) => o !== office && officeTitle(o) === officeTitle(office));
   const chip = (id, label) => (
-    <Chip
+    <Button
       key={id}
       label={label}
-      isSelected={id === chosenId}
+      look={id === chosenId ? "chosen" : "chip"}
       // A browser reads the first of these, and a phone the second.
       aria-pressed={id === chosenId}
       accessibilityState={{ selected: id === chosenId }}
@@ -40,7 +40,8 @@ export function OfficeChips({ form, draft }) {
         ),
       )}
       {offices.length > shown.length && (
-        <Chip
+        <Button
+          look="chip"
           label={t("editor.moreOffices")}
           onPress={() => setLimit(limit * 8)}
         />

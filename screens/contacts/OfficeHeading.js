@@ -31,7 +31,7 @@ export const OfficeHeading = memo(function OfficeHeading({ office }) {
     <View style={styles.office}>
       <Heading>{title}</Heading>
       {Boolean(details) && <Detail>{details}</Detail>}
-      <Badge label={isDue && followUp} />
+      {isDue && <Badge label={followUp} />}
       <Wrap style={styles.actions}>
         {Boolean(phone) && (
           <OfficeCallButton

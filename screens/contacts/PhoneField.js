@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useMemo } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
 import { IconLine } from "../../components/IconLine";
 import { TextField } from "../../components/TextField";
@@ -15,10 +15,6 @@ import { hasDigit } from "../../helpers/phone/pastedNumbers";
 import { checkPhone, diallable } from "../../helpers/phone/phoneNumbers";
 import { t } from "../../helpers/wording/translate";
 import { copyWithToast } from "../shared/copyWithToast";
-
-// The iOS phone pad has no hyphen, space or brackets.
-const KEYBOARD =
-  Platform.OS === "ios" ? "numbers-and-punctuation" : "phone-pad";
 
 export function PhoneField({ editor, phone }) {
   const navigation = useNavigation();
@@ -75,9 +71,9 @@ export function PhoneField({ editor, phone }) {
     <TextField
       icon="call"
       label={t("editor.fields.phone")}
-      keyboardType={KEYBOARD}
-      autoCorrect={false}
+      keyboard="phone"
       {...form.field("phone")}
+      onOffer={form.change}
       value={phone}
       onChange={(text) => form.change(typeDetail(draft, "phone", text))}
       footer={

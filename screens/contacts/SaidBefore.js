@@ -1,6 +1,5 @@
-import { View } from "react-native";
 import { Card } from "../../components/Card";
-import { Detail, Text } from "../../components/Text";
+import { Text, Words } from "../../components/Text";
 import { excerpt } from "../../helpers/forms/typedText";
 import { animalsIn, findById } from "../../helpers/log/entries";
 import { outcomeLine, referenceLine } from "../../helpers/log/logWording";
@@ -13,14 +12,9 @@ const OPEN_CHARACTERS = 110;
 // The kind's list has the rest.
 const MOST_CALLS = 20;
 
-function Said({ heading, notes }) {
-  return (
-    <View>
-      <Detail>{heading}</Detail>
-      {Boolean(notes) && <Text selectable>{notes}</Text>}
-    </View>
-  );
-}
+const Said = ({ heading, notes }) => (
+  <Words selectable lines={[[heading], [notes, "body", "onSurface"]]} />
+);
 
 function headingOf(entry, today) {
   if (!isCall(entry)) return t("editor.yourNote");

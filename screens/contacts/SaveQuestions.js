@@ -38,7 +38,7 @@ function Questions({ draft, onAnswer }) {
 
   return Object.entries(questions).map(([field, labels], index) => {
     const id = answers[field];
-    const label = t(`editor.asks.${field}`);
+    const label = t(`editor.asks.${field}.title`);
     return (
       <Fragment key={field}>
         {index > 0 && <Heading variant="question">{label}</Heading>}
@@ -57,8 +57,7 @@ function Questions({ draft, onAnswer }) {
 }
 
 /** The one dialog on Save. It resolves to the answers, by field. */
-export const saveDialog = (draft, questions) => ({
-  title: t(`editor.asks.${Object.keys(questions)[0]}`),
-  Body: ({ onAnswer }) => <Questions {...{ draft, onAnswer }} />,
-  cancel: t("form.keepEditing"),
-});
+export const askOnSave = (confirm, draft, questions) =>
+  confirm(`editor.asks.${Object.keys(questions)[0]}`, {
+    Body: ({ onAnswer }) => <Questions {...{ draft, onAnswer }} />,
+  });

@@ -9,14 +9,13 @@ import { decideSave } from "../../helpers/log/decideSave";
 import { entriesAt } from "../../helpers/log/entries";
 import { isMatch, isPlan } from "../../helpers/log/outcomes";
 import { changeFor } from "../../helpers/log/saveQuestions";
-import { t } from "../../helpers/wording/translate";
 import { selectToday } from "../../redux/clock";
 import { deleteEntry, saveEntry, selectLog } from "../../redux/contacts";
 import { selectInJapan, selectRegion } from "../../redux/locale";
 import { selectIsFound } from "../../redux/search";
 import { useForm } from "../forms/useForm";
 import { useFormRoute } from "../forms/useFormRoute";
-import { saveDialog } from "./SaveQuestions";
+import { askOnSave } from "./SaveQuestions";
 
 /** The editor's `form`, the `draft` that the log's rules take, and its two ends. */
 export function useContactForm() {
@@ -54,11 +53,6 @@ export function useContactForm() {
       };
       return { ...decideSave(draft), draft };
     },
-    discardQuestion: ({ isDialled }) =>
-      isDialled && {
-        title: t("editor.unlogged.title"),
-        text: t("editor.unlogged.text"),
-      },
   });
   const { values, saved } = form;
   // Read along with `saved`, so that a closing editor is not drawn again.
@@ -71,7 +65,7 @@ export function useContactForm() {
     const { draft, questions } = form.validate() ?? {};
     if (!draft) return;
     if (questions) {
-      const answers = await confirm(saveDialog(draft, questions));
+      const answers = await askOnSave(confirm, draft, questions);
       if (!answers) return;
       form.change(changeFor(draft, answers));
       if (isMatch(answers)) return form.reveal("goBy");
@@ -83,12 +77,7 @@ export function useContactForm() {
     const { id } = saved;
     const last = isPlan(saved) ? "plan" : "lastCall";
     const scope = entriesAt(log, saved.officeId).length > 1 ? "call" : last;
-    const isConfirmed = await confirm({
-      title: t(`editor.remove.${scope}.title`),
-      text: t(`editor.remove.${scope}.text`),
-      yes: t("common.delete"),
-    });
-    if (!isConfirmed) return;
+    if (!(await confirm(`editor.remove.${scope}`))) return;
     form.commit(
       (key) => deleteEntry(key, { officeType, id }),
       navigation.goBack,

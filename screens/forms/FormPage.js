@@ -1,25 +1,44 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { useState } from "react";
 import { Button } from "../../components/Button";
 import { Page } from "../../components/Page";
 import { Problem } from "../../components/Problem";
 import { t } from "../../helpers/wording/translate";
 
+/** Its own component, as it is drawn again with each change of navigation. */
+function LeaveGuard({ form }) {
+  usePreventRemove(form.isEdited, form.askBeforeLeaving);
+  return null;
+}
+
 /**
- * Save stays in the header, above any keyboard, with a failed write below it.
- * Forms also end in a button that saves, within reach of one thumb.
+ * Save stays in the header, above any keyboard, with a failed write below it. A
+ * button named `endLabel` saves too, within reach of one thumb, before any `foot`.
  */
 export function FormPage({
   form,
   saveLabel = t("common.save"),
+  endLabel,
   onSave,
+  foot,
+  children,
   ...page
 }) {
+  const [isSaving, setSaving] = useState(false);
+  function onPress() {
+    setSaving(true);
+    onSave().finally(() => setSaving(false));
+  }
   return (
     <Page
-      action={
-        <Button label={saveLabel} aria-busy={form.isWriting} onPress={onSave} />
-      }
+      action={{ label: saveLabel, "aria-busy": isSaving, onPress }}
       pinned={form.failure && <Problem message={form.failure} />}
       {...page}
-    />
+    >
+      <LeaveGuard form={form} />
+      {children}
+      {endLabel && <Button look="filled" label={endLabel} onPress={onPress} />}
+      {foot}
+    </Page>
   );
 }

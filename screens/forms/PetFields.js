@@ -1,4 +1,3 @@
-import { Button } from "../../components/Button";
 import { ChoiceField } from "../../components/ChoiceField";
 import { DateField } from "../../components/DateField";
 import { TextField } from "../../components/TextField";
@@ -7,69 +6,70 @@ import {
   checkTexts,
   gatherChecks,
 } from "../../helpers/forms/checks";
-import { PET_RULES, SPECIES } from "../../helpers/timeline/petForm";
+import { PET_RULES, SIZES, SPECIES } from "../../helpers/timeline/petForm";
 import { labelsOf, t } from "../../helpers/wording/translate";
 import { useMissingAgain } from "../shared/useMissingAgain";
 
-export function PetTextField({ form, name, ...props }) {
-  return (
-    <TextField
-      label={t(`pet.fields.${name}`)}
-      rule={PET_RULES[name]}
-      lines={2}
-      {...form.field(name)}
-      {...props}
-    />
-  );
-}
+const FIELDS = {
+  lostPlace: { icon: "place", hasHint: true },
+  species: { icon: "pets", choices: SPECIES },
+  name: { icon: "label", keyboard: "name" },
+  breed: { icon: "category" },
+  coatColour: { icon: "palette" },
+  size: { icon: "straighten", choices: SIZES },
+  marks: { icon: "star", hasHint: true },
+  idInfo: { icon: "memory", keyboard: "code" },
+  ownerContact: { icon: "person", hasHint: true },
+};
 
-// What was typed goes along, except text that Setup could not show an error for.
-function MissingAgainOffer({ form: { values, saved } }) {
-  const missingAgain = useMissingAgain();
-  function start() {
-    const { missingAt, species, size } = values;
-    const { clean } = gatherChecks(checkTexts(values, PET_RULES));
-    missingAgain(changesFrom(saved, { ...clean, missingAt, species, size }));
-  }
-  return <Button label={t("found.again.label")} onPress={start} />;
+/** The pet's fields that are named, or all of them. */
+export function PetFields({ form, names = Object.keys(FIELDS) }) {
+  return names.map((name) => {
+    const { choices, hasHint, ...looks } = FIELDS[name];
+    const field = {
+      label: t(`pet.fields.${name}`),
+      ...looks,
+      ...form.field(name),
+    };
+    const placeholder = hasHint && t(`pet.hints.${name}`);
+    return choices ? (
+      <ChoiceField
+        key={name}
+        isOptional
+        options={labelsOf(name, choices)}
+        {...field}
+      />
+    ) : (
+      <TextField
+        key={name}
+        rule={PET_RULES[name]}
+        lines={2}
+        {...{ placeholder, ...field }}
+      />
+    );
+  });
 }
 
 export function MissingSinceField({ form, footer }) {
+  const missingAgain = useMissingAgain();
   const field = form.field("missingAt");
+  // What was typed goes along, except text that Setup could not show an error for.
+  function startAgain() {
+    const { missingAt, species, size } = form.values;
+    const { clean } = gatherChecks(checkTexts(form.values, PET_RULES));
+    missingAgain(
+      changesFrom(form.saved, { ...clean, missingAt, species, size }),
+    );
+  }
   return (
     <DateField
       mode="datetime"
       icon="schedule"
       label={t("pet.fields.missingAt")}
       startAt={form.saved.missingAt}
-      footer={
-        <>
-          {field.error?.isAfterFound && <MissingAgainOffer form={form} />}
-          {footer}
-        </>
-      }
+      onOffer={(change) => (change ? form.change(change) : startAgain())}
+      footer={footer}
       {...field}
     />
-  );
-}
-
-export function SpeciesAndNameFields({ form }) {
-  return (
-    <>
-      <ChoiceField
-        isOptional
-        icon="pets"
-        label={t("pet.fields.species")}
-        options={labelsOf("species", SPECIES)}
-        {...form.field("species")}
-      />
-      <PetTextField
-        form={form}
-        name="name"
-        icon="label"
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
-    </>
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useDispatch, useStore } from "react-redux";
 import { useConfirm } from "../../components/Confirm";
@@ -6,7 +6,6 @@ import { showWriteFailure } from "../../components/Toasts";
 import { writeFailureMessage } from "../../helpers/app/faults";
 import { changesFrom } from "../../helpers/forms/checks";
 import { isOversized } from "../../helpers/forms/typedText";
-import { t } from "../../helpers/wording/translate";
 import {
   discardForm,
   flushForms,
@@ -34,7 +33,6 @@ export function useForm({
   opening,
   incidental = [],
   withFirstEdit,
-  discardQuestion,
 }) {
   const dispatch = useDispatch();
   const store = useStore();
@@ -51,7 +49,6 @@ export function useForm({
     useFormErrors(keptCopy()?.refused);
   const [isReopened] = useState(() => keptCopy() !== undefined);
   const [failure, setFailure] = useState(null);
-  const [isWriting, setWriting] = useState(false);
   // Handlers read these, as two taps can arrive before the next render.
   const live = useRef(shown);
   const phase = useRef("editing");
@@ -105,7 +102,6 @@ export function useForm({
     if (phase.current !== "editing") return false;
     const written = live.current.values;
     phase.current = "writing";
-    setWriting(true);
     setFailure(null);
     const isWritten = await dispatch(write(formKey)).then(
       () => true,
@@ -124,7 +120,6 @@ export function useForm({
     } else {
       phase.current = "editing";
       setShown(live.current);
-      setWriting(false);
     }
     return isWritten;
   }
@@ -135,29 +130,26 @@ export function useForm({
     return Boolean(clean) && commit((key) => write(key, clean), leave);
   }
 
-  usePreventRemove(isEdited(shown), async ({ data }) => {
+  async function askBeforeLeaving({ data }) {
     if (phase.current === "editing") {
-      const isDiscarded = await confirm({
-        title: t("form.discard.title"),
-        text: t("form.discard.text"),
-        yes: t("common.discard"),
-        cancel: t("form.keepEditing"),
-        ...discardQuestion?.(live.current.values),
-      });
+      // A call that was dialled is worth logging, even with nothing typed.
+      const isDiscarded = await confirm(
+        live.current.values.isDialled ? "editor.unlogged" : "form.discard",
+      );
       if (!isDiscarded) return;
       phase.current = "closed";
       // A full disk must not trap the owner on this screen.
       await dispatch(discardForm(formKey)).catch(showWriteFailure);
     }
     if (phase.current === "closed") navigation.dispatch(data.action);
-  });
+  }
 
   return {
     ...shown,
     isEdited: isEdited(shown),
     isReopened,
     failure,
-    isWriting,
+    askBeforeLeaving,
     change,
     showErrors,
     reveal,
@@ -171,7 +163,6 @@ export function useForm({
       error: errors[name],
       wanted: wanted.name === name && wanted,
       onChange: (value) => change({ [name]: value }),
-      onOffer: change,
     }),
   };
 }

@@ -19,9 +19,10 @@ export function useFormErrors(refused = []) {
 
   function showErrors(found) {
     const [name] = Object.keys(found);
-    setErrors(found);
+    if (name || Object.keys(errors).length > 0) setErrors(found);
+    if (!name) return;
     setWanted({ name });
-    if (name) Keyboard.dismiss();
+    Keyboard.dismiss();
   }
 
   return {

@@ -10,7 +10,6 @@ import {
   mayBeNewSearch,
 } from "../../helpers/timeline/petForm";
 import { formatDay } from "../../helpers/wording/format";
-import { t } from "../../helpers/wording/translate";
 import { startNewSearch } from "../../redux/erase";
 import {
   selectCase,
@@ -59,15 +58,8 @@ export function usePetForm() {
   function askIfNew({ missingAt }) {
     const activeCase = selectCase(store.getState());
     if (!mayBeNewSearch(missingAt, activeCase)) return false;
-    return confirm({
-      title: t("found.later.title"),
-      text: t("found.later.text", {
-        day: formatDay(dayOf(activeCase.createdAt)),
-      }),
-      Extra: CopyLogButton,
-      yes: t("found.again.yes"),
-      other: t("found.later.other"),
-    });
+    const day = formatDay(dayOf(activeCase.createdAt));
+    return confirm("found.later", { day, Extra: CopyLogButton });
   }
 
   async function save() {
@@ -78,13 +70,7 @@ export function usePetForm() {
       await form.commit((key) => saveSearch(key, clean), leave);
     if (!isNew) return;
     const isSamePet =
-      !mayBeAnotherPet(form.saved, clean) ||
-      (await confirm({
-        title: t("found.samePet.title"),
-        text: t("found.samePet.text"),
-        yes: t("found.samePet.yes"),
-        other: t("found.samePet.other"),
-      }));
+      !mayBeAnotherPet(form.saved, clean) || (await confirm("found.samePet"));
     if (isSamePet === null) return;
     // A new search closes every screen by itself, this one included.
     await form.commit(() =>

@@ -1,10 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo, useState } from "react";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
-import { Icon } from "../../components/Icon";
-import { Detail, Text } from "../../components/Text";
+import { folding, Row } from "../../components/Row";
+import { Words } from "../../components/Text";
 import { Touch } from "../../components/Touch";
+import { excerpt } from "../../helpers/forms/typedText";
 import {
   followUpLine,
   officeOrKindTitle,
@@ -22,58 +22,40 @@ const FIRST_SHOWN = 3;
 
 const CallRow = memo(function CallRow({ office, today }) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const { id: officeId, officeType } = office;
-  const name = officeOrKindTitle(office);
+  const name = excerpt(officeOrKindTitle(office), 48);
   const why = followUpLine(office, today);
   return (
-    <View style={[styles.row, styles.wrapping]}>
+    <View style={styles.row}>
       <Touch
         aria-label={joinParts([name, why])}
-        onPress={() =>
-          navigation.navigate("ContactEditor", { officeType, officeId })
-        }
+        to="ContactEditor"
+        params={{ officeType, officeId }}
         style={styles.words}
       >
-        <Text variant="strong" numberOfLines={2}>
-          {name}
-        </Text>
-        <Detail ink="tertiary">{why}</Detail>
+        <Words
+          lines={[
+            [name, "strong", "onSurface"],
+            [why, "detail", "tertiary"],
+          ]}
+        />
       </Touch>
       <OfficeCallButton office={office} />
     </View>
   );
 });
 
-function Unfolder({ label, isOpen, onToggle }) {
-  const styles = useStyles();
-  return (
-    <Touch
-      aria-label={label}
-      aria-expanded={isOpen}
-      onPress={() => onToggle(!isOpen)}
-      style={styles.row}
-    >
-      <Detail style={styles.words}>{label}</Detail>
-      <Icon name={isOpen ? "expand-less" : "expand-more"} />
-    </Touch>
-  );
-}
-
 function CallRows({ offices, today }) {
   const [isWhole, setWhole] = useState(false);
   const count = offices.length - FIRST_SHOWN;
+  const more = t(isWhole ? "calls.fewer" : "calls.more", { count });
   return (
     <>
       {(isWhole ? offices : offices.slice(0, FIRST_SHOWN)).map((office) => (
         <CallRow key={office.id} {...{ office, today }} />
       ))}
       {count > 0 && (
-        <Unfolder
-          label={t(isWhole ? "calls.fewer" : "calls.more", { count })}
-          isOpen={isWhole}
-          onToggle={setWhole}
-        />
+        <Row isInCard lines={[[more]]} {...folding(isWhole, setWhole)} />
       )}
     </>
   );
@@ -83,24 +65,16 @@ function CallRows({ offices, today }) {
 export const CallsToMake = memo(function CallsToMake() {
   const { now, waiting, openingDay } = useSelector(selectCallsToMake);
   const today = useSelector(selectToday);
-  const [isUnfolded, setUnfolded] = useState(false);
+  const [isOpen, setOpen] = useState(false);
+  const count = waiting.length;
+  const line =
+    count > 0 &&
+    t("calls.toMake", { count, opening: openingLine(openingDay, today) });
   return (
     <>
       <CallRows offices={now} today={today} />
-      {waiting.length > 0 && (
-        <Unfolder
-          label={joinParts(
-            [
-              t("calls.toMake", { count: waiting.length }),
-              openingLine(openingDay, today),
-            ],
-            t("grammar.space"),
-          )}
-          isOpen={isUnfolded}
-          onToggle={setUnfolded}
-        />
-      )}
-      {isUnfolded && <CallRows offices={waiting} today={today} />}
+      {line && <Row isInCard lines={[[line]]} {...folding(isOpen, setOpen)} />}
+      {isOpen && <CallRows offices={waiting} today={today} />}
     </>
   );
 });
@@ -108,6 +82,7 @@ export const CallsToMake = memo(function CallsToMake() {
 const useStyles = themedStyles((colors) => ({
   row: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     gap: 8,
     paddingHorizontal: GAP,
@@ -115,6 +90,5 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.background,
   },
-  wrapping: { flexWrap: "wrap" },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  words: { flex: 1, flexBasis: 140, justifyContent: "center" },
 }));

@@ -1,48 +1,39 @@
-import { useNavigation } from "@react-navigation/native";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import { Button } from "../../components/Button";
 import { useConfirm } from "../../components/Confirm";
-import { MenuRow } from "../../components/MenuRow";
-import { AfterFoundNotice } from "../../components/Notices";
-import { showWriteFailure } from "../../components/Toasts";
+import { IconLine } from "../../components/IconLine";
+import { Row } from "../../components/Row";
 import { t } from "../../helpers/wording/translate";
 import { selectIsUnlocked } from "../../redux/entitlement";
 import { resumeSearch } from "../../redux/search";
 import { useMissingAgain } from "../shared/useMissingAgain";
+import { useWrite } from "../shared/useWrite";
 import { ContactedCard } from "./ContactedCard";
 import { Hero } from "./Hero";
 
 export function Found() {
-  const dispatch = useDispatch();
-  const navigation = useNavigation();
+  const write = useWrite();
   const confirm = useConfirm();
   const missingAgain = useMissingAgain();
-  const isUnlocked = useSelector(selectIsUnlocked);
-
-  async function resume() {
-    const isConfirmed = await confirm({
-      title: t("found.resume.title"),
-      text: t("found.resume.text"),
-      yes: t("found.resume.yes"),
-    });
-    if (isConfirmed) await dispatch(resumeSearch()).catch(showWriteFailure);
-  }
-
+  const isLocked = !useSelector(selectIsUnlocked);
+  const resume = async () =>
+    (await confirm("found.resume")) && write(resumeSearch());
   return (
     <>
       <Hero />
-      <AfterFoundNotice />
-      <MenuRow
+      <IconLine icon="healing" variant="body" ink="onSurface">
+        {t("notices.afterFound")}
+      </IconLine>
+      <Row
         icon="call"
-        variant="body"
-        label={t("contacts.tellEach")}
-        onPress={() => navigation.navigate("ContactsTab")}
+        lines={[[t("contacts.tellEach"), "body", "onSurface"]]}
+        to="ContactsTab"
       />
-      <MenuRow
+      <Row
         icon="checklist"
         label={t("tools.checklist")}
-        isLocked={!isUnlocked}
-        onPress={() => navigation.navigate("FoundChecklist")}
+        isLocked={isLocked}
+        to="FoundChecklist"
       />
       <ContactedCard />
       <Button
@@ -55,7 +46,7 @@ export function Found() {
         look="outlined"
         icon="search"
         label={t("found.again.label")}
-        onPress={() => missingAgain()}
+        onPress={missingAgain}
       />
     </>
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 import { Icon } from "../../components/Icon";
@@ -38,7 +37,6 @@ function asideOf(minutes, foundAt, today) {
 /** The pet, the elapsed time and the stage. A tap corrects the time. */
 export function Hero() {
   const styles = useStyles();
-  const navigation = useNavigation();
   const hasRoom = useHasRoom();
   const pet = useSelector(selectPet);
   const foundAt = useSelector(selectFoundAt);
@@ -54,16 +52,15 @@ export function Hero() {
     <View style={styles.hero}>
       <Touch
         aria-label={t("now.editTime", { lead, duration })}
-        onPress={() => navigation.navigate("Setup")}
+        to="Setup"
         style={styles.clock}
       >
         {hasRoom && (
-          <View style={styles.badge}>
-            <Icon
-              name={foundAt ? "favorite" : "hourglass-top"}
-              ink="onPrimary"
-            />
-          </View>
+          <Icon
+            name={foundAt ? "favorite" : "hourglass-top"}
+            ink="onPrimary"
+            style={styles.badge}
+          />
         )}
         <View style={styles.words}>
           <Text variant="detail" ink={INK}>
@@ -97,7 +94,12 @@ const useStyles = themedStyles((colors) => ({
     paddingTop: 10,
     paddingBottom: 2,
   },
-  badge: { padding: 8, borderRadius: 20, backgroundColor: colors.primary },
+  badge: {
+    padding: 8,
+    borderRadius: 20,
+    overflow: "hidden",
+    backgroundColor: colors.primary,
+  },
   words: { flex: 1 },
   stage: {
     justifyContent: "space-between",

@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { use, useEffect, useRef } from "react";
 import { useSelector } from "react-redux";
 import { IconLine } from "../../components/IconLine";
-import { MenuRow } from "../../components/MenuRow";
 import { SafetyNotice } from "../../components/Notices";
 import { RevealContext } from "../../components/Page";
+import { Row } from "../../components/Row";
 import { showToast } from "../../components/Toasts";
 import { stageTitle } from "../../helpers/timeline/stages";
 import { t } from "../../helpers/wording/translate";
@@ -30,7 +30,6 @@ function useStageChange(stage) {
 }
 
 export function Searching() {
-  const navigation = useNavigation();
   const stage = useSelector(selectStage);
   const searchDay = useSelector(selectSearchDay);
   useStageChange(stage);
@@ -41,11 +40,7 @@ export function Searching() {
       <Hero />
       {/* New rows when the tasks change: a press already begun hits nothing. */}
       <Timeline key={`${stage.index} ${searchDay}`} current={stage} />
-      <MenuRow
-        icon="pets"
-        label={t("pet.title")}
-        onPress={() => navigation.navigate("PetProfile")}
-      />
+      <Row icon="pets" label={t("pet.title")} to="PetProfile" />
       <SafetyNotice />
       <IconLine icon="info">
         {t(stage.endHour === null ? "notices.rest" : "notices.stages")}

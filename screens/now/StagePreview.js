@@ -1,6 +1,5 @@
 import { useSelector } from "react-redux";
 import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
 import { CheckRow } from "../../components/CheckRow";
 import { Text } from "../../components/Text";
 import { stageLabel } from "../../helpers/timeline/stages";
@@ -20,9 +19,11 @@ export function StagePreview({ stage, current, onClose }) {
       </Text>
       <Button icon="undo" label={t("now.backToCurrent")} onPress={onClose} />
       {rows.map((row) => (
-        <Card key={row.task.id} isFlush>
-          <CheckRow {...taskWording(row, today)} isDone={row.tick !== null} />
-        </Card>
+        <CheckRow
+          key={row.task.id}
+          {...taskWording(row, today)}
+          isDone={row.tick !== null}
+        />
       ))}
     </>
   );

@@ -1,5 +1,5 @@
-import { memo } from "react";
 import { View } from "react-native";
+import { memoControl } from "../../components/memoControl";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import stages from "../../content/stages.json";
@@ -9,7 +9,7 @@ import { t } from "../../helpers/wording/translate";
 import { TARGET } from "../../theme/metrics";
 import { themedStyles } from "../../theme/themes";
 
-export const StageStrip = memo(function StageStrip({
+export const StageStrip = memoControl(function StageStrip({
   ref,
   current,
   shown,
@@ -48,7 +48,7 @@ export const StageStrip = memo(function StageStrip({
       })}
     </View>
   );
-});
+}, "onShow");
 
 const useStyles = themedStyles((colors) => ({
   // On a 320 dp screen, six targets overhang the page's padding.

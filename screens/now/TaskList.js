@@ -1,64 +1,40 @@
 import { memo } from "react";
-import { StyleSheet } from "react-native";
-import { useDispatch, useSelector } from "react-redux";
+import { View } from "react-native";
+import { useSelector } from "react-redux";
 import { Card } from "../../components/Card";
 import { CheckRow } from "../../components/CheckRow";
 import { IconLine } from "../../components/IconLine";
-import { ProgressBar } from "../../components/ProgressBar";
 import { Detail, Text } from "../../components/Text";
-import { showWriteFailure } from "../../components/Toasts";
 import { Wrap } from "../../components/Wrap";
 import { taskWording } from "../../helpers/timeline/taskWording";
 import { t } from "../../helpers/wording/translate";
 import { selectToday } from "../../redux/clock";
 import { selectClosingLine } from "../../redux/tasks";
 import { taskTicks } from "../../redux/ticks";
-import { KindLink, OfficeLink, ProfileLink } from "./TaskLinks";
+import { themedStyles } from "../../theme/themes";
+import { useWrite } from "../shared/useWrite";
+import { TaskLinks } from "./TaskLinks";
 
-const TaskRow = memo(function TaskRow({ isBrief, ...row }) {
-  const dispatch = useDispatch();
-  const today = useSelector(selectToday);
-  const setTick = (isTicked) =>
-    dispatch(taskTicks.set(row.task.id, isTicked)).catch(showWriteFailure);
-  return (
+/** One of `selectTasks`' rows, with the places that it leads to unless it `isSunk`. */
+export const Task = memo(function Task({ isSunk, ...row }) {
+  const write = useWrite();
+  const { task, tick, isDone } = row;
+  const checkbox = (
     <CheckRow
-      {...taskWording(row, today)}
-      isDone={row.tick !== null}
-      isBrief={isBrief}
-      onChange={setTick}
+      {...taskWording(row, useSelector(selectToday))}
+      isDone={tick !== null}
+      isBrief={isSunk && isDone}
+      onChange={(isTicked) => write(taskTicks.set(task.id, isTicked))}
     />
   );
-});
-
-/** One of `selectTasks`' rows, in full and with the places that it leads to. */
-export const Task = memo(function Task(row) {
-  const { task, tick, isDone } = row;
+  if (isSunk || !(task.offices ?? task.leadsTo ?? task.fills)) return checkbox;
   return (
     <Card isFlush>
-      <TaskRow {...row} />
-      {task.offices?.map((officeType) => (
-        <OfficeLink
-          key={officeType}
-          officeType={officeType}
-          offersToLog={tick !== null && !isDone}
-        />
-      ))}
-      {task.leadsTo && <KindLink officeType={task.leadsTo} />}
-      {task.fills && <ProfileLink />}
+      {checkbox}
+      <TaskLinks task={task} offersToLog={tick !== null && !isDone} />
     </Card>
   );
 });
-
-export function DoneTasks({ rows }) {
-  if (rows.length === 0) return null;
-  return (
-    <Card isFlush>
-      {rows.map((row) => (
-        <TaskRow key={row.task.id} isBrief={row.isDone} {...row} />
-      ))}
-    </Card>
-  );
-}
 
 export function ClosingLine() {
   return (
@@ -71,22 +47,31 @@ export function ClosingLine() {
 }
 
 export function Progress({ rows }) {
+  const styles = useStyles();
   const done = rows.filter((row) => row.isDone).length;
   return (
-    <>
-      <Wrap style={styles.titles}>
-        <Text variant="section">{t("now.whatToDo")}</Text>
-        <Detail>{t("now.progress", { done, total: rows.length })}</Detail>
-      </Wrap>
-      <ProgressBar fraction={done / rows.length} />
-    </>
+    <Wrap style={styles.titles}>
+      <Text variant="section">{t("now.whatToDo")}</Text>
+      <Detail>{t("now.progress", { done, total: rows.length })}</Detail>
+      <View style={[styles.bar, { width: `${(done / rows.length) * 100}%` }]} />
+    </Wrap>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   titles: {
     justifyContent: "space-between",
     alignItems: "baseline",
     rowGap: 0,
+    paddingBottom: 8,
+    borderBottomWidth: 4,
+    borderColor: colors.surfaceVariant,
   },
-});
+  bar: {
+    position: "absolute",
+    left: 0,
+    bottom: -4,
+    height: 4,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -10,7 +10,7 @@ import { CallsToMake } from "./CallsToMake";
 import { ContactedCard } from "./ContactedCard";
 import { StagePreview } from "./StagePreview";
 import { StageStrip } from "./StageStrip";
-import { ClosingLine, DoneTasks, Progress, Task } from "./TaskList";
+import { ClosingLine, Progress, Task } from "./TaskList";
 import { useHasRoom } from "./useHasRoom";
 
 /** The order changes only when Now is opened, so nothing moves under a finger. */
@@ -75,12 +75,18 @@ export function Timeline({ current }) {
           onClose={() => show(current)}
         />
       )}
-      <ContactedCard>{!areCallsFirst && <CallsToMake />}</ContactedCard>
+      <ContactedCard hasCalls={!areCallsFirst} />
       {shown === current && (
         <>
           <Progress rows={rows} />
           {toDo.slice(leadCount)}
-          <DoneTasks rows={sunk} />
+          {sunk.length > 0 && (
+            <Card isFlush>
+              {sunk.map((row) => (
+                <Task key={row.task.id} isSunk {...row} />
+              ))}
+            </Card>
+          )}
         </>
       )}
     </>

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { Image, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -12,7 +12,6 @@ import { useHasRoom } from "./useHasRoom";
 
 export function Welcome() {
   const styles = useStyles();
-  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const hasRoom = useHasRoom();
   const { top } = useSafeAreaInsets();
@@ -48,7 +47,7 @@ export function Welcome() {
         <Button
           look="filled"
           label={t("welcome.start")}
-          onPress={() => navigation.navigate("Setup")}
+          to="Setup"
           style={styles.start}
         />
       </View>

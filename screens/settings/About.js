@@ -1,13 +1,13 @@
 import { Card } from "../../components/Card";
 import { IconLine } from "../../components/IconLine";
-import { MenuRow } from "../../components/MenuRow";
 import { Notices } from "../../components/Notices";
 import { Page } from "../../components/Page";
+import { Row } from "../../components/Row";
 import { Detail, Heading } from "../../components/Text";
 import { appVersion } from "../../device/app";
 import { t } from "../../helpers/wording/translate";
 
-export function About({ navigation }) {
+export function About() {
   return (
     <Page title={t("about.title")}>
       <Heading>{t("app.name")}</Heading>
@@ -21,11 +21,7 @@ export function About({ navigation }) {
       <Card>
         <IconLine icon="lock">{t("notices.privacy")}</IconLine>
       </Card>
-      <MenuRow
-        icon="privacy-tip"
-        label={t("privacy.title")}
-        onPress={() => navigation.navigate("Privacy")}
-      />
+      <Row icon="privacy-tip" label={t("privacy.title")} to="Privacy" />
     </Page>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { Button } from "../../components/Button";
 import { officeOrKindTitle } from "../../helpers/log/logWording";
 import { t } from "../../helpers/wording/translate";
@@ -10,7 +9,6 @@ export function OfficeCallButton({
   dials = Boolean(office.phone),
   ...props
 }) {
-  const navigation = useNavigation();
   const { id: officeId, officeType } = office;
   const name = officeOrKindTitle(office);
   return (
@@ -18,14 +16,13 @@ export function OfficeCallButton({
       icon={dials ? "call" : "edit"}
       label={t(dials ? "office.call" : "office.log")}
       aria-label={t(dials ? "office.callName" : "office.logName", { name })}
-      onPress={() =>
-        navigation.navigate("ContactEditor", {
-          officeType,
-          officeId,
-          animalId,
-          dials,
-        })
-      }
+      to="ContactEditor"
+      params={{
+        officeType,
+        officeId,
+        animalId,
+        dials,
+      }}
       {...props}
     />
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { Fragment } from "react";
 import { useSelector } from "react-redux";
 import { Button } from "../../components/Button";
@@ -37,7 +36,6 @@ function Lines({ write, words, ...type }) {
 
 /** The phone script, on its own screen and during a `call`. */
 export function ReadAloud({ call }) {
-  const navigation = useNavigation();
   const facts = { ...useSelector(selectFacts), ...call };
   const { language, words, isForeign } = useScriptLanguage();
   const script = (...wording) => scriptSentences(facts, ...wording);
@@ -69,7 +67,7 @@ export function ReadAloud({ call }) {
           look="outlined"
           icon="edit"
           label={t("script.editDetails")}
-          onPress={() => navigation.navigate("PetProfile")}
+          to="PetProfile"
         />
       </Wrap>
     </>

@@ -1,12 +1,12 @@
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import { ChoiceField } from "../../components/ChoiceField";
-import { showWriteFailure } from "../../components/Toasts";
 import { LANGUAGES, t, wordsIn } from "../../helpers/wording/translate";
 import {
   chooseScriptLanguage,
   selectLanguage,
   selectScriptLanguage,
 } from "../../redux/locale";
+import { useWrite } from "./useWrite";
 
 /** The `language` of what others hear or read, its `words`, and if it `isForeign` to the app. */
 export function useScriptLanguage() {
@@ -16,7 +16,7 @@ export function useScriptLanguage() {
 }
 
 export function ScriptLanguageChoice() {
-  const dispatch = useDispatch();
+  const write = useWrite();
   const names = LANGUAGES.map((code) => [code, wordsIn(code)("app.language")]);
   return (
     <ChoiceField
@@ -24,9 +24,7 @@ export function ScriptLanguageChoice() {
       label={t("script.language")}
       options={Object.fromEntries(names)}
       value={useSelector(selectScriptLanguage)}
-      onChange={(language) =>
-        dispatch(chooseScriptLanguage(language)).catch(showWriteFailure)
-      }
+      onChange={(language) => write(chooseScriptLanguage(language))}
     />
   );
 }

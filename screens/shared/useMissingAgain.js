@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useConfirm } from "../../components/Confirm";
-import { t } from "../../helpers/wording/translate";
 import { CopyLogButton } from "./CopyLogButton";
 
 /** Asks, then opens Setup for a new search with any `typed` values in it. */
@@ -8,12 +7,7 @@ export function useMissingAgain() {
   const navigation = useNavigation();
   const confirm = useConfirm();
   return async (typed = {}) => {
-    const isConfirmed = await confirm({
-      title: t("found.again.title"),
-      text: t("found.again.text"),
-      Extra: CopyLogButton,
-      yes: t("found.again.yes"),
-    });
+    const isConfirmed = await confirm("found.again", { Extra: CopyLogButton });
     if (isConfirmed) navigation.push("Setup", { isNewSearch: true, typed });
   };
 }

@@ -1,52 +1,28 @@
 import { memo } from "react";
-import { FlatList, View } from "react-native";
-import { useDispatch, useSelector } from "react-redux";
-import { Card } from "../../components/Card";
+import { useSelector } from "react-redux";
 import { CheckRow } from "../../components/CheckRow";
-import { Header } from "../../components/Header";
-import { usePageStyles } from "../../components/Page";
-import { showWriteFailure } from "../../components/Toasts";
+import { ListPage } from "../../components/Page";
 import { checklistItems } from "../../helpers/log/foundChecklist";
 import { t } from "../../helpers/wording/translate";
 import { selectOffices } from "../../redux/followUp";
 import { checklistTicks } from "../../redux/ticks";
-import { PAGE_PADDING } from "../../theme/metrics";
-import { UnlockGate } from "../unlock/UnlockGate";
+import { useWrite } from "../shared/useWrite";
+import { paidScreen } from "../unlock/paidScreen";
 
 const Item = memo(function Item({ id, text, how }) {
-  const dispatch = useDispatch();
-  const isDone = useSelector((state) =>
-    Boolean(checklistTicks.selectMarks(state)[id]),
-  );
-  const tick = (isNowDone) =>
-    dispatch(checklistTicks.set(id, isNowDone)).catch(showWriteFailure);
-  return (
-    <Card isFlush>
-      <CheckRow {...{ text, how, isDone }} onChange={tick} />
-    </Card>
-  );
+  const write = useWrite();
+  const isDone = useSelector((s) => Boolean(checklistTicks.selectMarks(s)[id]));
+  const onChange = (isNowDone) => write(checklistTicks.set(id, isNowDone));
+  return <CheckRow {...{ text, how, isDone, onChange }} />;
 });
 
-function Checklist() {
-  const styles = usePageStyles();
+export const FoundChecklist = paidScreen(function FoundChecklist() {
   return (
-    <View style={styles.page}>
-      <Header title={t("tools.checklist")} />
-      <FlatList
-        data={checklistItems(useSelector(selectOffices))}
-        renderItem={({ item }) => <Item {...item} />}
-        initialNumToRender={9}
-        windowSize={3}
-        contentContainerStyle={[styles.column, { paddingBottom: PAGE_PADDING }]}
-      />
-    </View>
+    <ListPage
+      title={t("tools.checklist")}
+      data={checklistItems(useSelector(selectOffices))}
+      renderItem={({ item }) => <Item {...item} />}
+      initialNumToRender={9}
+    />
   );
-}
-
-export function FoundChecklist() {
-  return (
-    <UnlockGate>
-      <Checklist />
-    </UnlockGate>
-  );
-}
+});

@@ -1,16 +1,8 @@
 import { t } from "../../helpers/wording/translate";
-import { UnlockGate } from "../unlock/UnlockGate";
+import { paidScreen } from "../unlock/paidScreen";
 import { DraftPage } from "./DraftPage";
 import { useDraft } from "./useDraft";
 
-function PostEditor() {
+export const Post = paidScreen(function Post() {
   return <DraftPage title={t("draft.titles.post")} draft={useDraft("post")} />;
-}
-
-export function Post() {
-  return (
-    <UnlockGate>
-      <PostEditor />
-    </UnlockGate>
-  );
-}
+});

@@ -2,14 +2,14 @@ import { useEffect } from "react";
 import { useDispatch } from "react-redux";
 import { t } from "../../helpers/wording/translate";
 import { removeUnusedPhotos } from "../../redux/drafts";
-import { UnlockGate } from "../unlock/UnlockGate";
+import { paidScreen } from "../unlock/paidScreen";
 import { DraftPage } from "./DraftPage";
 import { PhotoField } from "./poster/PhotoField";
 import { PosterExport } from "./poster/PosterExport";
 import { usePhoto } from "./poster/usePhoto";
 import { useDraft } from "./useDraft";
 
-function PosterEditor() {
+export const Poster = paidScreen(function Poster() {
   const dispatch = useDispatch();
   const draft = useDraft("poster");
   const { form } = draft;
@@ -30,12 +30,4 @@ function PosterEditor() {
       <PosterExport draft={draft} photo={photo} />
     </DraftPage>
   );
-}
-
-export function Poster() {
-  return (
-    <UnlockGate>
-      <PosterEditor />
-    </UnlockGate>
-  );
-}
+});

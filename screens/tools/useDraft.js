@@ -39,14 +39,7 @@ export function useDraft(draftType) {
 
   // Only wording is reset. The saved photo stays, and so does one just picked.
   async function reset() {
-    if (
-      !(await confirm({
-        title: t("draft.reset.title"),
-        text: t("draft.reset.text"),
-        yes: t("draft.reset.yes"),
-      }))
-    )
-      return;
+    if (!(await confirm("draft.reset"))) return;
     const photoOnly = saved.photo ? { photo: saved.photo } : {};
     const isReset = await form.commit((formKey) => write(formKey, photoOnly));
     if (isReset && values.photo) form.change({ photo: values.photo });
@@ -56,13 +49,8 @@ export function useDraft(draftType) {
   async function confirmFacts() {
     const names = Object.keys(sections).filter((name) => stale[name]);
     if (names.length === 0) return true;
-    const isConfirmed = await confirm({
-      title: t("draft.stale.title"),
-      text: t("draft.stale.text", {
-        sections: joinParts(names.map((name) => t(`draft.sections.${name}`))),
-      }),
-      yes: t("draft.stale.yes"),
-      cancel: t("draft.stale.cancel"),
+    const isConfirmed = await confirm("draft.stale", {
+      sections: joinParts(names.map((name) => t(`draft.sections.${name}`))),
     });
     if (!isConfirmed) form.reveal(names[0]);
     return isConfirmed;

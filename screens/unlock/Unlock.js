@@ -4,7 +4,6 @@ import { useDispatch, useSelector } from "react-redux";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { IconLine } from "../../components/IconLine";
-import { AfterFoundNotice } from "../../components/Notices";
 import { Page } from "../../components/Page";
 import { Detail, Heading, Text } from "../../components/Text";
 import { t } from "../../helpers/wording/translate";
@@ -55,10 +54,8 @@ export function Unlock() {
       {isFound && (
         <Card>
           <Text variant="title">{t("unlock.markedFound")}</Text>
-          <AfterFoundNotice />
-          <IconLine icon="call" variant="body" ink="onSurface">
-            {t("contacts.tellEach")}
-          </IconLine>
+          <Text>{t("notices.afterFound")}</Text>
+          <Text>{t("contacts.tellEach")}</Text>
         </Card>
       )}
       <Heading>{t("unlock.heading")}</Heading>
@@ -94,7 +91,7 @@ export function Unlock() {
       <Button
         look="plain"
         label={t("common.cancel")}
-        onPress={() => navigation.goBack()}
+        onPress={navigation.goBack}
       />
     </Page>
   );

@@ -75,7 +75,7 @@ async function tourLog({ app, t, show }) {
   await app.pick(t("editor.fields.contactDate"), "2027-02-01");
   await show("editor-error", save);
   await show("discard", back);
-  await app.tap(t("common.discard"));
+  await app.tap(t("form.discard.yes"));
   await app.tap(add);
   await app.type(t("editor.fields.phone"), "812-3456");
   await app.tap(t("outcome.notCalled"), "radio");

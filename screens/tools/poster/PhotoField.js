@@ -15,12 +15,7 @@ export function PhotoField({ form, photo }) {
 
   async function explain(error) {
     if (!needsRestart(error)) return showToast(t("photo.notAdded"));
-    const isConfirmed = await confirm({
-      title: t("photo.restart.title"),
-      text: t("photo.restart.text"),
-      yes: t("photo.restart.yes"),
-    });
-    if (isConfirmed) await restartApp();
+    if (await confirm("photo.restart")) await restartApp();
   }
 
   async function choose() {
