@@ -24,15 +24,12 @@ const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
   message: `${folder}/ may not import this; see docs/architecture.md.`,
 }));
 
-const BROWSER_NAMESAKES = [
-  "Image",
-  "Keyboard",
-  "StyleSheet",
-  "Text",
-  "confirm",
-  "name",
-  "navigation",
-];
+const ON_PHONES =
+  /^((set|clear)Timeout|requestAnimationFrame|require|process|__DEV__)$/;
+// Expo allows these, and so a forgotten import of one's namesake would pass.
+const BROWSER_ONLY = expo
+  .flatMap(({ languageOptions }) => Object.keys(languageOptions?.globals ?? {}))
+  .filter((name) => !(name in globals.builtin) && !ON_PHONES.test(name));
 
 const TESTS = ["**/*.test.js", "testing/**"];
 
@@ -62,6 +59,14 @@ module.exports = defineConfig([
     },
   },
   {
+    files: [
+      "App.js",
+      ...Object.keys(MAY_IMPORT).map((folder) => `${folder}/**`),
+    ],
+    ignores: [...TESTS, "**/*.web.js"],
+    rules: { "no-restricted-globals": ["error", ...new Set(BROWSER_ONLY)] },
+  },
+  {
     files: ["database/formats/**"],
     rules: {
       "no-restricted-imports": [
@@ -81,8 +86,6 @@ module.exports = defineConfig([
     files: ["App.js", "{components,lifecycle,navigation,screens}/**"],
     ignores: TESTS,
     rules: {
-      // A browser has these, so a forgotten import would otherwise pass.
-      "no-restricted-globals": ["error", ...BROWSER_NAMESAKES],
       "no-restricted-syntax": [
         "error",
         {

@@ -1,3 +1,5 @@
+const smaller = require("./scripts/smaller");
+
 const ES_MODULE_PACKAGES = [
   "react-native",
   "@react-native",
@@ -16,11 +18,7 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testEnvironment: "<rootDir>/testing/phone/environment.js",
   setupFilesAfterEnv: ["<rootDir>/testing/phone/setup.js"],
-  // The package offers this build, the smaller one, only to `import`.
-  moduleNameMapper: {
-    "^libphonenumber-js/min/es6$":
-      "<rootDir>/node_modules/libphonenumber-js/min/es6/index.js",
-  },
+  moduleNameMapper: smaller,
   testMatch: ["<rootDir>/**/*.test.js"],
   testPathIgnorePatterns: [
     "/node_modules/",

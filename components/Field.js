@@ -3,9 +3,8 @@ import { View } from "react-native";
 import { RADIUS, TARGET, TYPE } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
 import { Button } from "./Button";
-import { IconLine } from "./IconLine";
+import { Note, Problem } from "./Note";
 import { RevealContext } from "./Page";
-import { Problem } from "./Problem";
 
 /**
  * A control under its icon and label. An `error` is `{ message, offers }`, and
@@ -31,9 +30,7 @@ export function Field({
   return (
     <View ref={view} collapsable={false} style={styles.field}>
       {/* The control carries the label for screen readers. */}
-      <IconLine aria-hidden icon={icon} variant="body" ink="onSurface">
-        {label}
-      </IconLine>
+      <Note aria-hidden icon={icon} tone="body" text={label} />
       {children}
       {error && <Problem message={error.message} />}
       {error?.offers?.map((offer) => (

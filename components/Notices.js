@@ -1,19 +1,15 @@
 import { t } from "../helpers/wording/translate";
-import { IconLine } from "./IconLine";
+import { Note } from "./Note";
 
 export function SafetyNotice() {
-  return (
-    <IconLine icon="warning" ink="primary">
-      {t("notices.safety")}
-    </IconLine>
-  );
+  return <Note icon="warning" tone="lead" text={t("notices.safety")} />;
 }
 
 export function Notices() {
   return (
     <>
       <SafetyNotice />
-      <IconLine icon="info">{t("notices.noGuarantee")}</IconLine>
+      <Note text={t("notices.noGuarantee")} />
     </>
   );
 }

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
 /** A row that flows onto more lines when the text is large. */
-export function Wrap({ style, ...props }) {
-  return <View style={[styles.wrap, style]} {...props} />;
+export function Wrap({ isSpread, style, ...props }) {
+  return (
+    <View style={[styles.wrap, isSpread && styles.spread, style]} {...props} />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -11,5 +13,10 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     gap: 8,
+  },
+  spread: {
+    justifyContent: "space-between",
+    alignItems: "baseline",
+    rowGap: 0,
   },
 });

@@ -7,10 +7,11 @@ export const currentDay = () => dayOf(currentTime());
 
 export const currentInstant = () => new Date(currentTime()).toISOString();
 
-/** Calls back with whether the app is in front. Returns how to stop. */
-export function watchForeground(onChange) {
-  const subscription = AppState.addEventListener("change", (state) =>
-    onChange(state === "active"),
+/** Calls back when the app comes to the front. Returns how to stop. */
+export function watchForeground(onReturn) {
+  const subscription = AppState.addEventListener(
+    "change",
+    (state) => state === "active" && onReturn(),
   );
   return () => subscription.remove();
 }

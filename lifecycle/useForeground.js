@@ -5,9 +5,8 @@ import { msToNextTick } from "../helpers/timeline/stages";
 import { refreshClock } from "../redux/clock";
 import { followPhone } from "../redux/locale";
 import { selectMissingAt } from "../redux/search";
-import { flushForms } from "../redux/unsavedForms";
 
-/** Keeps the clock, zone and language true, and open forms stored, as the app comes and goes. */
+/** Keeps the clock, zone and language true as the app comes and goes. */
 export function useForeground() {
   const dispatch = useDispatch();
   const missingAt = useSelector(selectMissingAt);
@@ -22,9 +21,7 @@ export function useForeground() {
       timer = setTimeout(tick, msToNextTick(missingAt, action.payload));
     }
     tick();
-    const stopWatching = watchForeground((isInFront) =>
-      isInFront ? tick() : dispatch(flushForms()),
-    );
+    const stopWatching = watchForeground(tick);
     return () => {
       clearTimeout(timer);
       stopWatching();

@@ -21,8 +21,8 @@ export function useLaunchChecks() {
     // Subscribed first, so that no purchase falls between the two.
     const stopPurchases = dispatch(watchPurchases(retryLater));
     dispatch(checkEntitlement()).catch(retryLater);
-    const stopForeground = watchForeground(
-      (isInFront) => isInFront && dispatch(checkPurchases()).catch(retryLater),
+    const stopForeground = watchForeground(() =>
+      dispatch(checkPurchases()).catch(retryLater),
     );
     keepOutOfBackups().catch(retryLater);
     dispatch(removeUnusedPhotos());

@@ -1,20 +1,15 @@
-import { createSelector, createSlice } from "@reduxjs/toolkit";
+import { createAction, createReducer, createSelector } from "@reduxjs/toolkit";
 import { currentTime } from "../device/clock";
 import { dayOf } from "../helpers/timeline/days";
 import { searchDayOf } from "../helpers/timeline/tasks";
-import { storageOpened } from "./events";
 
-const { reducer, actions } = createSlice({
-  name: "clock",
-  initialState: 0,
-  reducers: { ticked: (_, { payload: now }) => now },
-  extraReducers: (builder) =>
-    builder.addCase(storageOpened, (_, { payload }) => payload.now),
-});
+export const refreshClock = createAction("clock/read", () => ({
+  payload: currentTime(),
+}));
 
-export const clockReducer = reducer;
-
-export const refreshClock = () => actions.ticked(currentTime());
+export const clockReducer = createReducer(currentTime, (builder) =>
+  builder.addCase(refreshClock, (_, { payload: now }) => now),
+);
 
 export const selectNow = (state) => state.clock;
 

@@ -13,3 +13,9 @@ export const commit =
       () => actions.forEach((action) => dispatch(action)),
     );
   };
+
+/** Resolves once every change so far has been tried. */
+export const whenStored =
+  () =>
+  (_, __, { database }) =>
+    database.whenIdle();

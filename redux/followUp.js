@@ -16,7 +16,7 @@ import {
 import { nextOpeningDay } from "../helpers/log/officeHours";
 import { selectNow, selectToday } from "./clock";
 import { selectLog } from "./contacts";
-import { selectInJapan } from "./locale";
+import { selectInJapan, selectRegion } from "./locale";
 import { selectIsFound } from "./search";
 
 const openMatchesAt = (office) =>
@@ -24,19 +24,26 @@ const openMatchesAt = (office) =>
     .filter((animal) => !animal.isRuledOut)
     .map((animal) => ({ office, animal }));
 
+/** The day, place and state of the search, on which the log's rules depend. */
+export const selectCircumstances = createSelector(
+  selectToday,
+  selectInJapan,
+  selectRegion,
+  selectIsFound,
+  (today, inJapan, region, isFound) => ({ today, inJapan, region, isFound }),
+);
+
 const kindSelectors = forEachKind((officeType) =>
   createSelector(
     createSelector((state) => selectLog(state, officeType), officesWithEntries),
-    selectToday,
-    selectInJapan,
-    selectIsFound,
-    (latestFirst, today, inJapan, isFound) => {
-      const offices = withFollowUp(latestFirst, { today, inJapan, isFound });
+    selectCircumstances,
+    (latestFirst, circumstances) => {
+      const offices = withFollowUp(latestFirst, circumstances);
       return {
         offices,
         latestDay: latestFirst[0]?.calls[0]?.contactDate,
         callCount: offices.reduce((sum, { calls }) => sum + calls.length, 0),
-        matches: isFound ? [] : offices.flatMap(openMatchesAt),
+        matches: circumstances.isFound ? [] : offices.flatMap(openMatchesAt),
         ...countWaiting(offices),
       };
     },

@@ -4,9 +4,8 @@ import { restartApp } from "../device/app";
 import { appLanguage, phonePlace } from "../device/locale";
 import { declareLanguage } from "../device/pageLanguage";
 import { LANGUAGES, setAppLanguage } from "../helpers/wording/translate";
-import { commit } from "./commit";
+import { commit, whenStored } from "./commit";
 import { everythingDeleted, storageOpened } from "./events";
-import { flushForms } from "./unsavedForms";
 
 const { reducer, actions } = createSlice({
   name: "locale",
@@ -41,16 +40,13 @@ export const refreshLocale = () => (dispatch) => {
 };
 
 /** Hermes keeps its first zone until it restarts, while the pickers move on. */
-export const followPhone =
-  () =>
-  async (dispatch, getState, { database }) => {
-    const { zone } = getState().locale;
-    dispatch(refreshLocale());
-    if (getState().locale.zone === zone) return;
-    await dispatch(flushForms());
-    await database.whenIdle();
-    await restartApp();
-  };
+export const followPhone = () => async (dispatch, getState) => {
+  const { zone } = getState().locale;
+  dispatch(refreshLocale());
+  if (getState().locale.zone === zone) return;
+  await dispatch(whenStored());
+  await restartApp();
+};
 
 export const chooseScriptLanguage = (scriptLanguage) =>
   commit(async (db) => {

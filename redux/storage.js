@@ -1,5 +1,4 @@
 import { createSlice, isAnyOf } from "@reduxjs/toolkit";
-import { currentTime } from "../device/clock";
 import { causeOf } from "../helpers/app/faults";
 import { everythingDeleted, searchRestarted, storageOpened } from "./events";
 
@@ -30,7 +29,6 @@ export const loadStorage =
   () =>
   (dispatch, _, { database }) =>
     database.contents.then(
-      (contents) =>
-        dispatch(storageOpened({ ...contents, now: currentTime() })),
+      (contents) => dispatch(storageOpened(contents)),
       (error) => dispatch(actions.failed(causeOf(error))),
     );

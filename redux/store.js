@@ -27,7 +27,7 @@ export function createAppStore(services) {
     },
     middleware: (defaults) =>
       defaults({
-        thunk: { extraArgument: { ...services, pendingForms: new Map() } },
+        thunk: { extraArgument: services },
         // Both walk the whole contact log on every action in development.
         immutableCheck: false,
         serializableCheck: false,

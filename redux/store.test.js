@@ -15,7 +15,7 @@ import { markFound, resumeSearch, selectHasCase } from "./search";
 import { createAppStore } from "./store";
 import { saveSearch } from "./tasks";
 import { checklistTicks, taskTicks } from "./ticks";
-import { flushForms, keepForm, settleForm } from "./unsavedForms";
+import { keepForm, settleForm } from "./unsavedForms";
 
 async function launch() {
   const database = openDatabase();
@@ -90,7 +90,7 @@ const EDITS = {
   again: (name) => startNewSearch({ ...PET_FORM, name }),
   language: (_, n) => chooseScriptLanguage(pickFrom(["en", "ja"], n)),
   draft: (headline) => saveDraft("form", "post", { headline }),
-  type: (text) => keepForm("form", form(text), () => {}),
+  type: (text) => keepForm("form", form(text)),
   discard: () => settleForm("form"),
   buy: buyUnlock,
   deleteRecords,
@@ -141,7 +141,9 @@ test("through edits, failed writes and restarts, the screens' state is the datab
         );
         await Promise.allSettled(thunks.filter(Boolean).map(store.dispatch));
         disk.failing = null;
-        await store.dispatch(flushForms());
+        // A form's copy that failed is written with the next keystroke.
+        const typing = store.getState().unsavedForms.form;
+        if (typing) await store.dispatch(keepForm("form", typing));
 
         const fromDisk = await launch();
         expect(stored(store)).toEqual(stored(fromDisk));

@@ -4,7 +4,7 @@ import { shallowEqual, useSelector } from "react-redux";
 import { Badge } from "../components/Badge";
 import { Button } from "../components/Button";
 import { Card, stripFor } from "../components/Card";
-import { IconLine } from "../components/IconLine";
+import { Note } from "../components/Note";
 import { Page } from "../components/Page";
 import { Heading, Words } from "../components/Text";
 import { Touch } from "../components/Touch";
@@ -75,16 +75,15 @@ export function Contacts() {
   return (
     <Page title={t("tabs.ContactsTab")} hasBack={false}>
       <Heading>{t("contacts.contacted", { count })}</Heading>
-      <IconLine icon="info" ink="primary">
-        {t(isFound ? "contacts.tellEach" : "contacts.reportToEach")}
-      </IconLine>
+      <Note
+        tone="lead"
+        text={t(isFound ? "contacts.tellEach" : "contacts.reportToEach")}
+      />
       {KINDS.map((officeType) => (
         <KindRow key={officeType} officeType={officeType} />
       ))}
       <CopyLogButton />
-      {!isFound && (
-        <IconLine icon="phone-callback">{t("notices.followUp")}</IconLine>
-      )}
+      {!isFound && <Note icon="phone-callback" text={t("notices.followUp")} />}
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from "react-redux";
 import { useConfirm } from "../components/Confirm";
-import { IconLine } from "../components/IconLine";
+import { Note } from "../components/Note";
 import { Page } from "../components/Page";
 import { Row } from "../components/Row";
 import { Heading } from "../components/Text";
@@ -43,9 +43,10 @@ export function Settings() {
         erase={deleteEverything}
       />
       <Heading>{t("settings.thisApp")}</Heading>
-      <IconLine icon={unlocked ? "lock-open" : "lock"}>
-        {t(`settings.status.${source}`)}
-      </IconLine>
+      <Note
+        icon={unlocked ? "lock-open" : "lock"}
+        text={t(`settings.status.${source}`)}
+      />
       <Row
         icon="restore"
         label={t("billing.restore")}

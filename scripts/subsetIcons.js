@@ -4,12 +4,17 @@ const fs = require("node:fs");
 const path = require("node:path");
 
 const ROOT = path.join(__dirname, "..");
-const LIBRARY = "@expo/vector-icons/build/vendor/react-native-vector-icons";
+const LIBRARY = path.join(
+  ROOT,
+  "node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons",
+);
 const SOURCES = ["components", "content", "navigation", "screens"];
 
 /** The code point of every quoted word in the source that is an icon's name. */
 function namedGlyphs() {
-  const glyphs = require(`${LIBRARY}/glyphmaps/MaterialIcons.json`);
+  const glyphs = JSON.parse(
+    fs.readFileSync(path.join(LIBRARY, "glyphmaps/MaterialIcons.json")),
+  );
   const quoted = SOURCES.flatMap((folder) =>
     fs
       .readdirSync(path.join(ROOT, folder), { recursive: true })
@@ -27,7 +32,7 @@ function namedGlyphs() {
 async function subsetIcons() {
   const glyphs = namedGlyphs();
   const font = await require("subset-font")(
-    fs.readFileSync(require.resolve(`${LIBRARY}/Fonts/MaterialIcons.ttf`)),
+    fs.readFileSync(path.join(LIBRARY, "Fonts/MaterialIcons.ttf")),
     String.fromCodePoint(...Object.values(glyphs)),
     { targetFormat: "truetype" },
   );

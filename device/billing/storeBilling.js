@@ -1,4 +1,5 @@
 import { PRODUCT_ID } from "../../helpers/app/entitlement";
+import { mapValues } from "../../helpers/forms/checks";
 import { appStore } from "./appStore";
 import { playStore } from "./playStore";
 
@@ -50,11 +51,10 @@ export function createStoreBilling(bridge, platform) {
     store.originalPurchase(bridge, isFromTap);
 
   return {
-    getProduct: () => getProduct().catch(unavailable),
-    buy: () => buy().catch(unavailable),
-    restore: (options) => restore(options).catch(unavailable),
-    getOriginalPurchase: (options) =>
-      getOriginalPurchase(options).catch(unavailable),
+    ...mapValues(
+      { getProduct, buy, restore, getOriginalPurchase },
+      (call) => (options) => call(options).catch(unavailable),
+    ),
     onPurchase(listener) {
       const subscription = bridge?.addListener(
         "onPurchasesUpdated",

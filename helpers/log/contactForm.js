@@ -37,13 +37,6 @@ export function contactDateOf({ log, saved, values, today }) {
   return isPlan(saved) ? findById(log.entries, saved.id).contactDate : today;
 }
 
-/** The office with all its entries but the one being edited. */
-export const besideDraft = ({ log, values }, office) =>
-  withEntries(
-    office,
-    entriesAt(log, office.id).filter(({ id }) => id !== values.id),
-  );
-
 /** The next call if the owner sets no date, as the log will show it; "" for none. */
 export function suggestedDay(draft, office) {
   const { log, values, officeType } = draft;

@@ -67,3 +67,10 @@ export const officesWithEntries = ({ offices, entries }) =>
   groupBy(latestFirst(entries), "officeId").map(([id, own]) =>
     withEntries(findById(offices, id), own),
   );
+
+/** The office, if there is one, with all its entries but the one being edited. */
+export const besideEntry = (log, office, entryId) =>
+  withEntries(
+    office,
+    entriesAt(log, office?.id).filter(({ id }) => id !== entryId),
+  );

@@ -40,7 +40,9 @@ export function followUpOf({ officeType, calls, entries }, { today, inJapan }) {
   const isNotReached = isOffice && !calls.some(gotThrough);
   const ownersDay = ownersDayIn(deciding);
   const on = (dueDay, isDue = dueDay !== null && dueDay <= today) => ({
-    ...{ dueDay, isDue, isNotReached },
+    dueDay,
+    isDue,
+    isNotReached,
     isOwnersDay: ownersDay !== null,
   });
 

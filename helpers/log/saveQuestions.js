@@ -1,7 +1,12 @@
 // What Save asks of a `draft`. Answers are labels by id, in the order offered.
 import { labelsOf, t } from "../wording/translate";
-import { besideDraft } from "./contactForm";
-import { animalsIn, findById, NEW, officesWithEntries } from "./entries";
+import {
+  animalsIn,
+  besideEntry,
+  findById,
+  NEW,
+  officesWithEntries,
+} from "./entries";
 import { animalLabel, officeLabel } from "./logWording";
 import { isCall, isMatch, isPlan, OUTCOMES } from "./outcomes";
 import { officeOf, pickOffice } from "./placement";
@@ -14,7 +19,11 @@ export const withChange = (draft, change) => ({
 /** "Not called yet" is only for an office with no other call, or its own old note. */
 export function mayPlanAt(draft, office) {
   const isOwnNote = isPlan(draft.saved) && draft.saved.officeId === office?.id;
-  return !office || isOwnNote || besideDraft(draft, office).calls.length === 0;
+  return (
+    !office ||
+    isOwnNote ||
+    besideEntry(draft.log, office, draft.saved.id).calls.length === 0
+  );
 }
 
 export function outcomeAnswers(draft, office) {
@@ -33,7 +42,7 @@ export function officesOffered({ log, saved }) {
 
 /** The animals at the office that this match may be about: open, or its own. */
 export const animalsOffered = (draft, office) =>
-  animalsIn(besideDraft(draft, office).entries).filter(
+  animalsIn(besideEntry(draft.log, office, draft.saved.id).entries).filter(
     ({ id, isRuledOut }) => !isRuledOut || id === draft.saved.animalId,
   );
 

@@ -2,7 +2,7 @@
 import {
   findPhoneNumbersInText,
   parsePhoneNumberFromString,
-} from "libphonenumber-js/min/es6";
+} from "libphonenumber-js/min";
 import { checkText } from "../forms/typedText";
 import { t } from "../wording/translate";
 import { digitsOf, hasDigit, tidyPhone, withoutFaxes } from "./pastedNumbers";

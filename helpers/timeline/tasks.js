@@ -76,7 +76,10 @@ export function taskRows(stage, state) {
     const isDone = tick !== null && !isAwaitingCall;
     const opensOn = task.keepsHours && !isDone ? openingDay : null;
     return {
-      ...{ task, tick, isDone, opensOn },
+      task,
+      tick,
+      isDone,
+      opensOn,
       wording: wordingOf(task, state, tick),
       offersPolice: Boolean(opensOn && task.needsCall && !reachedKinds.police),
     };

@@ -6,7 +6,7 @@ import { Detail, Text } from "../../components/Text";
 import { Wrap } from "../../components/Wrap";
 import officeKinds from "../../content/offices.json";
 import { purposeOf } from "../../helpers/drafts/phoneScript";
-import { entriesAt, withEntries } from "../../helpers/log/entries";
+import { besideEntry } from "../../helpers/log/entries";
 import { t } from "../../helpers/wording/translate";
 import { ReadAloud } from "../shared/ReadAloud";
 import {
@@ -37,10 +37,7 @@ export const CallPrompts = memo(function CallPrompts({
   today,
 }) {
   const [opened, setOpened] = useState({});
-  const known = withEntries(
-    office,
-    entriesAt(log, office?.id).filter(({ id }) => id !== entryId),
-  );
+  const known = besideEntry(log, office, entryId);
   const { calls } = known;
   const panels = {
     ...(!office?.phone &&

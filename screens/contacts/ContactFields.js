@@ -1,6 +1,6 @@
 import { ChoiceField } from "../../components/ChoiceField";
 import { DateField } from "../../components/DateField";
-import { IconLine } from "../../components/IconLine";
+import { Note } from "../../components/Note";
 import { Detail } from "../../components/Text";
 import { TextField } from "../../components/TextField";
 import officeKinds from "../../content/offices.json";
@@ -35,9 +35,11 @@ export function ContactFields({ editor }) {
 
   return (
     <>
-      <IconLine icon={officeKinds[officeType].icon} variant="strong">
-        {joinParts([kindTitle(officeType), savedDay], " · ")}
-      </IconLine>
+      <Note
+        icon={officeKinds[officeType].icon}
+        tone="body"
+        text={joinParts([kindTitle(officeType), savedDay], " · ")}
+      />
       {isMatch(saved) && <MatchStatus {...{ officeType }} id={saved.id} />}
       <TextField
         icon="business"

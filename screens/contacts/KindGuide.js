@@ -1,4 +1,4 @@
-import { IconLine } from "../../components/IconLine";
+import { Note } from "../../components/Note";
 import officeKinds from "../../content/offices.json";
 import { t } from "../../helpers/wording/translate";
 
@@ -7,11 +7,9 @@ export function KindGuide({ officeType }) {
   const line = (name) => t(`kinds.${officeType}.${name}`);
   return (
     <>
-      <IconLine icon={officeKinds[officeType].icon}>{line("about")}</IconLine>
-      <IconLine icon="search" selectable>
-        {line("search")}
-      </IconLine>
-      <IconLine icon="schedule">{line("hours")}</IconLine>
+      <Note icon={officeKinds[officeType].icon} text={line("about")} />
+      <Note icon="search" selectable text={line("search")} />
+      <Note icon="schedule" text={line("hours")} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { Button } from "../../components/Button";
 import { DateField } from "../../components/DateField";
-import { IconLine } from "../../components/IconLine";
+import { Note } from "../../components/Note";
 import { suggestedDay } from "../../helpers/log/contactForm";
 import { isClosedDay } from "../../helpers/log/officeHours";
 import { isMatch, meaningOf } from "../../helpers/log/outcomes";
@@ -25,11 +25,7 @@ export function NextDayField({ form, draft, office }) {
       value={day}
       footer={
         <>
-          {isClosed && (
-            <IconLine icon="info" ink="tertiary">
-              {t("editor.usuallyClosed")}
-            </IconLine>
-          )}
+          {isClosed && <Note tone="hint" text={t("editor.usuallyClosed")} />}
           {values[name] !== null && (
             <Button
               look="plain"

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
-import { IconLine } from "../../components/IconLine";
+import { Note } from "../../components/Note";
 import { TextField } from "../../components/TextField";
 import { Wrap } from "../../components/Wrap";
 import { currentDay } from "../../device/clock";
@@ -37,7 +37,10 @@ export function PhoneField({ editor, phone }) {
     const entry = findById(entries, values.id);
     const { officeId, animalId } = entry;
     navigation.replace("ContactEditor", {
-      ...{ officeType, officeId, animalId, dials: true },
+      officeType,
+      officeId,
+      animalId,
+      dials: true,
       ...(!findById(offices, officeId).phone && {
         typed: { phone: entry.phone },
       }),
@@ -95,11 +98,7 @@ export function PhoneField({ editor, phone }) {
               onPress={() => withNumber(copyWithToast)}
             />
           </Wrap>
-          {isDoubtful && (
-            <IconLine icon="info" ink="tertiary">
-              {t("phone.doubtful")}
-            </IconLine>
-          )}
+          {isDoubtful && <Note tone="hint" text={t("phone.doubtful")} />}
         </>
       }
     />

@@ -9,10 +9,8 @@ import { decideSave } from "../../helpers/log/decideSave";
 import { entriesAt } from "../../helpers/log/entries";
 import { isMatch, isPlan } from "../../helpers/log/outcomes";
 import { changeFor } from "../../helpers/log/saveQuestions";
-import { selectToday } from "../../redux/clock";
 import { deleteEntry, saveEntry, selectLog } from "../../redux/contacts";
-import { selectInJapan, selectRegion } from "../../redux/locale";
-import { selectIsFound } from "../../redux/search";
+import { selectCircumstances } from "../../redux/followUp";
 import { useForm } from "../forms/useForm";
 import { useFormRoute } from "../forms/useFormRoute";
 import { askOnSave } from "./SaveQuestions";
@@ -24,13 +22,7 @@ export function useContactForm() {
   const confirm = useConfirm();
   const route = useFormRoute();
   const { officeType, officeId, dials } = route.params;
-  const context = {
-    officeType,
-    today: useSelector(selectToday),
-    inJapan: useSelector(selectInJapan),
-    region: useSelector(selectRegion),
-    isFound: useSelector(selectIsFound),
-  };
+  const context = { officeType, ...useSelector(selectCircumstances) };
   const currentLog = () => selectLog(store.getState(), officeType);
 
   const form = useForm({

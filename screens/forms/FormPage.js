@@ -1,8 +1,8 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { Button } from "../../components/Button";
+import { Problem } from "../../components/Note";
 import { Page } from "../../components/Page";
-import { Problem } from "../../components/Problem";
 import { t } from "../../helpers/wording/translate";
 
 /** Its own component, as it is drawn again with each change of navigation. */

@@ -6,9 +6,9 @@ import { showWriteFailure } from "../../components/Toasts";
 import { writeFailureMessage } from "../../helpers/app/faults";
 import { changesFrom } from "../../helpers/forms/checks";
 import { isOversized } from "../../helpers/forms/typedText";
+import { whenStored } from "../../redux/commit";
 import {
   discardForm,
-  flushForms,
   keepForm,
   selectUnsavedForms,
   settleForm,
@@ -63,7 +63,7 @@ export function useForm({
     if (phase.current === "closed") return;
     if (isEdited(live.current)) {
       const form = { screen, params, values: live.current.values };
-      dispatch(keepForm(formKey, form, showFailure));
+      dispatch(keepForm(formKey, form)).catch(showFailure);
     } else if (keptCopy()) {
       dispatch(settleForm(formKey)).catch(showFailure);
     }
@@ -82,8 +82,8 @@ export function useForm({
       live.current = { saved, values: { ...values, ...first, ...patch } };
       setShown(live.current);
       clearErrors(patch);
+      updateKeptCopy();
     }
-    updateKeptCopy();
   }
 
   /** What `check` gives, or null once its errors are on show. */
@@ -156,8 +156,11 @@ export function useForm({
     validate,
     save,
     commit,
-    /** Stores the copy at once, before another app takes over. */
-    flush: () => dispatch(flushForms()),
+    /** Waits for the copy to be stored, before another app takes over. */
+    flush() {
+      updateKeptCopy();
+      return dispatch(whenStored());
+    },
     field: (name) => ({
       value: shown.values[name],
       error: errors[name],

@@ -1,7 +1,7 @@
 import { useSelector } from "react-redux";
 import { Button } from "../../components/Button";
 import { useConfirm } from "../../components/Confirm";
-import { IconLine } from "../../components/IconLine";
+import { Note } from "../../components/Note";
 import { Row } from "../../components/Row";
 import { t } from "../../helpers/wording/translate";
 import { selectIsUnlocked } from "../../redux/entitlement";
@@ -21,9 +21,7 @@ export function Found() {
   return (
     <>
       <Hero />
-      <IconLine icon="healing" variant="body" ink="onSurface">
-        {t("notices.afterFound")}
-      </IconLine>
+      <Note icon="healing" tone="body" text={t("notices.afterFound")} />
       <Row
         icon="call"
         lines={[[t("contacts.tellEach"), "body", "onSurface"]]}

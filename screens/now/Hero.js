@@ -72,7 +72,7 @@ export function Hero() {
         </View>
         <Icon name="edit" size={20} ink={INK} />
       </Touch>
-      <Wrap style={styles.stage}>
+      <Wrap isSpread style={styles.stage}>
         <Text variant="strong" ink={INK} role="heading">
           {foundAt ? t("found.title") : stageTitle(stageAt(minutes))}
         </Text>
@@ -102,9 +102,6 @@ const useStyles = themedStyles((colors) => ({
   },
   words: { flex: 1 },
   stage: {
-    justifyContent: "space-between",
-    alignItems: "baseline",
-    rowGap: 0,
     paddingHorizontal: GAP,
     paddingBottom: 10,
   },

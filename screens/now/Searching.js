@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { use, useEffect, useRef } from "react";
 import { useSelector } from "react-redux";
-import { IconLine } from "../../components/IconLine";
+import { Note } from "../../components/Note";
 import { SafetyNotice } from "../../components/Notices";
 import { RevealContext } from "../../components/Page";
 import { Row } from "../../components/Row";
@@ -42,9 +42,9 @@ export function Searching() {
       <Timeline key={`${stage.index} ${searchDay}`} current={stage} />
       <Row icon="pets" label={t("pet.title")} to="PetProfile" />
       <SafetyNotice />
-      <IconLine icon="info">
-        {t(stage.endHour === null ? "notices.rest" : "notices.stages")}
-      </IconLine>
+      <Note
+        text={t(stage.endHour === null ? "notices.rest" : "notices.stages")}
+      />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useSelector } from "react-redux";
 import { Card } from "../../components/Card";
 import { CheckRow } from "../../components/CheckRow";
-import { IconLine } from "../../components/IconLine";
+import { Note } from "../../components/Note";
 import { Detail, Text } from "../../components/Text";
 import { Wrap } from "../../components/Wrap";
 import { taskWording } from "../../helpers/timeline/taskWording";
@@ -39,9 +39,7 @@ export const Task = memo(function Task({ isSunk, ...row }) {
 export function ClosingLine() {
   return (
     <Card>
-      <IconLine icon="flag" variant="body" ink="onSurface">
-        {useSelector(selectClosingLine)}
-      </IconLine>
+      <Note icon="flag" tone="body" text={useSelector(selectClosingLine)} />
     </Card>
   );
 }
@@ -50,7 +48,7 @@ export function Progress({ rows }) {
   const styles = useStyles();
   const done = rows.filter((row) => row.isDone).length;
   return (
-    <Wrap style={styles.titles}>
+    <Wrap isSpread style={styles.titles}>
       <Text variant="section">{t("now.whatToDo")}</Text>
       <Detail>{t("now.progress", { done, total: rows.length })}</Detail>
       <View style={[styles.bar, { width: `${(done / rows.length) * 100}%` }]} />
@@ -60,9 +58,6 @@ export function Progress({ rows }) {
 
 const useStyles = themedStyles((colors) => ({
   titles: {
-    justifyContent: "space-between",
-    alignItems: "baseline",
-    rowGap: 0,
     paddingBottom: 8,
     borderBottomWidth: 4,
     borderColor: colors.surfaceVariant,

@@ -1,5 +1,5 @@
 import { Card } from "../../components/Card";
-import { IconLine } from "../../components/IconLine";
+import { Note } from "../../components/Note";
 import { Notices } from "../../components/Notices";
 import { Page } from "../../components/Page";
 import { Row } from "../../components/Row";
@@ -14,12 +14,12 @@ export function About() {
       <Detail>{t("about.version", { version: appVersion() })}</Detail>
       <Card>
         <Notices />
-        <IconLine icon="schedule">{t("notices.stages")}</IconLine>
-        <IconLine icon="phone-callback">{t("notices.followUp")}</IconLine>
-        <IconLine icon="public">{t("notices.region")}</IconLine>
+        <Note icon="schedule" text={t("notices.stages")} />
+        <Note icon="phone-callback" text={t("notices.followUp")} />
+        <Note icon="public" text={t("notices.region")} />
       </Card>
       <Card>
-        <IconLine icon="lock">{t("notices.privacy")}</IconLine>
+        <Note icon="lock" text={t("notices.privacy")} />
       </Card>
       <Row icon="privacy-tip" label={t("privacy.title")} to="Privacy" />
     </Page>

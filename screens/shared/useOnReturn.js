@@ -9,7 +9,7 @@ export function useOnReturn(onReturn) {
   useEffect(() => {
     const stopFocus = navigation.addListener("focus", () => callBack());
     const stopForeground = watchForeground(
-      (isInFront) => isInFront && navigation.isFocused() && callBack(),
+      () => navigation.isFocused() && callBack(),
     );
     return () => {
       stopFocus();

@@ -1,5 +1,5 @@
 import { Button } from "../../components/Button";
-import { IconLine } from "../../components/IconLine";
+import { Note } from "../../components/Note";
 import { TextField } from "../../components/TextField";
 import { showToast } from "../../components/Toasts";
 import { Wrap } from "../../components/Wrap";
@@ -32,9 +32,7 @@ function StaleNotice({ draft: { form, source, stale }, name }) {
       });
   return (
     <>
-      <IconLine icon="warning" variant="strong" ink="tertiary">
-        {notice}
-      </IconLine>
+      <Note tone="warning" text={notice} />
       <Wrap>
         <Button
           look="outlined"
@@ -86,17 +84,13 @@ export function DraftPage({ title, draft, afterHeadline, children }) {
       saveLabel={t("draft.save")}
       onSave={draft.save}
     >
-      <IconLine icon="privacy-tip" ink="primary">
-        {t("notices.publishing")}
-      </IconLine>
+      <Note icon="privacy-tip" tone="lead" text={t("notices.publishing")} />
       <ScriptLanguageChoice />
       {headline}
       {afterHeadline}
       {others}
       {!sections.contact.trim() && (
-        <IconLine icon="warning" variant="strong" ink="tertiary">
-          {t("draft.noContact")}
-        </IconLine>
+        <Note tone="warning" text={t("draft.noContact")} />
       )}
       {children}
       <Button

@@ -1,5 +1,5 @@
 import { Card } from "../../components/Card";
-import { IconLine } from "../../components/IconLine";
+import { Note } from "../../components/Note";
 import { Page } from "../../components/Page";
 import { t } from "../../helpers/wording/translate";
 import { ReadAloud } from "../shared/ReadAloud";
@@ -8,9 +8,7 @@ import { ScriptLanguageChoice } from "../shared/ScriptLanguage";
 export function PhoneScript() {
   return (
     <Page title={t("tools.script")}>
-      <IconLine icon="info" ink="primary">
-        {t("script.readAloud")}
-      </IconLine>
+      <Note tone="lead" text={t("script.readAloud")} />
       <ScriptLanguageChoice />
       <Card>
         <ReadAloud />

@@ -57,7 +57,13 @@ export function useDraft(draftType) {
   }
 
   return {
-    ...{ form, source, language, sections, stale, reset, confirmFacts },
+    form,
+    source,
+    language,
+    sections,
+    stale,
+    reset,
+    confirmFacts,
     rules: sectionRules(source, saved),
     save: async () => (await form.save(write)) && showToast(t("draft.saved")),
   };

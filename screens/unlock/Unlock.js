@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
-import { IconLine } from "../../components/IconLine";
+import { Note } from "../../components/Note";
 import { Page } from "../../components/Page";
 import { Detail, Heading, Text } from "../../components/Text";
 import { t } from "../../helpers/wording/translate";
@@ -61,18 +61,23 @@ export function Unlock() {
       <Heading>{t("unlock.heading")}</Heading>
       <Card>
         {Object.entries(FEATURE_ICONS).map(([feature, icon]) => (
-          <IconLine key={icon} icon={icon} variant="body" ink="onSurface">
-            {t(`unlock.features.${feature}`)}
-          </IconLine>
+          <Note
+            key={icon}
+            icon={icon}
+            tone="body"
+            text={t(`unlock.features.${feature}`)}
+          />
         ))}
       </Card>
       <Price isStoreBusy={purchase.isBusy || restore.isBusy} />
       <Detail>{t("unlock.terms")}</Detail>
       {isPending && (
         <Card>
-          <IconLine icon="hourglass-top" variant="strong" ink="tertiary">
-            {t("billing.pending")}
-          </IconLine>
+          <Note
+            icon="hourglass-top"
+            tone="warning"
+            text={t("billing.pending")}
+          />
           <Detail>{t("unlock.unlocksItself")}</Detail>
         </Card>
       )}

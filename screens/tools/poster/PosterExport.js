@@ -1,8 +1,7 @@
 import { useRef, useState } from "react";
 import { PixelRatio, StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
-import { IconLine } from "../../../components/IconLine";
-import { Problem } from "../../../components/Problem";
+import { Note, Problem } from "../../../components/Note";
 import { showToast } from "../../../components/Toasts";
 import { openSystemSettings } from "../../../device/app";
 import { maySaveImages, saveViewAsImage } from "../../../device/photoLibrary";
@@ -67,7 +66,7 @@ export function PosterExport({ draft, photo }) {
       <View aria-hidden style={styles.preview}>
         {!isTooLong && <PosterSheet width={PREVIEW_WIDTH} {...poster} />}
       </View>
-      <IconLine icon="info">{t("poster.askFirst")}</IconLine>
+      <Note text={t("poster.askFirst")} />
       {problem && <Problem message={t(`poster.problems.${problem}`)} />}
       {problem === "denied" && (
         <Button
