@@ -15,6 +15,7 @@ import { hideSplash } from "./device/app";
 import { useApprovalNotice } from "./lifecycle/useApprovalNotice";
 import { useForeground } from "./lifecycle/useForeground";
 import { useLaunchChecks } from "./lifecycle/useLaunchChecks";
+import { useWarmUp } from "./lifecycle/useWarmUp";
 import { RootNavigator } from "./navigation/RootNavigator";
 import { useDrawingKey } from "./navigation/useDrawingKey";
 import { selectStorage } from "./redux/storage";
@@ -25,6 +26,7 @@ function Background() {
   useForeground();
   useLaunchChecks();
   useApprovalNotice();
+  useWarmUp();
   return null;
 }
 

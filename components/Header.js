@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
   leading: { paddingHorizontal: PAGE_PADDING },
   title: { flex: 1 },
   centred: { textAlign: "center" },
-  balanced: { marginRight: TARGET },
+  balanced: { marginRight: TARGET - 8 },
   action: { maxWidth: "55%" },
 });

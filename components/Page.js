@@ -22,11 +22,10 @@ export function Page({ pinned, isReading, children, ...header }) {
   const styles = usePageStyles();
   const { bottom } = useSafeAreaInsets();
   const scroller = useRef(null);
-  const content = useRef(null);
 
   const reveal = useCallback((view) => {
     const scrollTo = (_, y) => scroller.current?.scrollTo({ y });
-    if (view) view.measureLayout(content.current, scrollTo);
+    if (view) view.measureLayout(scroller.current.getInnerViewRef(), scrollTo);
     else scrollTo(0, 0);
   }, []);
 
@@ -43,14 +42,12 @@ export function Page({ pinned, isReading, children, ...header }) {
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         tabIndex={isReading ? 0 : undefined}
+        contentContainerStyle={[
+          styles.column,
+          { paddingBottom: PAGE_PADDING + bottom },
+        ]}
       >
-        <View
-          ref={content}
-          collapsable={false}
-          style={[styles.column, { paddingBottom: PAGE_PADDING + bottom }]}
-        >
-          <RevealContext value={reveal}>{children}</RevealContext>
-        </View>
+        <RevealContext value={reveal}>{children}</RevealContext>
       </ScrollView>
     </KeyboardAvoidingView>
   );

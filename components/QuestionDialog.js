@@ -1,11 +1,14 @@
 import { useTheme } from "@react-navigation/native";
 import { ScrollView, View } from "react-native";
-import { Modal } from "react-native-paper";
+import { Modal, Surface, ThemeProvider } from "react-native-paper";
 import { t } from "../helpers/wording/translate";
 import { themedStyles } from "../theme/themes";
 import { Button } from "./Button";
 import { Heading, Text } from "./Text";
 import { Wrap } from "./Wrap";
+
+/** Metro runs a module when one of its names is first read. */
+export const loadDialog = () => [Modal, Surface, ThemeProvider];
 
 // Paper's Modal and not its Dialog, which names the backdrop only in English.
 export function QuestionDialog({ scope, options = {}, onAnswer }) {

@@ -3,7 +3,6 @@ import { t } from "../helpers/wording/translate";
 import { GAP, RADIUS } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
 import { Icon } from "./Icon";
-import { memoControl } from "./memoControl";
 import { Words } from "./Text";
 import { Touch } from "./Touch";
 
@@ -14,7 +13,7 @@ export const lockedLabel = (label, isLocked) =>
  * A control that is a few `lines` of words between two icons; see `Words`. It is
  * its own card unless it `isInCard`.
  */
-export const Row = memoControl(function Row({
+export function Row({
   icon,
   label,
   lines = [[label, "title"]],
@@ -36,7 +35,7 @@ export const Row = memoControl(function Row({
       {endIcon && <Icon name={endIcon} />}
     </Touch>
   );
-});
+}
 
 /** Props for a row that folds something away. */
 export const folding = (isOpen, setOpen) => ({

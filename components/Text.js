@@ -56,7 +56,7 @@ export const Text = memo(function Text({
 });
 
 /** Those `[text, variant, ink]` lines that have text, as one native view. */
-export function Words({ lines, style, children, ...props }) {
+export function Words({ lines, style, ...props }) {
   const inks = useInks();
   const shown = lines.filter(([text]) => text);
   return (
@@ -66,7 +66,6 @@ export function Words({ lines, style, children, ...props }) {
           {i < shown.length - 1 ? `${text}\n` : text}
         </NativeText>
       ))}
-      {children}
     </NativeText>
   );
 }

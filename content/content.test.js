@@ -8,6 +8,7 @@ import { phrasesIn } from "../testing/words";
 import checklist from "./checklist.json";
 import guide from "./guide.json";
 import offices from "./offices.json";
+import outcomes from "./outcomes.json";
 import stages from "./stages.json";
 
 const english = phrasesIn("en");
@@ -65,6 +66,18 @@ test("every key that the code or the structure names has wording", () => {
   const keys = [
     ...inCode,
     ...items.flatMap((item) => [`${item}.text`, `${item}.how`]),
+    ...Object.keys(offices).flatMap((kind) =>
+      ["title", "about", "search", "hours", "tell"].map(
+        (line) => `kinds.${kind}.${line}`,
+      ),
+    ),
+    ...Object.entries(outcomes).flatMap(([name, { date }]) => [
+      `outcome.${name}`,
+      ...(date ? [`editor.fields.${date}`] : []),
+    ]),
+    ...[...source.matchAll(/confirm\("([\w.]+)"/g)].flatMap(([, scope]) =>
+      ["title", "text", "yes"].map((line) => `${scope}.${line}`),
+    ),
     ...Object.values(offices).flatMap((o) =>
       o.questions.map((id) => `questions.${id}`),
     ),

@@ -6,8 +6,9 @@ import { Button } from "../components/Button";
 import { Card, stripFor } from "../components/Card";
 import { Note } from "../components/Note";
 import { Page } from "../components/Page";
-import { Heading, Words } from "../components/Text";
+import { Detail, Heading, Text } from "../components/Text";
 import { Touch } from "../components/Touch";
+import officeKinds from "../content/offices.json";
 import { isAside, KINDS } from "../helpers/log/entries";
 import { kindTitle, waitingLine } from "../helpers/log/logWording";
 import { daysSince } from "../helpers/timeline/days";
@@ -42,9 +43,6 @@ const KindRow = memo(function KindRow({ officeType }) {
       formatDaysAgo(daysSince(latestDay, today)),
       formatDay(latestDay),
     ]);
-  const lines = isQuiet
-    ? [[joinParts([title, records], t("grammar.colon"))]]
-    : [[title, "title", "onSurface"], [records], [latest]];
   const Frame = isQuiet ? View : Card;
 
   return (
@@ -55,7 +53,15 @@ const KindRow = memo(function KindRow({ officeType }) {
         params={{ officeType }}
         style={styles.words}
       >
-        <Words lines={lines} />
+        {isQuiet ? (
+          <Detail>{joinParts([title, records], t("grammar.colon"))}</Detail>
+        ) : (
+          <>
+            <Text variant="title">{title}</Text>
+            <Note icon={officeKinds[officeType].icon} text={records} />
+            {latest && <Note icon="event" text={latest} />}
+          </>
+        )}
         {badges !== "" && <Badge label={badges} />}
       </Touch>
       <Button

@@ -79,5 +79,5 @@ export const CallPrompts = memo(function CallPrompts({
 });
 
 const styles = StyleSheet.create({
-  opener: { flexGrow: 1, borderWidth: 0, paddingHorizontal: 6, gap: 0 },
+  opener: { flexGrow: 1, borderWidth: 0, paddingHorizontal: 4, gap: 0 },
 });

@@ -37,7 +37,7 @@ export function ContactFields({ editor }) {
     <>
       <Note
         icon={officeKinds[officeType].icon}
-        tone="body"
+        tone="lead"
         text={joinParts([kindTitle(officeType), savedDay], " · ")}
       />
       {isMatch(saved) && <MatchStatus {...{ officeType }} id={saved.id} />}

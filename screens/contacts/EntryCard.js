@@ -1,7 +1,10 @@
 import { memo } from "react";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import { Card, stripFor } from "../../components/Card";
-import { Row } from "../../components/Row";
+import { Note } from "../../components/Note";
+import { Words } from "../../components/Text";
+import { Touch } from "../../components/Touch";
 import { excerpt } from "../../helpers/forms/typedText";
 import { outcomeLine, referenceLine } from "../../helpers/log/logWording";
 import { isCall, meaningOf } from "../../helpers/log/outcomes";
@@ -13,6 +16,7 @@ import {
 } from "../../helpers/wording/format";
 import { t } from "../../helpers/wording/translate";
 import { selectToday } from "../../redux/clock";
+import { GAP } from "../../theme/metrics";
 
 const NOTES_SHOWN = 160;
 
@@ -25,31 +29,23 @@ export const EntryCard = memo(function EntryCard({ entry, own, isWaiting }) {
   const outcome = outcomeLine(entry, today);
   const reference = referenceLine(entry.referenceNo);
   const notes = excerpt(entry.notes, NOTES_SHOWN);
+  const spoken = [t("call.edit"), own || officeName, ago, day, outcome];
   return (
     <Card strip={stripFor(isCall(entry), isWaiting)}>
-      <Row
-        isInCard
-        icon={meaningOf(entry).icon}
-        lines={[
-          [ago, "title", "onSurface"],
-          [day],
-          [own],
-          [outcome, "body", "onSurface"],
-          [reference],
-          [notes],
-        ]}
-        aria-label={joinParts([
-          t("call.edit"),
-          own || officeName,
-          ago,
-          day,
-          outcome,
-          reference,
-          notes,
-        ])}
+      <Touch
+        aria-label={joinParts([...spoken, reference, notes])}
         to="ContactEditor"
         params={{ officeType, id }}
-      />
+        style={styles.entry}
+      >
+        {ago && <Words lines={[[ago, "title", "onSurface"], [day]]} />}
+        {own !== "" && <Note icon="business" text={own} />}
+        <Note icon={meaningOf(entry).icon} text={outcome} />
+        {reference !== "" && <Note icon="tag" text={reference} />}
+        {notes !== "" && <Note icon="notes" text={notes} />}
+      </Touch>
     </Card>
   );
 });
+
+const styles = StyleSheet.create({ entry: { gap: 4, padding: GAP } });

@@ -1,23 +1,26 @@
 import { memo } from "react";
-import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
-import { Row } from "../../components/Row";
+import { Words } from "../../components/Text";
+import { Touch } from "../../components/Touch";
 import { kindTitle } from "../../helpers/log/logWording";
 import { daysSince } from "../../helpers/timeline/days";
-import { formatDaysAgo } from "../../helpers/wording/format";
+import { formatDaysAgo, joinParts } from "../../helpers/wording/format";
 import { t } from "../../helpers/wording/translate";
 import { selectToday } from "../../redux/clock";
 import { selectReachedKinds } from "../../redux/contacts";
 import { selectKind } from "../../redux/followUp";
+import { GAP } from "../../theme/metrics";
+import { themedStyles } from "../../theme/themes";
 
 function TaskLink({ title, status, ...link }) {
   return (
-    <Row
-      isInCard
-      lines={[[title, "body", "primary"], [status]]}
-      style={styles.link}
+    <Touch
+      aria-label={joinParts([title, status])}
+      style={useStyles().link}
       {...link}
-    />
+    >
+      <Words lines={[[`${title} ›`, "body", "primary"], [status]]} />
+    </Touch>
   );
 }
 
@@ -34,7 +37,6 @@ function OfficeLink({ officeType, offersToLog }) {
     <TaskLink
       title={kindTitle(officeType)}
       status={logs ? t("now.logTheCall") : status}
-      endIcon={logs ? "add" : undefined}
       to={logs ? "ContactEditor" : "KindList"}
       params={{ officeType }}
     />
@@ -60,5 +62,14 @@ export const TaskLinks = memo(function TaskLinks({ task, offersToLog }) {
   );
 });
 
-// In line with the task's text, past its checkbox.
-const styles = StyleSheet.create({ link: { paddingLeft: 52 } });
+const useStyles = themedStyles((colors) => ({
+  link: {
+    justifyContent: "center",
+    // In line with the task's text, past its checkbox.
+    paddingLeft: 52,
+    paddingRight: GAP,
+    paddingVertical: 4,
+    borderTopWidth: 1,
+    borderColor: colors.background,
+  },
+}));

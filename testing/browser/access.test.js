@@ -40,6 +40,13 @@ function layoutFaults(page) {
   });
 }
 
+const wrappedHeaders = (page) =>
+  page
+    .locator("h1")
+    .evaluateAll((headers) =>
+      headers.filter((h) => h.offsetHeight > 30).map((h) => h.innerText),
+    );
+
 test.each([
   ["light", "en"],
   ["dark", "ja"],
@@ -63,6 +70,8 @@ test.each(["en", "ja"])(
       { language, browser: { viewport } },
       async (page) => {
         const faults = await layoutFaults(page);
+        // Japanese has no spaces, so a header that wraps breaks inside a word.
+        if (language === "ja") faults.push(...(await wrappedHeaders(page)));
         await withLargeText(page, async () => {
           faults.push(...(await layoutFaults(page)));
         });

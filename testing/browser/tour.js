@@ -152,7 +152,8 @@ async function tourStart({ app, t, show }) {
  * `visit(name, page)` on each. `options` are `openSample`'s.
  */
 async function tour(options, visit) {
-  const app = await openSample(options);
+  const tickedIds = ["police", "1-describe"];
+  const app = await openSample({ tickedIds, ...options });
   const t = wordsIn(options.language ?? "en");
   // Taps the buttons in turn, or a tab given as [route].
   async function show(name, ...taps) {

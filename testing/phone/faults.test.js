@@ -232,3 +232,21 @@ test("a refused copy is not reported as done", async () => {
   await app.tap("Copy the log");
   await app.expectText("Could not copy. Try again.");
 });
+
+test("of two quick taps on a tick, the later shows while the earlier is written", async () => {
+  const app = await startSearch();
+  const releases = [];
+  const hold = () =>
+    (disk.held = new Promise((resolve) => releases.push(resolve)));
+  hold();
+  await app.tap(/^Check indoors/, "checkbox");
+  await app.tap(/^Check indoors/, "checkbox");
+  // One statement at a time, through both transactions.
+  for (let step = 0; step < 8; step++) {
+    hold();
+    releases.shift()();
+    await app.wait(0);
+    await expectTicked(app, /^Check indoors/, false);
+  }
+  expect(disk.query("SELECT done FROM taskTicks")).toEqual([{ done: 0 }]);
+});
