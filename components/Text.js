@@ -60,12 +60,16 @@ export function Words({ lines, style, ...props }) {
   const inks = useInks();
   const shown = lines.filter(([text]) => text);
   return (
-    <NativeText style={[styles.base, styles.caption, style]} {...props}>
-      {shown.map(([text, variant = "detail", ink = "onSurfaceVariant"], i) => (
-        <NativeText key={i} style={[styles[variant], inks[ink]]}>
-          {i < shown.length - 1 ? `${text}\n` : text}
-        </NativeText>
-      ))}
+    // No line height here: on Android the breaks' own would overrule the lines'.
+    <NativeText style={[styles.base, style]} {...props}>
+      {shown.flatMap(
+        ([text, variant = "detail", ink = "onSurfaceVariant"], i) => [
+          i > 0 && "\n",
+          <NativeText key={i} style={[styles[variant], inks[ink]]}>
+            {text}
+          </NativeText>,
+        ],
+      )}
     </NativeText>
   );
 }
