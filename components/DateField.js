@@ -37,11 +37,7 @@ export function DateField({ mode, value, startAt, onChange, ...field }) {
 
   function open() {
     Keyboard.dismiss();
-    if (Platform.OS === "ios") {
-      // The wheel reports nothing until it is turned.
-      if (!value && !isWheelOpen) onChange(startAt);
-      return setWheelOpen(!isWheelOpen);
-    }
+    if (Platform.OS === "ios") return setWheelOpen(!isWheelOpen);
     // Android has no datetime mode, and its component reopens on each redraw.
     const askTime = (_, picked) =>
       DateTimePickerAndroid.open({

@@ -122,3 +122,14 @@ test.each([
     expect(system.restarts).toBe(1);
   },
 );
+
+test("looking at an empty date's picker sets no date", async () => {
+  const app = await startSearch();
+  await openNewCall(app, "Police");
+  await app.tap("Possible match", "radio");
+  await app.tap("Go by");
+  await app.tap("Save");
+  expect(disk.query("SELECT nextDay FROM contactRecords")).toEqual([
+    { nextDay: null },
+  ]);
+});
