@@ -19,10 +19,9 @@ const namesByKey = (phrases) =>
 test.each(LANGUAGES.slice(1))(
   "%s has every key and named value",
   (language) => {
-    // Japanese gives this year's moment no year, and a name its own line.
+    // Japanese gives this year's moment no year.
     const phrases = phrasesIn(language);
     phrases["date.nearMoment"] += "%{year}";
-    phrases["template.namedHeadline"] += "%{name}";
     // The English script has no line for the kind of animal.
     phrases["script.animal"] = phrases["script.animal"].replace("%{value}", "");
     expect(namesByKey(phrases)).toEqual(namesByKey(english));

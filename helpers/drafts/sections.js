@@ -38,7 +38,7 @@ export const staleSections = (source, edits) =>
 /** Text that the app filled in or accepted before is never too long. */
 export const sectionRules = ({ template }, saved) =>
   mapValues(template, (text, name) => {
-    if (name === "headline") return { limit: HEADLINE_LIMIT };
+    if (name === "headline") return { limit: HEADLINE_LIMIT, multiline: true };
     const lengths = [text, saved[name] ?? ""].map(countCharacters);
     return { limit: Math.max(SECTION_LIMIT, ...lengths), multiline: true };
   });

@@ -46,9 +46,9 @@ test("the Japanese poster says that the pet is sought, with a fact to a line", (
     marks: "名前を呼ぶと返事をします♪",
   };
   expect(templateOf(pet, "poster", "ja")).toEqual({
-    headline: "迷子の猫を探しています",
+    headline: "迷子の猫を探しています\n名前：もち",
     description:
-      "名前：もち\n日時：1月12日(火) 18:20ごろ\n場所：コーポかえで\n毛色：茶トラです。\n特徴：名前を呼ぶと返事をします♪\n見かけたら追わずに、時刻と場所をご連絡ください。",
+      "日時：1月12日(火) 18:20ごろ\n場所：コーポかえで\n毛色：茶トラです。\n特徴：名前を呼ぶと返事をします♪\n見かけたら追わずに、時刻と場所をご連絡ください。",
     contact: "",
   });
 });

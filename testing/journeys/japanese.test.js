@@ -79,7 +79,7 @@ test("the script and the post are Japanese on a Japanese phone", async () => {
   );
   await tapAll(app, "戻る", "投稿文を作る（有料）", "購入する");
   await app.expectText("すべての機能を使えるようになりました");
-  await app.expectValue("見出し", "迷子の猫を探しています");
+  await app.expectValue("見出し", "迷子の猫を探しています\n名前：もち");
 });
 
 test("on a French phone the app is English, and one choice turns what others read", async () => {
