@@ -11,9 +11,9 @@ import { saveDraft } from "./drafts";
 import { buyUnlock } from "./entitlement";
 import { deleteEverything, deleteRecords, startNewSearch } from "./erase";
 import { chooseScriptLanguage } from "./locale";
-import { markFound, resumeSearch, selectHasCase } from "./search";
+import { markFound, resumeSearch, saveSearch, selectHasCase } from "./search";
 import { createAppStore } from "./store";
-import { saveSearch } from "./tasks";
+import { saveProfile } from "./tasks";
 import { checklistTicks, taskTicks } from "./ticks";
 import { keepForm, settleForm } from "./unsavedForms";
 
@@ -63,6 +63,7 @@ const startCase = (name) =>
 // Each gives a thunk from some text, a number and the state on screen.
 const EDITS = {
   search: startCase,
+  profile: (lostPlace) => saveProfile("form", { ...PET_FORM, lostPlace }),
   found: (_, n) => (n % 2 ? markFound() : resumeSearch()),
   tick: (_, n) => taskTicks.set(pickFrom(["police", "vets"], n), n % 3 > 0),
   check: (_, n) => checklistTicks.set(`item${n % 2}`, n % 3 > 0),

@@ -4,12 +4,7 @@ import { closingLine } from "../helpers/timeline/taskWording";
 import { selectSearchDay, selectToday } from "./clock";
 import { selectReachedKinds } from "./contacts";
 import { selectCallsToMake, selectMatches, selectOpeningDay } from "./followUp";
-import {
-  selectElapsedMinutes,
-  selectHasCase,
-  selectPet,
-  writeSearch,
-} from "./search";
+import { selectElapsedMinutes, selectPet, writeSearch } from "./search";
 import { taskTicks } from "./ticks";
 import { settleForm } from "./unsavedForms";
 
@@ -32,12 +27,11 @@ export const selectClosingLine = (state) =>
     today: selectToday(state),
   });
 
-/** Saves the missing time and the pet, and ticks the tasks that this does. */
-export const saveSearch = (formKey, form) =>
+/** Saves the pet, and ticks the tasks that this does. */
+export const saveProfile = (formKey, form) =>
   settleForm(formKey, async (db, state) => {
-    const actions = await writeSearch(db, state, form, !selectHasCase(state));
-    // The first Save makes the case that a tick would belong to.
-    for (const id of selectHasCase(state) ? tasksFilledBy(form) : []) {
+    const actions = await writeSearch(db, state, form);
+    for (const id of tasksFilledBy(form)) {
       actions.push(await taskTicks.write(db, state, { id, isDone: true }));
     }
     return actions;

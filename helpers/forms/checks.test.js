@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { fill, openEditor } from "../../testing/editor";
 import { decideSave } from "../log/decideSave";
-import { checkMissingAt } from "../timeline/petForm";
+import { checkMissingAt, mayBeNewSearch } from "../timeline/petForm";
 import { checkText, cleanText, isOversized } from "./typedText";
 
 const today = "2027-01-12";
@@ -102,4 +102,16 @@ test("yesterday is not offered if it is after the pet was found", () => {
   expect(checkMissingAt("2027-01-12T23:30+09:00", times).error.offers).toEqual(
     [],
   );
+});
+
+test("small moves of the time do not creep past the question of a new search", () => {
+  const at = (hours) => new Date(hours * 3_600_000).toISOString();
+  const asks = (saved, hours) =>
+    mayBeNewSearch(at(hours), { createdAt: at(0), missingAt: at(saved) });
+  expect([asks(0, 24), asks(23, 46), asks(46, 47), asks(46, 71)]).toEqual([
+    false,
+    true,
+    false,
+    true,
+  ]);
 });

@@ -71,11 +71,14 @@ const DAY_MS = 24 * 60 * 60_000;
 /** Whether a time is too late to be plainly a correction within the saved search. */
 export function mayBeNewSearch(missingAt, activeCase) {
   if (!activeCase) return false;
+  const isDayAfter = (later, earlier) =>
+    Date.parse(later) - Date.parse(earlier) > DAY_MS;
+  const { createdAt, missingAt: saved } = activeCase;
   // A time that was confirmed as a correction is not asked about again.
-  const known = Math.max(
-    ...[activeCase.createdAt, activeCase.missingAt].map(Date.parse),
+  return isDayAfter(
+    missingAt,
+    isDayAfter(saved, createdAt) ? saved : createdAt,
   );
-  return Date.parse(missingAt) > known + DAY_MS;
 }
 
 export const mayBeAnotherPet = (saved, { name, species }) =>

@@ -12,13 +12,14 @@ import {
 import { formatDay } from "../../helpers/wording/format";
 import { startNewSearch } from "../../redux/erase";
 import {
+  saveSearch,
   selectCase,
   selectFoundAt,
   selectIsFound,
   selectMissingAt,
   selectPet,
 } from "../../redux/search";
-import { saveSearch } from "../../redux/tasks";
+import { saveProfile } from "../../redux/tasks";
 import { CopyLogButton } from "../shared/CopyLogButton";
 import { leaveSetupFor } from "../shared/useOpenWithCase";
 import { useForm } from "./useForm";
@@ -52,6 +53,7 @@ export function usePetForm() {
       }),
   });
 
+  const write = route.screen === "Setup" ? saveSearch : saveProfile;
   const leave = () =>
     next ? leaveSetupFor(navigation, next) : navigation.goBack();
 
@@ -66,8 +68,7 @@ export function usePetForm() {
     const clean = form.validate()?.clean;
     if (!clean) return;
     const isNew = isRestarting() || (await askIfNew(clean));
-    if (isNew === false)
-      await form.commit((key) => saveSearch(key, clean), leave);
+    if (isNew === false) await form.commit((key) => write(key, clean), leave);
     if (!isNew) return;
     const isSamePet =
       !mayBeAnotherPet(form.saved, clean) || (await confirm("found.samePet"));

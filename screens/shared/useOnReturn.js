@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
-import { watchForeground } from "../../device/clock";
+import { watchAppState } from "../../device/clock";
 
 /** Calls back when the owner comes back, from another screen or another app. */
 export function useOnReturn(onReturn) {
@@ -8,7 +8,8 @@ export function useOnReturn(onReturn) {
   const callBack = useEffectEvent(onReturn);
   useEffect(() => {
     const stopFocus = navigation.addListener("focus", () => callBack());
-    const stopForeground = watchForeground(
+    const stopForeground = watchAppState(
+      "active",
       () => navigation.isFocused() && callBack(),
     );
     return () => {

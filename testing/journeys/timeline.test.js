@@ -353,6 +353,9 @@ test("a start on day 3 asks for the description first, and the profile ticks it"
   await app.tap("Save");
   await app.restart();
   await expectTicked(app, describe);
+  await app.tap(describe, "checkbox");
+  await tapAll(app, /Edit the missing time$/, "Save");
+  await expectTicked(app, /^Check your pet’s description/, false);
 });
 
 test("a tick made by hand shows in another stage", async () => {
