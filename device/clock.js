@@ -7,11 +7,11 @@ export const currentDay = () => dayOf(currentTime());
 
 export const currentInstant = () => new Date(currentTime()).toISOString();
 
-/** Calls back when the app comes to the front. Returns how to stop. */
-export function watchForeground(onReturn) {
+/** Calls back when the app turns "active" or "background". Returns how to stop. */
+export function watchAppState(wanted, onChange) {
   const subscription = AppState.addEventListener(
     "change",
-    (state) => state === "active" && onReturn(),
+    (state) => state === wanted && onChange(),
   );
   return () => subscription.remove();
 }

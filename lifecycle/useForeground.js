@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useDispatch, useSelector } from "react-redux";
-import { watchForeground } from "../device/clock";
+import { watchAppState } from "../device/clock";
 import { msToNextTick } from "../helpers/timeline/stages";
 import { refreshClock } from "../redux/clock";
 import { followPhone } from "../redux/locale";
@@ -21,7 +21,7 @@ export function useForeground() {
       timer = setTimeout(tick, msToNextTick(missingAt, action.payload));
     }
     tick();
-    const stopWatching = watchForeground(tick);
+    const stopWatching = watchAppState("active", tick);
     return () => {
       clearTimeout(timer);
       stopWatching();

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { useDispatch } from "react-redux";
 import { keepOutOfBackups } from "../device/backup";
-import { watchForeground } from "../device/clock";
+import { watchAppState } from "../device/clock";
 import { removeUnusedPhotos } from "../redux/drafts";
 import {
   checkEntitlement,
@@ -21,7 +21,7 @@ export function useLaunchChecks() {
     // Subscribed first, so that no purchase falls between the two.
     const stopPurchases = dispatch(watchPurchases(retryLater));
     dispatch(checkEntitlement()).catch(retryLater);
-    const stopForeground = watchForeground(() =>
+    const stopForeground = watchAppState("active", () =>
       dispatch(checkPurchases()).catch(retryLater),
     );
     keepOutOfBackups().catch(retryLater);

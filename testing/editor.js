@@ -4,6 +4,7 @@ import { decideSave } from "../helpers/log/decideSave";
 import { EMPTY_LOG } from "../helpers/log/entries";
 import { withEntry } from "../helpers/log/logChanges";
 import { typeDetail } from "../helpers/log/officeDetails";
+import { pickOffice } from "../helpers/log/placement";
 import { changeFor, withChange } from "../helpers/log/saveQuestions";
 
 let lastId = 0;
@@ -33,7 +34,7 @@ export function fill(draft, { name, phone, ...values }) {
 }
 
 export const tapChip = (draft, officeId) =>
-  withChange(draft, changeFor(draft, { officeId }));
+  withChange(draft, pickOffice(draft.values, officeId));
 
 /**
  * Taps Save, giving `answer(field, labels)` to each question. Returns the `log`

@@ -37,6 +37,7 @@ const NEW_TABLES = `
     nextDay TEXT,
     animalId TEXT,
     isRuledOut INTEGER NOT NULL,
+    joinedPlan TEXT,
     updatedAt TEXT NOT NULL
   );
 `;
@@ -52,13 +53,13 @@ const FILL_TABLES = `
     officeName, phone,
     addedOrder = min(addedOrder) OVER (PARTITION BY officeId, phone),
     referenceNo, notes, outcome, nextDay, iif(outcome = 'match', id, NULL),
-    isRuledOut, updatedAt
+    isRuledOut, NULL, updatedAt
   FROM oldRecords;
 
   INSERT INTO contactRecords
   SELECT NULL, old.id, caseId, old.id, officeType,
     coalesce(plannedOn, date(createdAt)), 0, name, phone, TRUE, referenceNo,
-    notes, 'notCalled', nextDay, NULL, FALSE, createdAt
+    notes, 'notCalled', nextDay, NULL, FALSE, NULL, createdAt
   FROM oldOffices AS old JOIN cases ON cases.id = caseId
   WHERE old.id NOT IN (SELECT officeId FROM oldRecords)
   ORDER BY addedOrder;

@@ -45,7 +45,10 @@ export function suggestedDay(draft, office) {
   const entries = entriesAt(log, office?.id);
   const earlier = entries
     .slice(entries.findIndex(({ id }) => id === values.id) + 1)
-    .filter((entry) => isCall(entry) && entry.contactDate <= contactDate);
+    .filter(
+      (entry) =>
+        isCall(entry) === isCall(values) && entry.contactDate <= contactDate,
+    );
   const entry = { outcome: values.outcome, contactDate };
   return (
     followUpOf(withEntries({ officeType }, [entry, ...earlier]), draft)

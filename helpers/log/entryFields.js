@@ -38,6 +38,8 @@ export const ROW_FIELDS = {
   isRuledOut: "flag",
   // Typed in this entry, and not filled in from its office.
   isOwnPhone: "flag",
+  // JSON of the plan that went into this entry.
+  joinedPlan: "textOrNull",
   updatedAt: "text",
 };
 

@@ -1,11 +1,8 @@
 // Each change gives a new log, in which untouched rows are the same objects.
-import { countCharacters } from "../forms/typedText";
-import { joinLines } from "../wording/format";
-import { entriesAt, findById, isIdentified, latestFirst, NEW } from "./entries";
-import { blankOf, CONTACT_RULES, ROW_FIELDS } from "./entryFields";
-import { referenceLine } from "./logWording";
+import { findById, latestFirst, NEW } from "./entries";
 import { officesWithout } from "./officeDetails";
 import { isPlan } from "./outcomes";
+import { withPlanJoined, withPlanReturned } from "./plans";
 
 const put = (items, item) =>
   findById(items, item.id)
@@ -35,46 +32,34 @@ function withPosition(entries, call, today) {
   });
 }
 
-/** An office's plan goes into its entry, or if that is too full stays beside it. */
-function withPlanJoined(entries, entry) {
-  const plan = entriesAt({ entries }, entry.officeId).find(
-    (e) => isPlan(e) && e.id !== entry.id,
-  );
-  if (!plan) return entries;
-  const referenceNo = entry.referenceNo || plan.referenceNo;
-  const spare =
-    plan.referenceNo !== referenceNo && referenceLine(plan.referenceNo);
-  const notes = joinLines([entry.notes, plan.notes, spare]);
-  if (countCharacters(notes) > CONTACT_RULES.notes.limit) return entries;
-  const rest = entries.filter((each) => each !== plan);
-  return changeWhere(rest, ({ id }) => id === entry.id, { referenceNo, notes });
+/** Calls from earlier releases hold copies of their office's reference. */
+function withCopiesCorrected(entries, saved, { officeId, referenceNo }) {
+  const old = saved?.referenceNo;
+  if (!old || !referenceNo || old === referenceNo) return entries;
+  const isCopy = (e) => e.officeId === officeId && e.referenceNo === old;
+  return changeWhere(entries, isCopy, { referenceNo });
 }
 
 /** Stores what `decideSave` gave. `newId` goes to a new office or animal. */
-export function withEntry(log, decided, { newId, today, region }) {
+export function withEntry(before, decided, { newId, today, region }) {
   const idOf = (id) => (id === NEW ? newId : id);
-  const saved = findById(log.entries, decided.entry.id);
+  const saved = findById(before.entries, decided.entry.id);
   const office = { ...decided.office, id: idOf(decided.office.id) };
   const isMoved = saved && saved.officeId !== office.id;
-  const isInPlace = saved?.contactDate === decided.entry.contactDate;
+  const [log, typed] = isMoved
+    ? withPlanReturned(before, saved, decided.entry)
+    : [before, decided.entry];
+  const isInPlace = saved?.contactDate === typed.contactDate && !isPlan(typed);
   const entry = {
-    ...decided.entry,
+    ...typed,
     officeId: office.id,
-    animalId: idOf(decided.entry.animalId),
+    animalId: idOf(typed.animalId),
     // Plans lie beneath every call, at 0.
-    position: isInPlace && !isPlan(decided.entry) ? saved.position : 0,
+    position: isInPlace ? saved.position : 0,
+    joinedPlan: saved && !isMoved ? saved.joinedPlan : null,
   };
-
-  // Calls from earlier releases hold copies of their office's reference.
-  const isCopy = ({ officeId, referenceNo }) =>
-    !isMoved &&
-    entry.referenceNo &&
-    officeId === office.id &&
-    referenceNo &&
-    referenceNo === saved?.referenceNo &&
-    referenceNo !== entry.referenceNo;
   const entries = put(
-    changeWhere(log.entries, isCopy, { referenceNo: entry.referenceNo }),
+    isMoved ? log.entries : withCopiesCorrected(log.entries, saved, entry),
     entry,
   );
   const isPlaced = entry.position > 0 || isPlan(entry);
@@ -104,19 +89,3 @@ export const withRuling = (log, call, isRuledOut) => ({
     { isRuledOut },
   ),
 });
-
-/** For a new search: each named or numbered office, as "Not called yet". */
-export function asPlans(known, stamp) {
-  const offices = known.filter(isIdentified);
-  const entries = offices.map(({ id, name, ...shared }) => ({
-    ...blankOf(ROW_FIELDS),
-    ...shared,
-    ...stamp,
-    id,
-    officeId: id,
-    officeName: name,
-    outcome: "notCalled",
-    isOwnPhone: true,
-  }));
-  return { offices, entries };
-}

@@ -81,6 +81,11 @@ describe("from +", () => {
     expect(enter(log, { name: "Kita", phone: B }).asked).toBe("officeId");
   });
 
+  test("a name with another office's number is asked about", () => {
+    const log = logOf({ name: "Kita" }, MINAMI);
+    expect(enter(log, { name: "Kita", phone: B }).asked).toBe("officeId");
+  });
+
   test("beside one blank office, only a blank call goes unasked", () => {
     expect(result(enter(logOf({}), {}))).toEqual(["", ["|||2"]]);
     expect(result(enter(logOf({}), KITA, { office: "" }))).toEqual([
@@ -168,6 +173,16 @@ describe("editing a saved call", () => {
     const log = enter(before, typed, { from: fromCall(before) });
     expect(result(log)).toEqual(["", [office]]);
     expect(log.offices[0].id).toBe(before.offices[0].id);
+  });
+
+  test("a number cleared along with a new name stays cleared", () => {
+    const before = logOf(MINAMI, KITA);
+    const log = enter(
+      before,
+      { name: "Kita-ku", phone: "" },
+      { from: fromCall(before), office: "Kita" },
+    );
+    expect(summary(log)).toContain("Kita-ku||K|1");
   });
 
   test("a police box corrected to its station's line stays one police box", () => {
@@ -286,6 +301,41 @@ describe("a plan", () => {
     expect(
       logOf(PLAN, { name: "Kita", notes: "None", referenceNo }).entries,
     ).toMatchObject([call]);
+  });
+
+  test.each(["", "M"])(
+    "comes back when its first call, with reference %j, is moved",
+    (referenceNo) => {
+      const before = logOf(MINAMI, PLAN, {
+        name: "Kita",
+        notes: "None",
+        referenceNo,
+      });
+      const log = enter(
+        before,
+        { name: "Minami" },
+        { from: fromCall(before), office: "Minami" },
+      );
+      expect(summary(log)).toEqual([
+        `Kita|${A}|K|0`,
+        `Minami|${B}|${referenceNo}|2`,
+      ]);
+      expect(log.entries.map(({ notes }) => notes)).toEqual([
+        "",
+        "None",
+        "Ext. 2",
+      ]);
+    },
+  );
+
+  test("saved a second time keeps its day", () => {
+    const log = logOf(
+      { ...PLAN, callOn: "2027-01-26" },
+      { name: "Kita", outcome: "notCalled" },
+    );
+    expect(log.entries).toMatchObject([
+      { nextDay: "2027-01-26", notes: "Ext. 2" },
+    ]);
   });
 
   test("that would pass the limit stays beside the call, and both can be edited", () => {

@@ -54,10 +54,12 @@ export function chosenOffice(draft) {
   const fitting = near.filter(
     (o) => !differs(o, "name") && !differs(o, "phone"),
   );
-  // On a shared switchboard, only the name tells the offices apart.
-  const isAlone =
-    fitting.length === 1 && (near.length === 1 || agrees(fitting[0], "name"));
-  return isAlone ? fitting[0] : undefined;
+  // On a shared switchboard, only name and number together tell which it is.
+  const [office] = fitting;
+  const isWhole = office && agrees(office, "name") && agrees(office, "phone");
+  return fitting.length === 1 && (near.length === 1 || isWhole)
+    ? office
+    : undefined;
 }
 
 /** The chosen office, or the only one that it can be. Without one, Save asks. */

@@ -95,4 +95,6 @@ export function openQuestions(draft) {
 export const changeFor = ({ values }, { officeId, ...answers }) => ({
   ...answers,
   ...(officeId && pickOffice(values, officeId)),
+  // The answer saves at once, so it must not refill a number that was cleared.
+  ...(officeId === values.officeId && { phone: values.phone }),
 });

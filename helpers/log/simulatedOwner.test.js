@@ -161,7 +161,7 @@ function createOwner() {
     // A call filed under the wrong chip, then moved by the right one.
     misfile(step) {
       const wrong = officeIdOf(step.other);
-      if (step.other === step.real || !isCalled(wrong)) return;
+      if (step.other === step.real || wrong === NEW) return;
       const truth = truthOf(step);
       const draft = fill(tapChip(openEditor(log), wrong), {
         outcome: truth.outcome,

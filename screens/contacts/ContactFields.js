@@ -40,7 +40,9 @@ export function ContactFields({ editor }) {
         tone="lead"
         text={joinParts([kindTitle(officeType), savedDay], " · ")}
       />
-      {isMatch(saved) && <MatchStatus {...{ officeType }} id={saved.id} />}
+      {isMatch(saved) && !isFound && (
+        <MatchStatus {...{ officeType }} id={saved.id} />
+      )}
       <TextField
         icon="business"
         keyboard="name"

@@ -6,8 +6,9 @@ import { currentDay } from "../../device/clock";
 import { newId } from "../../device/ids";
 import { contactValues } from "../../helpers/log/contactForm";
 import { decideSave } from "../../helpers/log/decideSave";
-import { entriesAt } from "../../helpers/log/entries";
+import { entriesAt, findById } from "../../helpers/log/entries";
 import { isMatch, isPlan } from "../../helpers/log/outcomes";
+import { withPlansNotes } from "../../helpers/log/plans";
 import { changeFor } from "../../helpers/log/saveQuestions";
 import { deleteEntry, saveEntry, selectLog } from "../../redux/contacts";
 import { selectCircumstances } from "../../redux/followUp";
@@ -34,6 +35,13 @@ export function useContactForm() {
     readSaved(state, values) {
       const id = values.id ?? route.params.id ?? newId();
       return contactValues(selectLog(state, officeType), { id, officeId });
+    },
+    afterSave(typed, { id }) {
+      if (typed.notes === undefined) return typed;
+      return {
+        ...typed,
+        notes: withPlansNotes(typed.notes, findById(currentLog().entries, id)),
+      };
     },
     check(values, saved) {
       const draft = {

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { Button } from "../../components/Button";
 import { Problem } from "../../components/Note";
 import { Page } from "../../components/Page";
+import { writeFailureMessage } from "../../helpers/app/faults";
 import { t } from "../../helpers/wording/translate";
 
 /** Its own component, as it is drawn again with each change of navigation. */
@@ -32,7 +33,9 @@ export function FormPage({
   return (
     <Page
       action={{ label: saveLabel, "aria-busy": isSaving, onPress }}
-      pinned={form.failure && <Problem message={form.failure} />}
+      pinned={
+        form.failure && <Problem message={writeFailureMessage(form.failure)} />
+      }
       {...page}
     >
       <LeaveGuard form={form} />

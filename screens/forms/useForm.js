@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useDispatch, useStore } from "react-redux";
 import { useConfirm } from "../../components/Confirm";
 import { showWriteFailure } from "../../components/Toasts";
-import { writeFailureMessage } from "../../helpers/app/faults";
+import { watchAppState } from "../../device/clock";
 import { changesFrom } from "../../helpers/forms/checks";
 import { isOversized } from "../../helpers/forms/typedText";
 import { whenStored } from "../../redux/commit";
@@ -25,6 +25,7 @@ import { useFormErrors } from "./useFormErrors";
  * `readSaved(state, values)` gives what is stored, and `check(values, saved)`
  * its `{ clean, errors }`. A change to an `incidental` value is not an edit,
  * and `withFirstEdit()` gives values to set along with the first that is.
+ * `afterSave(typed, saved)` may mend what was typed during a write.
  */
 export function useForm({
   route: { screen, params, formKey },
@@ -33,6 +34,7 @@ export function useForm({
   opening,
   incidental = [],
   withFirstEdit,
+  afterSave = (typed) => typed,
 }) {
   const dispatch = useDispatch();
   const store = useStore();
@@ -49,11 +51,11 @@ export function useForm({
     useFormErrors(keptCopy()?.refused);
   const [isReopened] = useState(() => keptCopy() !== undefined);
   const [failure, setFailure] = useState(null);
+  const [copyFailure, setCopyFailure] = useState(null);
   // Handlers read these, as two taps can arrive before the next render.
   const live = useRef(shown);
   const phase = useRef("editing");
 
-  const showFailure = (error) => setFailure(writeFailureMessage(error));
   const isEdited = ({ saved, values }) =>
     Object.keys(changesFrom(saved, values)).some(
       (name) => !incidental.includes(name),
@@ -61,15 +63,18 @@ export function useForm({
 
   function updateKeptCopy() {
     if (phase.current === "closed") return;
-    if (isEdited(live.current)) {
-      const form = { screen, params, values: live.current.values };
-      dispatch(keepForm(formKey, form)).catch(showFailure);
-    } else if (keptCopy()) {
-      dispatch(settleForm(formKey)).catch(showFailure);
-    }
+    const { values } = live.current;
+    const write = isEdited(live.current)
+      ? keepForm(formKey, { screen, params, values })
+      : keptCopy() && settleForm(formKey);
+    if (write) dispatch(write).then(() => setCopyFailure(null), setCopyFailure);
   }
-  const updateOnOpening = useEffectEvent(updateKeptCopy);
-  useEffect(() => updateOnOpening(), []);
+  // On leaving too, in case the last copy failed.
+  const update = useEffectEvent(updateKeptCopy);
+  useEffect(() => {
+    update();
+    return watchAppState("background", () => update());
+  }, []);
 
   /** Takes the new values, or a function from the current ones to them. */
   function change(given) {
@@ -105,12 +110,15 @@ export function useForm({
     setFailure(null);
     const isWritten = await dispatch(write(formKey)).then(
       () => true,
-      (error) => showFailure(error) ?? false,
+      (error) => setFailure(error) ?? false,
     );
     if (isWritten) {
       const saved = readSaved(store.getState(), written);
       const typedSince = changesFrom(written, live.current.values);
-      live.current = { saved, values: { ...saved, ...typedSince } };
+      live.current = {
+        saved,
+        values: { ...saved, ...afterSave(typedSince, saved) },
+      };
     }
     updateKeptCopy();
     const isFinished = isWritten && !isEdited(live.current);
@@ -148,7 +156,7 @@ export function useForm({
     ...shown,
     isEdited: isEdited(shown),
     isReopened,
-    failure,
+    failure: failure ?? copyFailure,
     askBeforeLeaving,
     change,
     showErrors,

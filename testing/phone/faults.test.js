@@ -52,6 +52,19 @@ test("a failing disk does not trap the owner in a form", async () => {
   await app.expectValue("Notes", "");
 });
 
+test("a form's copy that failed is tried again on leaving the app", async () => {
+  const app = await startSearch();
+  await openNewCall(app, "Police");
+  disk.failing = /unsavedForms/;
+  await app.type("Notes", "Keep me");
+  disk.failing = null;
+  await app.leave();
+  await app.wait(0);
+  await app.expectNoText(/^Not saved/);
+  await app.kill();
+  await app.expectValue("Notes", "Keep me");
+});
+
 test("a tick shows before it is written, and rolls back if that fails", async () => {
   const app = await startSearch();
   let release;
@@ -178,6 +191,25 @@ describe("during a slow Save", () => {
     expect(disk.query("SELECT notes FROM contactRecords")).toEqual([
       { notes: "Ring at nine" },
     ]);
+  });
+
+  test("typing does not push out the notes that a plan brings", async () => {
+    const app = await startSearch();
+    await logCall(app, "Police", {
+      "Office name": "Kita",
+      Notes: "Ask for the desk",
+      outcome: "Not called yet",
+    });
+    await openNewCall(app, "Police");
+    await app.tap("Kita");
+    await app.tap("No answer", "radio");
+    let release;
+    disk.held = new Promise((resolve) => (release = resolve));
+    await app.tap("Save");
+    await app.type("Notes", "Engaged");
+    release();
+    await app.wait(500);
+    await app.expectValue("Notes", "Engaged\nAsk for the desk");
   });
 
   test("a form covered by another screen still works afterwards", async () => {
