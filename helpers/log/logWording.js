@@ -9,7 +9,8 @@ import {
   joinParts,
 } from "../wording/format";
 import { t } from "../wording/translate";
-import { isIdentified } from "./entries";
+import { isAside, isIdentified } from "./entries";
+import { isClosedDay } from "./officeHours";
 import { isMatch, isPlan } from "./outcomes";
 
 export const kindTitle = (officeType) => t(`kinds.${officeType}.title`);
@@ -59,6 +60,13 @@ export function goByLine(goBy, today) {
     day: formatNearDay(goBy, today),
   });
 }
+
+/** A last day on which the office is shut leaves less time than it seems to. */
+export const closedThenLine = ({ office, animal }, { today, inJapan }) =>
+  animal.goBy > today &&
+  !isAside(office) &&
+  isClosedDay(animal.goBy, inJapan) &&
+  t("match.closedThen");
 
 /** The name and number that an entry holds, where they are not its office's. */
 export const ownDetails = ({ officeName, phone }, office) =>

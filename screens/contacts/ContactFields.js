@@ -31,6 +31,14 @@ export function ContactFields({ editor }) {
     label: t(`editor.fields.${fieldName}`),
     ...form.field(fieldName),
   });
+  // Rung from a card, the date below could be taken for the card's.
+  const outcomeHint = isPlan(values)
+    ? t("editor.notContact")
+    : params.animalId &&
+      values.outcome &&
+      !isMatch(values) &&
+      !isFound &&
+      t("editor.notGoBy");
   const savedDay = saved.contactDate && formatDay(saved.contactDate);
 
   return (
@@ -61,7 +69,7 @@ export function ContactFields({ editor }) {
       <ChoiceField
         icon="phone-in-talk"
         options={outcomeAnswers(draft, office)}
-        footer={isPlan(values) && <Detail>{t("editor.notContact")}</Detail>}
+        footer={outcomeHint && <Detail>{outcomeHint}</Detail>}
         {...field("outcome")}
       />
       <TextField

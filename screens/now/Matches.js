@@ -9,11 +9,14 @@ import { RevealContext } from "../../components/Page";
 import { Row } from "../../components/Row";
 import { Wrap } from "../../components/Wrap";
 import { excerpt } from "../../helpers/forms/typedText";
-import { goByLine, officeOrKindTitle } from "../../helpers/log/logWording";
+import {
+  closedThenLine,
+  goByLine,
+  officeOrKindTitle,
+} from "../../helpers/log/logWording";
 import { t } from "../../helpers/wording/translate";
-import { selectToday } from "../../redux/clock";
 import { ruleOnMatch } from "../../redux/contacts";
-import { selectMatches } from "../../redux/followUp";
+import { selectCircumstances, selectMatches } from "../../redux/followUp";
 import { OfficeCallButton } from "../shared/OfficeCallButton";
 import { useOnReturn } from "../shared/useOnReturn";
 import { useWrite } from "../shared/useWrite";
@@ -38,10 +41,12 @@ function Match({ office, animal }) {
   const write = useWrite();
   const confirm = useConfirm();
   const name = officeOrKindTitle(office);
+  const when = useSelector(selectCircumstances);
   const [call] = animal.calls;
   const lines = [
     [t("match.at", { name }), "strong", INK],
-    [goByLine(animal.goBy, useSelector(selectToday)), "title", INK],
+    [goByLine(animal.goBy, when.today), "title", INK],
+    [closedThenLine({ office, animal }, when), "strong", INK],
     [excerpt(animal.notes, NOTES_SHOWN), "body", INK],
   ];
 

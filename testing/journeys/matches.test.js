@@ -147,3 +147,23 @@ test("a ruled-out match says so, stays off Now through an edit, and can be pinne
   await app.restart();
   expect(await cards(app)).toEqual(["Kita, Go by Fri 22 Jan, Tabby"]);
 });
+
+test("a card warns while its last day is a closed one still to come", async () => {
+  const app = await startOnMonday();
+  const warning = "Usually closed that day, so go sooner.";
+  await logCall(app, HEALTH, { ...MATCH, dates: { "Go by": "2027-01-24" } });
+  await openTab(app, "Now");
+  expect(await cards(app)).toEqual([`Kita, Go by Sun 24 Jan, ${warning}`]);
+  await comeBack(app, "2027-01-24T09:00");
+  expect(await cards(app)).toEqual(["Kita, Go today, the last day"]);
+});
+
+test("a call from a card says which outcome changes the card's date", async () => {
+  const app = await withTabby();
+  const hint = "For a new day to go by, choose Possible match.";
+  await app.tap("Call Kita");
+  await app.tap("Spoke to them", "radio");
+  await app.expectText(hint);
+  await app.tap("Possible match", "radio");
+  await app.expectNoText(hint);
+});
