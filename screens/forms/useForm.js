@@ -55,6 +55,8 @@ export function useForm({
   // Handlers read these, as two taps can arrive before the next render.
   const live = useRef(shown);
   const phase = useRef("editing");
+  // The values last sent to be copied, unless that failed.
+  const copied = useRef(null);
 
   const isEdited = ({ saved, values }) =>
     Object.keys(changesFrom(saved, values)).some(
@@ -62,12 +64,20 @@ export function useForm({
     );
 
   function updateKeptCopy() {
-    if (phase.current === "closed") return;
     const { values } = live.current;
+    if (phase.current === "closed" || values === copied.current) return;
+    copied.current = values;
     const write = isEdited(live.current)
       ? keepForm(formKey, { screen, params, values })
       : keptCopy() && settleForm(formKey);
-    if (write) dispatch(write).then(() => setCopyFailure(null), setCopyFailure);
+    if (!write) return;
+    dispatch(write).then(
+      () => setCopyFailure(null),
+      (error) => {
+        copied.current = null;
+        setCopyFailure(error);
+      },
+    );
   }
   // On leaving too, in case the last copy failed.
   const update = useEffectEvent(updateKeptCopy);

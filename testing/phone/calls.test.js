@@ -99,6 +99,18 @@ test("an office's Call dials once and leaves a call to log", async () => {
   await app.expectText(/not in your log yet/);
 });
 
+test("an office's Call is stored before the dialler takes over", async () => {
+  const app = await startSearch();
+  await logCall(app, "Police", { "Office name": "Kita", ...NUMBER });
+  await app.tap(/^Police/);
+  let storedOnDialling;
+  system.opened.push = () => {
+    storedOnDialling = disk.contents();
+  };
+  await app.tap("Call Kita");
+  expect(storedOnDialling?.includes('"isDialled":true')).toBe(true);
+});
+
 test("steady typing is stored within half a second", async () => {
   const app = await typeInNewCall({});
   for (const text of ["a", "ab", "abc", "abcd", "abcde"]) {
