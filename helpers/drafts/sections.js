@@ -61,8 +61,9 @@ export function editSection(source, edits, name, text) {
 export function checkEdits(source, edits, saved) {
   const rules = sectionRules(source, saved);
   const checks = edits.photo ? { photo: { value: edits.photo } } : {};
+  const edited = editedIn(source, edits);
   for (const name of Object.keys(rules)) {
-    if (!(name in editedIn(source, edits))) continue;
+    if (!(name in edited)) continue;
     checks[name] = checkText(edits[name], rules[name]);
     checks[basisKey(name)] = { value: edits[basisKey(name)] ?? "" };
   }

@@ -1,5 +1,10 @@
 import { openingLine } from "../log/logWording";
-import { formatDuration, formatNearDay, joinParts } from "../wording/format";
+import {
+  formatDuration,
+  formatNearDay,
+  joinLines,
+  joinParts,
+} from "../wording/format";
 import { itemWording, t } from "../wording/translate";
 import { minutesToNextStage } from "./stages";
 import { reopeningDay } from "./tasks";
@@ -27,7 +32,7 @@ export function taskWording(row, today) {
   ];
   return {
     ...itemWording(`tasks.${row.wording}`),
-    note: joinParts(notes, "\n"),
+    note: joinLines(notes),
   };
 }
 

@@ -26,12 +26,10 @@ export const formatDay = (day) => formatDate("day", noonOf(day), t);
 const isThisYear = (date, today) => today?.startsWith(date.getFullYear());
 
 /** Without the year, if that is this one. */
-export const formatNearDay = (day, today) =>
-  formatDate(
-    isThisYear(noonOf(day), today) ? "nearDay" : "day",
-    noonOf(day),
-    t,
-  );
+export function formatNearDay(day, today) {
+  const date = noonOf(day);
+  return formatDate(isThisYear(date, today) ? "nearDay" : "day", date, t);
+}
 
 export function formatMoment(instant, today, words = t) {
   const date = new Date(instant);

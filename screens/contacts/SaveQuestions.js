@@ -8,7 +8,7 @@ import {
   openQuestions,
   withChange,
 } from "../../helpers/log/saveQuestions";
-import { joinParts } from "../../helpers/wording/format";
+import { joinLines, joinParts } from "../../helpers/wording/format";
 import { t } from "../../helpers/wording/translate";
 
 function Typed({ officeName, phone }) {
@@ -18,7 +18,7 @@ function Typed({ officeName, phone }) {
     t("editor.typed", { details }),
     phone && t("editor.takesNumber"),
   ];
-  return <Detail>{joinParts(lines, "\n")}</Detail>;
+  return <Detail>{joinLines(lines)}</Detail>;
 }
 
 /** An answered question folds to its answer, which a second tap takes back. */
