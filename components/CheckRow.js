@@ -13,10 +13,10 @@ export function CheckRow({ text, how, note, isDone, isBrief, onChange }) {
   const ink = isDone ? "onSurfaceFaint" : "onSurface";
   const explanation = !isBrief && how;
   const lines = [
-    [text, isBrief ? "body" : "strong", ink],
-    [!onChange && isDone && t("now.ticked")],
-    [note, "caption", isBrief ? ink : "tertiary"],
-    [explanation],
+    { text, variant: isBrief ? "body" : "strong", ink },
+    { text: !onChange && isDone && t("now.ticked") },
+    { text: note, variant: "caption", ink: isBrief ? ink : "tertiary" },
+    { text: explanation },
   ];
   const words = (
     <Words

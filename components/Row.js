@@ -16,7 +16,7 @@ export const lockedLabel = (label, isLocked) =>
 export function Row({
   icon,
   label,
-  lines = [[label, "title"]],
+  lines = [{ text: label, variant: "title" }],
   isLocked,
   endIcon = isLocked ? "lock" : "chevron-right",
   isInCard,
@@ -26,7 +26,10 @@ export function Row({
   const styles = useStyles();
   return (
     <Touch
-      aria-label={lockedLabel(joinParts(lines.map(([text]) => text)), isLocked)}
+      aria-label={lockedLabel(
+        joinParts(lines.map(({ text }) => text)),
+        isLocked,
+      )}
       style={[styles.row, isInCard ? styles.inCard : styles.card, style]}
       {...props}
     >

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { Fragment, memo } from "react";
 import { Text as NativeText, PixelRatio, StyleSheet } from "react-native";
 import { isAppLanguage } from "../helpers/wording/translate";
 import { SCRIPT_FONTS, TYPE } from "../theme/metrics";
@@ -55,20 +55,20 @@ export const Text = memo(function Text({
   );
 });
 
-/** Those `[text, variant, ink]` lines that have text, as one native view. */
+/** Those `{ text, variant, ink }` lines that have text, as one paragraph. */
 export function Words({ lines, style, ...props }) {
   const inks = useInks();
-  const shown = lines.filter(([text]) => text);
+  const shown = lines.filter(({ text }) => text);
   return (
     // No line height here: on Android the breaks' own would overrule the lines'.
     <NativeText style={[styles.base, style]} {...props}>
-      {shown.flatMap(
-        ([text, variant = "detail", ink = "onSurfaceVariant"], i) => [
-          i > 0 && "\n",
-          <NativeText key={i} style={[styles[variant], inks[ink]]}>
-            {text}
-          </NativeText>,
-        ],
+      {shown.map(
+        ({ text, variant = "detail", ink = "onSurfaceVariant" }, index) => (
+          <Fragment key={index}>
+            {index > 0 && "\n"}
+            <NativeText style={[styles[variant], inks[ink]]}>{text}</NativeText>
+          </Fragment>
+        ),
       )}
     </NativeText>
   );

@@ -57,7 +57,7 @@ export function KindList({ route }) {
           {offices.length > 0 && (
             <Row
               icon="search"
-              lines={[[t("editor.panels.find"), "body"]]}
+              lines={[{ text: t("editor.panels.find"), variant: "body" }]}
               {...folding(isGuideOpen, setGuideOpen)}
             />
           )}

@@ -38,7 +38,14 @@ export const EntryCard = memo(function EntryCard({ entry, own, isWaiting }) {
         params={{ officeType, id }}
         style={styles.entry}
       >
-        {ago && <Words lines={[[ago, "title", "onSurface"], [day]]} />}
+        {ago && (
+          <Words
+            lines={[
+              { text: ago, variant: "title", ink: "onSurface" },
+              { text: day },
+            ]}
+          />
+        )}
         {own !== "" && <Note icon="business" text={own} />}
         <Note icon={meaningOf(entry).icon} text={outcome} />
         {reference !== "" && <Note icon="tag" text={reference} />}

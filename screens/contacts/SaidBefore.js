@@ -13,7 +13,13 @@ const OPEN_CHARACTERS = 110;
 const MOST_CALLS = 20;
 
 const Said = ({ heading, notes }) => (
-  <Words selectable lines={[[heading], [notes, "body", "onSurface"]]} />
+  <Words
+    selectable
+    lines={[
+      { text: heading },
+      { text: notes, variant: "body", ink: "onSurface" },
+    ]}
+  />
 );
 
 function headingOf(entry, today) {

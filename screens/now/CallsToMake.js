@@ -35,8 +35,8 @@ const CallRow = memo(function CallRow({ office, today }) {
       >
         <Words
           lines={[
-            [name, "strong", "onSurface"],
-            [why, "detail", "tertiary"],
+            { text: name, variant: "strong", ink: "onSurface" },
+            { text: why, ink: "tertiary" },
           ]}
         />
       </Touch>
@@ -55,7 +55,11 @@ function CallRows({ offices, today }) {
         <CallRow key={office.id} {...{ office, today }} />
       ))}
       {count > 0 && (
-        <Row isInCard lines={[[more]]} {...folding(isWhole, setWhole)} />
+        <Row
+          isInCard
+          lines={[{ text: more }]}
+          {...folding(isWhole, setWhole)}
+        />
       )}
     </>
   );
@@ -73,7 +77,9 @@ export const CallsToMake = memo(function CallsToMake() {
   return (
     <>
       <CallRows offices={now} today={today} />
-      {line && <Row isInCard lines={[[line]]} {...folding(isOpen, setOpen)} />}
+      {line && (
+        <Row isInCard lines={[{ text: line }]} {...folding(isOpen, setOpen)} />
+      )}
       {isOpen && <CallRows offices={waiting} today={today} />}
     </>
   );

@@ -12,8 +12,12 @@ export const ContactedCard = memo(function ContactedCard({ hasCalls }) {
   const count = useSelector(selectContactedCount);
   const waiting = useSelector((state) => waitingLine(selectWaiting(state)));
   const lines = [
-    [t("contacts.contacted", { count }), "title", "onSurface"],
-    [waiting, "detail", "tertiary"],
+    {
+      text: t("contacts.contacted", { count }),
+      variant: "title",
+      ink: "onSurface",
+    },
+    { text: waiting, ink: "tertiary" },
   ];
   return (
     <Card strip={stripFor(count > 0, waiting)}>

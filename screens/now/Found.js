@@ -24,7 +24,9 @@ export function Found() {
       <Note icon="healing" tone="body" text={t("notices.afterFound")} />
       <Row
         icon="call"
-        lines={[[t("contacts.tellEach"), "body", "onSurface"]]}
+        lines={[
+          { text: t("contacts.tellEach"), variant: "body", ink: "onSurface" },
+        ]}
         to="ContactsTab"
       />
       <Row

@@ -44,10 +44,14 @@ function Match({ office, animal }) {
   const when = useSelector(selectCircumstances);
   const [call] = animal.calls;
   const lines = [
-    [t("match.at", { name }), "strong", INK],
-    [goByLine(animal.goBy, when.today), "title", INK],
-    [closedThenLine({ office, animal }, when), "strong", INK],
-    [excerpt(animal.notes, NOTES_SHOWN), "body", INK],
+    { text: t("match.at", { name }), variant: "strong", ink: INK },
+    { text: goByLine(animal.goBy, when.today), variant: "title", ink: INK },
+    {
+      text: closedThenLine({ office, animal }, when),
+      variant: "strong",
+      ink: INK,
+    },
+    { text: excerpt(animal.notes, NOTES_SHOWN), variant: "body", ink: INK },
   ];
 
   async function ruleOut() {

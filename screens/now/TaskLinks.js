@@ -19,7 +19,12 @@ function TaskLink({ title, status, ...link }) {
       style={useStyles().link}
       {...link}
     >
-      <Words lines={[[`${title} ›`, "body", "primary"], [status]]} />
+      <Words
+        lines={[
+          { text: `${title} ›`, variant: "body", ink: "primary" },
+          { text: status },
+        ]}
+      />
     </Touch>
   );
 }
