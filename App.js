@@ -12,6 +12,7 @@ import { ErrorBoundary } from "./components/ErrorBoundary";
 import { useIconFont } from "./components/Icon";
 import { Toasts } from "./components/Toasts";
 import { hideSplash } from "./device/app";
+import { moveFocusTo } from "./device/focus";
 import { useApprovalNotice } from "./lifecycle/useApprovalNotice";
 import { useForeground } from "./lifecycle/useForeground";
 import { useLaunchChecks } from "./lifecycle/useLaunchChecks";
@@ -56,7 +57,7 @@ function Launch() {
   if (!isReady) return null;
   return (
     <>
-      <ConfirmProvider drawingKey={drawingKey}>
+      <ConfirmProvider drawingKey={drawingKey} onTitleShown={moveFocusTo}>
         {isOpen ? (
           <OpenApp generation={generation} />
         ) : (

@@ -1,38 +1,54 @@
 import { createContext, use, useCallback, useEffect, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { askInTurn } from "../helpers/app/askInTurn";
 import { QuestionDialog } from "./QuestionDialog";
 import { hideToast } from "./Toasts";
 
-const ConfirmContext = createContext(null);
+const AskContext = createContext(null);
+
+/** Gives `ask(questions)`, which runs `askInTurn` in one dialog. */
+export const useAsk = () => use(AskContext);
+
+function* only(question) {
+  return yield question;
+}
 
 /**
- * Gives `confirm(scope, { Body, Extra, ...values })`, which asks the question
- * whose wording is under `scope`. It resolves to true for its `yes`, false for its
- * `other` answer, null if it is dismissed, or whatever `Body` passes to its
- * `onAnswer`. `Extra` joins the buttons.
+ * Gives `confirm(scope, values)` for one question. It resolves to true for the
+ * wording's `yes`, false for its `other`, and null if it is cancelled. `Extra`
+ * joins the buttons.
  */
-export const useConfirm = () => use(ConfirmContext);
+export function useConfirm() {
+  const ask = useAsk();
+  return (scope, { Extra, ...values } = {}) =>
+    ask(only({ scope, values, Extra }));
+}
 
-export function ConfirmProvider({ drawingKey, children }) {
+/** `onTitleShown` gets the view of each question's title. */
+export function ConfirmProvider({ drawingKey, onTitleShown, children }) {
   const [asked, setAsked] = useState(null);
 
-  const confirm = useCallback((scope, options) => {
-    Keyboard.dismiss();
-    // A toast would lie over the dialog's buttons on a small screen.
-    hideToast();
-    return new Promise((resolve) => setAsked({ scope, options, resolve }));
+  const ask = useCallback((questions) => {
+    function show(question) {
+      Keyboard.dismiss();
+      // A toast would lie over the dialog's buttons on a small screen.
+      hideToast();
+      return new Promise((onAnswer) =>
+        setAsked((last) => ({
+          question,
+          onAnswer,
+          turn: (last?.turn ?? 0) + 1,
+        })),
+      );
+    }
+    return askInTurn(questions, show).finally(() => setAsked(null));
   }, []);
 
-  // The screen that asked is drawn afresh with each key.
+  // A new key draws the screens afresh, so nothing is waiting for the answer.
   useEffect(() => () => setAsked(null), [drawingKey]);
 
-  function answer(result) {
-    setAsked(null);
-    asked.resolve(result);
-  }
-
   return (
-    <ConfirmContext value={confirm}>
+    <AskContext value={ask}>
       {/* Paper keeps only VoiceOver out of the page behind its dialog. */}
       <View
         aria-hidden={asked !== null}
@@ -42,8 +58,8 @@ export function ConfirmProvider({ drawingKey, children }) {
       >
         {children}
       </View>
-      {asked && <QuestionDialog {...asked} onAnswer={answer} />}
-    </ConfirmContext>
+      {asked && <QuestionDialog {...asked} onTitleShown={onTitleShown} />}
+    </AskContext>
   );
 }
 

@@ -1,48 +1,73 @@
 import { useTheme } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
 import { ScrollView, View } from "react-native";
 import { Modal, Surface, ThemeProvider } from "react-native-paper";
 import { t } from "../helpers/wording/translate";
 import { themedStyles } from "../theme/themes";
+import { Answers } from "./Answers";
 import { Button } from "./Button";
 import { Heading, Text } from "./Text";
 import { Wrap } from "./Wrap";
 
-/** Metro runs a module when one of its names is first read. */
+/** Loads Paper early: Metro runs a module when one of its names is first read. */
 export const loadDialog = () => [Modal, Surface, ThemeProvider];
 
-// Paper's Modal and not its Dialog, which names the backdrop only in English.
-export function QuestionDialog({ scope, options = {}, onAnswer }) {
+function Question({ title, question, onAnswer, onTitleShown }) {
   const styles = useStyles();
-  const { Body, Extra, ...values } = options;
+  const { scope, values, answers, role, Extra } = question;
   // Only the title is required; `_` is what Polyglot gives for a missing key.
   const [text, yes, other, cancel] = ["text", "yes", "other", "cancel"].map(
-    (name) => t(`${scope}.${name}`, { ...values, _: "" }) || null,
+    (name) => t(`${scope}.${name}`, { ...values, _: "" }).trim() || null,
   );
-  const title = t(`${scope}.title`);
+  const heading = useRef(null);
+  useEffect(() => {
+    // A phone has the title's view only once a frame has drawn it.
+    requestAnimationFrame(
+      () => heading.current && onTitleShown(heading.current),
+    );
+  }, [onTitleShown]);
+
   const button = (look, label, answer) =>
     label && <Button {...{ look, label }} onPress={() => onAnswer(answer)} />;
   const Actions = other || Extra ? View : Wrap;
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Heading ref={heading} variant="question">
+          {title}
+        </Heading>
+        {text && <Text>{text}</Text>}
+        {answers && <Answers {...{ title, answers, role, onAnswer }} />}
+      </ScrollView>
+      <Actions style={styles.actions}>
+        {Extra && <Extra />}
+        {button("plain", cancel ?? t("common.cancel"), null)}
+        {button("outlined", other, false)}
+        {/* Between two real answers, neither is the one to press by habit. */}
+        {button(other ? "outlined" : "filled", yes, true)}
+      </Actions>
+    </>
+  );
+}
+
+// Paper's Modal and not its Dialog, which names the backdrop only in English.
+export function QuestionDialog({ turn, ...asked }) {
+  const styles = useStyles();
+  const title = t(`${asked.question.scope}.title`);
   return (
     <View role="dialog" aria-modal aria-label={title} style={styles.overlay}>
       <Modal
         visible
         theme={useTheme()}
-        onDismiss={() => onAnswer(null)}
-        overlayAccessibilityLabel={t("common.close")}
+        // The second half of a double tap lands outside the dialog.
+        dismissable={false}
+        dismissableBackButton
+        onDismiss={() => asked.onAnswer(null)}
+        overlayAccessibilityLabel={t("common.outsideDialog")}
         contentContainerStyle={styles.dialog}
       >
-        <ScrollView contentContainerStyle={styles.content}>
-          <Heading variant="question">{title}</Heading>
-          {text && <Text>{text}</Text>}
-          {Body && <Body onAnswer={onAnswer} />}
-        </ScrollView>
-        <Actions style={styles.actions}>
-          {Extra && <Extra />}
-          {button("plain", cancel ?? t("common.cancel"), null)}
-          {button("outlined", other, false)}
-          {/* Between two real answers, neither is the one to press by habit. */}
-          {button(other ? "outlined" : "filled", yes, true)}
-        </Actions>
+        {/* New controls for each question, so that a double tap answers one. */}
+        <Question key={turn} title={title} {...asked} />
       </Modal>
     </View>
   );
@@ -51,8 +76,9 @@ export function QuestionDialog({ scope, options = {}, onAnswer }) {
 const useStyles = themedStyles((colors) => ({
   overlay: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 },
   dialog: {
-    // Not maxHeight, which Paper gives to an inner view on iOS.
+    // On iOS Paper draws two views: the outer takes flexShrink, the inner maxHeight.
     flexShrink: 1,
+    maxHeight: "100%",
     margin: 16,
     borderRadius: 28,
     backgroundColor: colors.dialog,

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useSelector, useStore } from "react-redux";
-import { useConfirm } from "../../components/Confirm";
+import { useAsk, useConfirm } from "../../components/Confirm";
 import { currentDay } from "../../device/clock";
 import { newId } from "../../device/ids";
 import { contactValues } from "../../helpers/log/contactForm";
@@ -14,12 +14,13 @@ import { deleteEntry, saveEntry, selectLog } from "../../redux/contacts";
 import { selectCircumstances } from "../../redux/followUp";
 import { useForm } from "../forms/useForm";
 import { useFormRoute } from "../forms/useFormRoute";
-import { askOnSave } from "./SaveQuestions";
+import { saveQuestions } from "./SaveQuestions";
 
 /** The editor's `form`, the `draft` that the log's rules take, and its two ends. */
 export function useContactForm() {
   const navigation = useNavigation();
   const store = useStore();
+  const ask = useAsk();
   const confirm = useConfirm();
   const route = useFormRoute();
   const { officeType, officeId, dials } = route.params;
@@ -65,7 +66,7 @@ export function useContactForm() {
     const { draft, questions } = form.validate() ?? {};
     if (!draft) return;
     if (questions) {
-      const answers = await askOnSave(confirm, draft, questions);
+      const answers = await ask(saveQuestions(draft));
       if (!answers) return;
       form.change(changeFor(draft, answers));
       if (isMatch(answers)) return form.reveal("goBy");

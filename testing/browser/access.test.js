@@ -91,14 +91,13 @@ test.each(["en", "ja"])(
     await app.tap(t("tabs.ContactsTab"), "tab");
     await app.tap(t("contacts.add", { kind: t("kinds.health.title") }));
     await app.tap(t("common.save"));
-    await app.wait(400);
+    await app.tap(t("outcome.spoke"), "radio");
     expect(await app.namesOf("radio", /03-0123/)).toHaveLength(20);
     await withLargeText(app.page, async () => {
       expect(await layoutFaults(app.page)).toEqual([]);
       expect(await seriousViolations(app.page)).toEqual([]);
       await app.tap(t("editor.newOffice"), "radio");
     });
-    await app.tap(t("outcome.spoke"), "radio");
     await app.expectControl("tab", t("tabs.ContactsTab"));
   },
 );

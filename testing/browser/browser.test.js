@@ -43,16 +43,42 @@ test("a press begun before the stage turns ticks nothing", async () => {
   await app.expectText("0 of 5 done");
 });
 
+async function touchTwice(app, role, name) {
+  await app.control(role, name).scrollIntoViewIfNeeded();
+  await app.wait(1000);
+  const { x, y } = await app.control(role, name).boundingBox();
+  await app.page.touchscreen.tap(x + 30, y + 20);
+  await app.page.waitForTimeout(150);
+  await app.page.touchscreen.tap(x + 32, y + 22);
+  await app.wait(1000);
+}
+
+test("a double tap leaves open the dialog that it opens", async () => {
+  const app = await startSearch();
+  await logCall(app, "Police");
+  await app.tap(/^Police/);
+  await app.tap(/^Edit call/);
+  await app.type("Notes", "x");
+  await touchTwice(app, "button", "Delete");
+  await app.tap("Cancel");
+  await touchTwice(app, "button", "Back");
+  await app.tap("Discard");
+  await app.tap("Log another call");
+  await touchTwice(app, "button", "Save");
+  await app.tap("No answer", "radio");
+  await openTab(app, "Settings");
+  await touchTwice(app, "button", "Delete records only");
+  expect(await app.page.evaluate(() => document.activeElement.innerText)).toBe(
+    "Delete records only?",
+  );
+});
+
 test("a double tap's second touch does not save the form beneath", async () => {
   const app = await startSearch();
   await openNewCall(app, "Police");
   await app.tap("Phone script");
   await app.tap("Edit details");
-  const { x, y } = await app.control("button", "Save").boundingBox();
-  await app.page.touchscreen.tap(x + 30, y + 20);
-  await app.page.waitForTimeout(150);
-  await app.page.touchscreen.tap(x + 32, y + 22);
-  await app.wait(1000);
+  await touchTwice(app, "button", "Save");
   await app.expectControl("button", "Edit details");
 });
 

@@ -42,16 +42,14 @@ test("a number saved in a hurry is asked about, and can still become a plan", as
   );
 });
 
-test("one dialog holds both questions, in either order, and the last answer saves", async () => {
+test("one dialog asks both questions in turn, and the last answer saves", async () => {
   const app = await startOnMonday();
   await logCall(app, HEALTH, { ...KITA, ...NO_ANSWER });
   await openNewCall(app, HEALTH);
   await app.type("Notes", "They rang back");
   await app.tap("Save");
-  await answer(app, "New office");
-  await answer(app, "New office");
-  await answer(app, /^Kita/);
   await answer(app, "Spoke to them");
+  await answer(app, /^Kita/);
   await app.expectControl(
     "button",
     `${HEALTH}, 2 records, today, Mon 18 Jan 2027`,

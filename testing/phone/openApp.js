@@ -77,6 +77,8 @@ export async function openApp({
     async tap(name, role = "button") {
       app.taps += 1;
       fireEvent.press(screen.getByRole(...queryFor(role, name)));
+      // First what follows at once, and then the frame that draws it.
+      await pass(0);
       await pass(FRAME_MS);
     },
     async doubleTap(name) {
