@@ -34,9 +34,15 @@ export function Choices({
   );
 }
 
-export function ChoiceField({ icon, error, wanted, footer, ...choices }) {
+export function ChoiceField({
+  icon,
+  error,
+  scrollRequest,
+  footer,
+  ...choices
+}) {
   return (
-    <Field {...{ icon, error, wanted, footer }} label={choices.label}>
+    <Field {...{ icon, error, scrollRequest, footer }} label={choices.label}>
       <Choices {...choices} />
     </Field>
   );

@@ -8,13 +8,13 @@ import { RevealContext } from "./Page";
 
 /**
  * A control under its icon and label. An `error` is `{ message, offers }`, and
- * `onOffer` takes an offer up. The page scrolls here for each new `wanted`.
+ * `onOffer` takes an offer up. The page scrolls here for each new `scrollRequest`.
  */
 export function Field({
   icon,
   label,
   error,
-  wanted,
+  scrollRequest,
   onOffer,
   footer,
   children,
@@ -24,8 +24,8 @@ export function Field({
   const view = useRef(null);
 
   useEffect(() => {
-    if (wanted) reveal(view.current);
-  }, [wanted, reveal]);
+    if (scrollRequest) reveal(view.current);
+  }, [scrollRequest, reveal]);
 
   return (
     <View ref={view} collapsable={false} style={styles.field}>

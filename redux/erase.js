@@ -9,7 +9,7 @@ import { currentDay, currentInstant } from "../device/clock";
 import { removeAllPhotos } from "../device/photos";
 import { isCallForm } from "../helpers/forms/storedForms";
 import { EMPTY_LOG } from "../helpers/log/entries";
-import { asPlans } from "../helpers/log/plans";
+import { asPlans } from "../helpers/log/logChanges";
 import { selectLogs } from "./contacts";
 import { removeUnusedPhotos, selectDraft, writeDraft } from "./drafts";
 import { everythingDeleted, recordsDeleted, searchRestarted } from "./events";

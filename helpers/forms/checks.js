@@ -44,6 +44,8 @@ export const pickEntries = (object, isKept) =>
 export const changesFrom = (before, values) =>
   pickEntries(values, (name, v) => (v ?? null) !== (before[name] ?? null));
 
+export const isEmpty = (object) => Object.keys(object).length === 0;
+
 export const isObject = (value) => value?.constructor === Object;
 
 /** The object that `json` holds, or an empty one. */

@@ -1,8 +1,8 @@
 // Each change gives a new log, in which untouched rows are the same objects.
-import { findById, latestFirst, NEW } from "./entries";
+import { findById, isIdentified, latestFirst, NEW } from "./entries";
+import { blankOf, ROW_FIELDS } from "./entryFields";
 import { officesWithout } from "./officeDetails";
 import { isPlan } from "./outcomes";
-import { withPlanJoined, withPlanReturned } from "./plans";
 
 const put = (items, item) =>
   findById(items, item.id)
@@ -46,9 +46,7 @@ export function withEntry(before, decided, { newId, today, region }) {
   const saved = findById(before.entries, decided.entry.id);
   const office = { ...decided.office, id: idOf(decided.office.id) };
   const isMoved = saved && saved.officeId !== office.id;
-  const [log, typed] = isMoved
-    ? withPlanReturned(before, saved, decided.entry)
-    : [before, decided.entry];
+  const [log, typed] = [before, decided.entry];
   const isInPlace = saved?.contactDate === typed.contactDate && !isPlan(typed);
   const entry = {
     ...typed,
@@ -56,7 +54,7 @@ export function withEntry(before, decided, { newId, today, region }) {
     animalId: idOf(typed.animalId),
     // Plans lie beneath every call, at 0.
     position: isInPlace ? saved.position : 0,
-    joinedPlan: saved && !isMoved ? saved.joinedPlan : null,
+    joinedPlan: null,
   };
   const entries = put(
     isMoved ? log.entries : withCopiesCorrected(log.entries, saved, entry),
@@ -68,10 +66,7 @@ export function withEntry(before, decided, { newId, today, region }) {
       isMoved ? officesWithout(log, saved, region) : log.offices,
       office,
     ),
-    entries: withPlanJoined(
-      isPlaced ? entries : withPosition(entries, entry, today),
-      entry,
-    ),
+    entries: isPlaced ? entries : withPosition(entries, entry, today),
   };
 }
 
@@ -89,3 +84,19 @@ export const withRuling = (log, call, isRuledOut) => ({
     { isRuledOut },
   ),
 });
+
+/** For a new search: each named or numbered office, as "Not called yet". */
+export function asPlans(known, stamp) {
+  const offices = known.filter(isIdentified);
+  const entries = offices.map(({ id, name, ...shared }) => ({
+    ...blankOf(ROW_FIELDS),
+    ...shared,
+    ...stamp,
+    id,
+    officeId: id,
+    officeName: name,
+    outcome: "notCalled",
+    isOwnPhone: true,
+  }));
+  return { offices, entries };
+}

@@ -6,9 +6,8 @@ import { currentDay } from "../../device/clock";
 import { newId } from "../../device/ids";
 import { contactValues } from "../../helpers/log/contactForm";
 import { decideSave } from "../../helpers/log/decideSave";
-import { entriesAt, findById } from "../../helpers/log/entries";
+import { entriesAt } from "../../helpers/log/entries";
 import { isMatch, isPlan } from "../../helpers/log/outcomes";
-import { withPlansNotes } from "../../helpers/log/plans";
 import { changeFor } from "../../helpers/log/saveQuestions";
 import { deleteEntry, saveEntry, selectLog } from "../../redux/contacts";
 import { selectCircumstances } from "../../redux/followUp";
@@ -29,20 +28,22 @@ export function useContactForm() {
 
   const form = useForm({
     route,
-    opening: dials && { isDialled: true, startedOn: context.today },
-    incidental: ["startedOn", "isNameFresh", "isPhoneFresh"],
-    withFirstEdit: () => ({ startedOn: currentDay() }),
+    opening: dials && {
+      ...route.params.typed,
+      isDialled: true,
+      startedOn: context.today,
+    },
+    firstEditStamp: () => ({
+      startedOn: currentDay(),
+      isNameFresh: false,
+      isPhoneFresh: false,
+    }),
+    discardScope: ({ isDialled }) =>
+      isDialled ? "editor.unlogged" : "form.discard",
     // A new call has its id from the start, so saving it twice makes one.
     readSaved(state, values) {
       const id = values.id ?? route.params.id ?? newId();
       return contactValues(selectLog(state, officeType), { id, officeId });
-    },
-    afterSave(typed, { id }) {
-      if (typed.notes === undefined) return typed;
-      return {
-        ...typed,
-        notes: withPlansNotes(typed.notes, findById(currentLog().entries, id)),
-      };
     },
     check(values, saved) {
       const draft = {
@@ -63,8 +64,8 @@ export function useContactForm() {
   );
 
   async function saveThen(leave) {
-    const { draft, questions } = form.validate() ?? {};
-    if (!draft) return;
+    const draft = { ...context, log: currentLog(), ...form.readLatest() };
+    const { questions } = decideSave(draft);
     if (questions) {
       const answers = await ask(saveQuestions(draft));
       if (!answers) return;

@@ -4,108 +4,100 @@ import { useDispatch, useStore } from "react-redux";
 import { useConfirm } from "../../components/Confirm";
 import { showWriteFailure } from "../../components/Toasts";
 import { watchAppState } from "../../device/clock";
-import { changesFrom } from "../../helpers/forms/checks";
+import { changesFrom, isEmpty } from "../../helpers/forms/checks";
 import { isOversized } from "../../helpers/forms/typedText";
 import { whenStored } from "../../redux/commit";
-import {
-  discardForm,
-  keepForm,
-  selectUnsavedForms,
-  settleForm,
-} from "../../redux/unsavedForms";
+import { discardForm } from "../../redux/unsavedForms";
 import { useFormErrors } from "./useFormErrors";
+import { useStoredCopy } from "./useStoredCopy";
 
 /**
  * A form that loses nothing: it is copied to the database as it changes, asks
  * before Back discards it, and stays open when a write fails.
  *
- * `route` is from `useFormRoute`; its `typed` param, and `opening`, are values
- * that the form starts changed to.
- *
- * `readSaved(state, values)` gives what is stored, and `check(values, saved)`
- * its `{ clean, errors }`. A change to an `incidental` value is not an edit,
- * and `withFirstEdit()` gives values to set along with the first that is.
- * `afterSave(typed, saved)` may mend what was typed during a write.
+ * It holds what is `saved` and the `values` on screen, and is edited while they
+ * differ. Its phase is "editing", "writing" or, once it may be left, "closed".
  */
 export function useForm({
-  route: { screen, params, formKey },
+  // From `useFormRoute`.
+  route,
+  // `(state, values)` gives the saved values.
   readSaved,
+  // `(values, saved)` gives `{ clean, errors }`, for `validate` and `save`.
   check,
+  // Values that the form opens already changed to.
   opening,
-  incidental = [],
-  withFirstEdit,
-  afterSave = (typed) => typed,
+  // Gives values to set along with the first edit. They are no edit themselves.
+  firstEditStamp = () => ({}),
+  // `(values)` gives the scope of the question that Back asks.
+  discardScope = () => "form.discard",
 }) {
   const dispatch = useDispatch();
   const store = useStore();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const keptCopy = () => selectUnsavedForms(store.getState())[formKey];
-
-  const [shown, setShown] = useState(() => {
-    const typed = { ...opening, ...params.typed, ...keptCopy()?.values };
+  const copy = useStoredCopy(route);
+  const problems = useFormErrors(copy.atOpening?.refused);
+  const [writeFailure, setWriteFailure] = useState(null);
+  const [drawn, setDrawn] = useState(() => {
+    const typed = { ...opening, ...copy.atOpening?.values };
     const saved = readSaved(store.getState(), typed);
     return { saved, values: { ...saved, ...typed } };
   });
-  const { errors, wanted, reveal, showErrors, showOversized, clearErrors } =
-    useFormErrors(keptCopy()?.refused);
-  const [isReopened] = useState(() => keptCopy() !== undefined);
-  const [failure, setFailure] = useState(null);
-  const [copyFailure, setCopyFailure] = useState(null);
-  // Handlers read these, as two taps can arrive before the next render.
-  const live = useRef(shown);
+  // Two taps can arrive before the next render, so handlers read these refs.
+  const latest = useRef(drawn);
   const phase = useRef("editing");
-  // The values last sent to be copied, unless that failed.
-  const copied = useRef(null);
 
-  const isEdited = ({ saved, values }) =>
-    Object.keys(changesFrom(saved, values)).some(
-      (name) => !incidental.includes(name),
-    );
-
-  function updateKeptCopy() {
-    const { values } = live.current;
-    if (phase.current === "closed" || values === copied.current) return;
-    copied.current = values;
-    const write = isEdited(live.current)
-      ? keepForm(formKey, { screen, params, values })
-      : keptCopy() && settleForm(formKey);
-    if (!write) return;
-    dispatch(write).then(
-      () => setCopyFailure(null),
-      (error) => {
-        copied.current = null;
-        setCopyFailure(error);
-      },
+  function isEdited({ saved, values }) {
+    const stamp = firstEditStamp();
+    return Object.keys(changesFrom(saved, values)).some(
+      (name) => !(name in stamp),
     );
   }
-  // On leaving too, in case the last copy failed.
-  const update = useEffectEvent(updateKeptCopy);
+
+  function updateCopy() {
+    if (phase.current === "closed") return;
+    copy.update(isEdited(latest.current) ? latest.current.values : null);
+  }
+
+  // A form may open edited. Leaving the app is the last chance to retry a copy.
+  const updateCopyFromEffect = useEffectEvent(updateCopy);
   useEffect(() => {
-    update();
-    return watchAppState("background", () => update());
+    updateCopyFromEffect();
+    return watchAppState("background", () => updateCopyFromEffect());
   }, []);
 
   /** Takes the new values, or a function from the current ones to them. */
   function change(given) {
-    const { saved, values } = live.current;
+    const { saved, values } = latest.current;
     const patch = typeof given === "function" ? given(values) : given;
-    const refused = Object.keys(patch).filter((n) => isOversized(patch[n]));
-    if (refused.length > 0) return showOversized(refused);
-    if (Object.keys(changesFrom(values, patch)).length > 0) {
-      const first = !isEdited(live.current) && withFirstEdit?.();
-      live.current = { saved, values: { ...values, ...first, ...patch } };
-      setShown(live.current);
-      clearErrors(patch);
-      updateKeptCopy();
-    }
+    const refused = Object.keys(patch).filter((name) =>
+      isOversized(patch[name]),
+    );
+    if (refused.length > 0) return problems.showOversized(refused);
+    if (isEmpty(changesFrom(values, patch))) return;
+    const stamp = isEdited(latest.current) ? {} : firstEditStamp();
+    latest.current = { saved, values: { ...values, ...stamp, ...patch } };
+    setDrawn(latest.current);
+    problems.clearErrors(patch);
+    updateCopy();
   }
 
-  /** What `check` gives, or null once its errors are on show. */
+  /** The clean values, or null once their errors are on show. */
   function validate() {
-    const checked = check(live.current.values, live.current.saved);
-    showErrors(checked.errors);
-    return Object.keys(checked.errors).length === 0 ? checked : null;
+    const { clean, errors } = check(
+      latest.current.values,
+      latest.current.saved,
+    );
+    problems.showErrors(errors);
+    return isEmpty(errors) ? clean : null;
+  }
+
+  /** Starts again from what is now saved, keeping what was typed since `written`. */
+  function reloadAfter(written) {
+    const saved = readSaved(store.getState(), written);
+    const typedSince = changesFrom(written, latest.current.values);
+    latest.current = { saved, values: { ...saved, ...typedSince } };
   }
 
   /**
@@ -115,74 +107,70 @@ export function useForm({
    */
   async function commit(write, leave) {
     if (phase.current !== "editing") return false;
-    const written = live.current.values;
     phase.current = "writing";
-    setFailure(null);
-    const isWritten = await dispatch(write(formKey)).then(
-      () => true,
-      (error) => setFailure(error) ?? false,
-    );
-    if (isWritten) {
-      const saved = readSaved(store.getState(), written);
-      const typedSince = changesFrom(written, live.current.values);
-      live.current = {
-        saved,
-        values: { ...saved, ...afterSave(typedSince, saved) },
-      };
+    setWriteFailure(null);
+    const written = latest.current.values;
+    let isWritten = false;
+    try {
+      await dispatch(write(route.formKey));
+      isWritten = true;
+    } catch (error) {
+      setWriteFailure(error);
     }
-    updateKeptCopy();
-    const isFinished = isWritten && !isEdited(live.current);
+    if (isWritten) reloadAfter(written);
+    updateCopy();
+
+    const isFinished = isWritten && !isEdited(latest.current);
     if (isFinished && leave && navigation.isFocused()) {
       phase.current = "closed";
       leave();
     } else {
       phase.current = "editing";
-      setShown(live.current);
+      setDrawn(latest.current);
     }
     return isWritten;
   }
 
   /** `commit` for valid values: `write(formKey, clean)`. */
   async function save(write, leave) {
-    const clean = validate()?.clean;
-    return Boolean(clean) && commit((key) => write(key, clean), leave);
+    const clean = validate();
+    return clean !== null && commit((formKey) => write(formKey, clean), leave);
   }
 
-  async function askBeforeLeaving({ data }) {
+  /** Holds back the navigation action that would close an edited form. */
+  async function askBeforeLeaving({ data: { action } }) {
     if (phase.current === "editing") {
-      // A call that was dialled is worth logging, even with nothing typed.
-      const isDiscarded = await confirm(
-        live.current.values.isDialled ? "editor.unlogged" : "form.discard",
-      );
-      if (!isDiscarded) return;
+      if (!(await confirm(discardScope(latest.current.values)))) return;
       phase.current = "closed";
       // A full disk must not trap the owner on this screen.
-      await dispatch(discardForm(formKey)).catch(showWriteFailure);
+      await dispatch(discardForm(route.formKey)).catch(showWriteFailure);
     }
-    if (phase.current === "closed") navigation.dispatch(data.action);
+    if (phase.current === "closed") navigation.dispatch(action);
   }
 
   return {
-    ...shown,
-    isEdited: isEdited(shown),
-    isReopened,
-    failure: failure ?? copyFailure,
+    ...drawn,
+    /** `{ saved, values }` with any change that is not drawn yet. */
+    readLatest: () => latest.current,
+    isEdited: isEdited(drawn),
+    isReopened: copy.atOpening !== undefined,
+    failure: writeFailure ?? copy.failure,
     askBeforeLeaving,
     change,
-    showErrors,
-    reveal,
+    showErrors: problems.showErrors,
+    reveal: problems.reveal,
     validate,
     save,
     commit,
     /** Waits for the copy to be stored, before another app takes over. */
     flush() {
-      updateKeptCopy();
+      updateCopy();
       return dispatch(whenStored());
     },
+    /** The props of one field's control. */
     field: (name) => ({
-      value: shown.values[name],
-      error: errors[name],
-      wanted: wanted.name === name && wanted,
+      value: drawn.values[name],
+      ...problems.propsOf(name),
       onChange: (value) => change({ [name]: value }),
     }),
   };

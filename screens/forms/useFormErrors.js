@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
-import { pickEntries } from "../../helpers/forms/checks";
+import { isEmpty, pickEntries } from "../../helpers/forms/checks";
 import { t } from "../../helpers/wording/translate";
 
 const oversized = (names) =>
@@ -9,29 +9,32 @@ const oversized = (names) =>
   );
 
 /**
- * A form's errors by field, and the field that is `wanted` in view: a new object
- * each time, so that asking twice scrolls twice. `refused` names fields that
- * were stored too big to show.
+ * A form's errors by field, and which field to scroll to. `refused` names the
+ * fields that were stored too big to show.
  */
 export function useFormErrors(refused = []) {
   const [errors, setErrors] = useState(() => oversized(refused));
-  const [wanted, setWanted] = useState({ name: refused[0] });
+  // A new object each time, so that asking twice for a field scrolls twice.
+  const [scrollRequest, setScrollRequest] = useState({ name: refused[0] });
+  const reveal = (name) => setScrollRequest({ name });
 
   function showErrors(found) {
-    const [name] = Object.keys(found);
-    if (name || Object.keys(errors).length > 0) setErrors(found);
-    if (!name) return;
-    setWanted({ name });
+    if (isEmpty(found) && isEmpty(errors)) return;
+    setErrors(found);
+    if (isEmpty(found)) return;
+    reveal(Object.keys(found)[0]);
     Keyboard.dismiss();
   }
 
   return {
-    errors,
-    wanted,
     showErrors,
-    reveal: (name) => setWanted({ name }),
+    reveal,
     showOversized: (names) => showErrors(oversized(names)),
     clearErrors: (patch) =>
       setErrors((shown) => pickEntries(shown, (name) => !(name in patch))),
+    propsOf: (name) => ({
+      error: errors[name],
+      scrollRequest: scrollRequest.name === name ? scrollRequest : null,
+    }),
   };
 }

@@ -31,12 +31,13 @@ export function usePetForm() {
   const store = useStore();
   const confirm = useConfirm();
   const route = useFormRoute();
-  const { next, isNewSearch } = route.params;
+  const { next, isNewSearch, typed } = route.params;
   const isRestarting = (state = store.getState()) =>
     Boolean(isNewSearch) && selectIsFound(state);
 
   const form = useForm({
     route,
+    opening: typed,
     readSaved: (state) => ({
       ...selectPet(state),
       missingAt: selectMissingAt(state) ?? currentInstant(),
@@ -65,7 +66,7 @@ export function usePetForm() {
   }
 
   async function save() {
-    const clean = form.validate()?.clean;
+    const clean = form.validate();
     if (!clean) return;
     const isNew = isRestarting() || (await askIfNew(clean));
     if (isNew === false) await form.commit((key) => write(key, clean), leave);

@@ -193,7 +193,7 @@ describe("during a slow Save", () => {
     ]);
   });
 
-  test("typing does not push out the notes that a plan brings", async () => {
+  test("typing leaves a plan's note as it was", async () => {
     const app = await startSearch();
     await logCall(app, "Police", {
       "Office name": "Kita",
@@ -209,7 +209,8 @@ describe("during a slow Save", () => {
     await app.type("Notes", "Engaged");
     release();
     await app.wait(500);
-    await app.expectValue("Notes", "Engaged\nAsk for the desk");
+    await app.expectValue("Notes", "Engaged");
+    await app.expectText("Ask for the desk");
   });
 
   test("a form covered by another screen still works afterwards", async () => {
