@@ -1,6 +1,6 @@
 import { createContext, use, useCallback, useEffect, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { askInTurn } from "../helpers/app/askInTurn";
+import { askInTurn, only } from "../helpers/app/askInTurn";
 import { QuestionDialog } from "./QuestionDialog";
 import { hideToast } from "./Toasts";
 
@@ -8,10 +8,6 @@ const AskContext = createContext(null);
 
 /** Gives `ask(questions)`, which runs `askInTurn` in one dialog. */
 export const useAsk = () => use(AskContext);
-
-function* only(question) {
-  return yield question;
-}
 
 /**
  * Gives `confirm(scope, values)` for one question. It resolves to true for the

@@ -31,13 +31,18 @@ export function DateField({ mode, value, startAt, onChange, ...field }) {
   const { dark } = useTheme();
   const [isWheelOpen, setWheelOpen] = useState(false);
   const { toDate, toValue, format } = MODES[mode];
+  const showsWheel = isWheelOpen && Boolean(value);
   const shown = value ? format(value) : t("date.none");
   const date = toDate(value || startAt);
   const pick = (_, picked) => onChange(toValue(picked));
 
   function open() {
     Keyboard.dismiss();
-    if (Platform.OS === "ios") return setWheelOpen(!isWheelOpen);
+    if (Platform.OS === "ios") {
+      // The wheel reports only when turned, so the day that it opens on is set here.
+      if (!value) onChange(startAt);
+      return setWheelOpen(!showsWheel);
+    }
     // Android has no datetime mode, and its component reopens on each redraw.
     const askTime = (_, picked) =>
       DateTimePickerAndroid.open({
@@ -65,9 +70,9 @@ export function DateField({ mode, value, startAt, onChange, ...field }) {
         ]}
       >
         <Text style={styles.value}>{shown}</Text>
-        <Icon name={isWheelOpen ? "expand-less" : "expand-more"} />
+        <Icon name={showsWheel ? "expand-less" : "expand-more"} />
       </Touch>
-      {isWheelOpen && (
+      {showsWheel && (
         <DateTimePicker
           mode={mode}
           display="spinner"

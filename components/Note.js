@@ -19,25 +19,36 @@ export const Note = memo(function Note({
   icon = TONES[tone].icon,
   text,
   selectable,
+  maxScale,
   ...props
 }) {
   const { variant, ink } = TONES[tone];
   return (
     <View style={styles.line} {...props}>
       <Icon name={icon} size={20} ink={ink} />
-      <Text {...{ variant, ink, selectable }} style={styles.text}>
+      <Text {...{ variant, ink, selectable, maxScale }} style={styles.text}>
         {text}
       </Text>
     </View>
   );
 });
 
-export function Problem({ message }) {
-  // Neither phone speaks up for role="alert" alone.
+/** Neither phone speaks up for role="alert" alone. */
+function useAnnouncement(message) {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
+}
+
+export function Problem({ message }) {
+  useAnnouncement(message);
   return <Note accessible role="alert" tone="error" text={message} />;
+}
+
+/** It does not scroll, so it stops growing before it could fill a small screen. */
+export function Warning({ message }) {
+  useAnnouncement(message);
+  return <Note tone="warning" maxScale={1.25} text={message} />;
 }
 
 const styles = StyleSheet.create({

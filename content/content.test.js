@@ -70,9 +70,9 @@ test("every key that the code or the structure names has wording", () => {
         (line) => `kinds.${kind}.${line}`,
       ),
     ),
-    ...Object.entries(outcomes).flatMap(([name, { date }]) => [
+    ...Object.entries(outcomes).flatMap(([name, { fields }]) => [
       `outcome.${name}`,
-      ...(date ? [`editor.fields.${date}`] : []),
+      ...fields.map((field) => `editor.fields.${field}`),
     ]),
     ...[...source.matchAll(/confirm\("([\w.]+)"/g)].flatMap(([, scope]) =>
       ["title", "text", "yes"].map((line) => `${scope}.${line}`),

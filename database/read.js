@@ -4,9 +4,9 @@ import { ROW_FIELDS } from "../helpers/log/entryFields";
 const columnsOf = (names) => names.split(/\s+/).map((n) => `'${n}', ${n}`);
 const objectOf = (names) => `json_object(${columnsOf(names)})`;
 const flag = (name) => `'${name}', json(iif(${name}, 'true', 'false'))`;
-const ENTRY = Object.entries(ROW_FIELDS).map(([name, kind]) =>
-  kind === "flag" ? flag(name) : columnsOf(name),
-);
+const ENTRY = objectOf(Object.keys(ROW_FIELDS).join(" "));
+const OFFICE = `json_object(${columnsOf("id caseId officeType name phone")},
+  'oldPhones', json(oldPhones))`;
 
 // One row of JSON, because each query and each row costs a trip to native code.
 // Newer SQLite forgets that a subquery gave JSON, hence json() around each.
@@ -24,11 +24,10 @@ const EVERYTHING = `SELECT json_object(
     SELECT json_group_object(itemId, json('true'))
     FROM checklistTicks WHERE done)),
   'offices', json((
-    SELECT json_group_array(${objectOf("id caseId officeType name phone")}
-      ORDER BY addedOrder)
+    SELECT json_group_array(${OFFICE} ORDER BY addedOrder)
     FROM offices)),
   'entries', json((
-    SELECT json_group_array(json_object(${ENTRY}) ORDER BY addedOrder)
+    SELECT json_group_array(${ENTRY} ORDER BY addedOrder)
     FROM contactRecords)),
   'drafts', json((
     SELECT json_group_array(json_array(kind, CAST(sections AS TEXT)))
@@ -46,7 +45,6 @@ const EVERYTHING = `SELECT json_object(
 /** All that is stored, in the shape that the Redux slices take it. */
 export async function readEverything(db) {
   const stored = JSON.parse((await db.getFirstAsync(EVERYTHING)).everything);
-  const hasCase = stored.activeCase !== null;
   return {
     ...stored,
     drafts: Object.fromEntries(
@@ -54,7 +52,7 @@ export async function readEverything(db) {
     ),
     unsavedForms: Object.fromEntries(
       stored.unsavedForms
-        .map(([formKey, json]) => [formKey, readForm(json, hasCase)])
+        .map(([formKey, json]) => [formKey, readForm(json, stored)])
         .filter(([, form]) => form),
     ),
   };

@@ -1,3 +1,6 @@
+const asStored = (value) =>
+  value && typeof value === "object" ? JSON.stringify(value) : value;
+
 // Table and column names come from the code alone; every value is bound.
 // Several rows go in one statement, since each is a trip to native code.
 function upsert(db, table, ...rows) {
@@ -6,7 +9,7 @@ function upsert(db, table, ...rows) {
   return db.runAsync(
     `INSERT INTO ${table} (${columns}) VALUES ${rows.map(() => slots)}
      ON CONFLICT DO UPDATE SET ${columns.map((c) => `${c} = excluded.${c}`)}`,
-    rows.flatMap((row) => columns.map((column) => row[column])),
+    rows.flatMap((row) => columns.map((column) => asStored(row[column]))),
   );
 }
 
@@ -55,17 +58,13 @@ export async function putLog(db, before, after) {
   await removeMissing(db, "offices", before.offices, after.offices);
 }
 
-export const putDraft = (db, { draftType, sections, ...draft }) =>
-  upsert(db, "drafts", {
-    ...draft,
-    kind: draftType,
-    sections: JSON.stringify(sections),
-  });
+export const putDraft = (db, { draftType, ...draft }) =>
+  upsert(db, "drafts", { ...draft, kind: draftType });
 
 export const removeDrafts = (db) => db.execAsync("DELETE FROM drafts");
 
 export const putUnsavedForm = (db, formKey, form) =>
-  upsert(db, "unsavedForms", { formKey, form: JSON.stringify(form) });
+  upsert(db, "unsavedForms", { formKey, form });
 
 export const removeUnsavedForm = (db, formKey) =>
   db.runAsync("DELETE FROM unsavedForms WHERE formKey = ?", [formKey]);

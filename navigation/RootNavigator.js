@@ -11,6 +11,7 @@ const screens = {
   Setup: () => require("../screens/Setup").Setup,
   PetProfile: () => require("../screens/PetProfile").PetProfile,
   ContactEditor: () => require("../screens/ContactEditor").ContactEditor,
+  CardEditor: () => require("../screens/CardEditor").CardEditor,
 };
 
 const documentTitle = { formatter: () => t("app.name") };

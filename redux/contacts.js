@@ -1,12 +1,12 @@
 // The stored log. What follows from it is in followUp.js.
 import { createSelector, createSlice, isAnyOf } from "@reduxjs/toolkit";
 import { putLog } from "../database/write";
-import { currentDay, currentInstant } from "../device/clock";
-import { newId } from "../device/ids";
+import { currentInstant } from "../device/clock";
+import { withCardValues } from "../helpers/log/cardForm";
 import { EMPTY_LOG, forEachKind, OFFICE_TYPES } from "../helpers/log/entries";
-import { withEntry, withoutEntry, withRuling } from "../helpers/log/logChanges";
+import { withNumber } from "../helpers/log/officeNumbers";
 import { gotThrough, isCall } from "../helpers/log/outcomes";
-import { tickFollowingLog } from "../helpers/timeline/tasks";
+import { ticksFollowingLog } from "../helpers/timeline/tasks";
 import { commit } from "./commit";
 import {
   everythingDeleted,
@@ -14,94 +14,81 @@ import {
   searchRestarted,
   storageOpened,
 } from "./events";
-import { selectRegion } from "./locale";
 import { selectCaseId } from "./search";
 import { taskTicks } from "./ticks";
 import { settleForm } from "./unsavedForms";
 
 // Frozen here, so that Immer does not walk every call to do it.
-const byKind = ({ offices, entries }) =>
-  forEachKind((type) => {
-    const ofKind = (rows) => rows.filter((row) => row.officeType === type);
-    return Object.freeze({
-      offices: ofKind(offices),
-      entries: ofKind(entries),
-    });
-  });
-
-const emptyLogs = () => forEachKind(() => EMPTY_LOG);
+const logIn = (_, { payload: { offices, entries } }) =>
+  Object.freeze({ offices, entries });
 
 const { reducer, actions } = createSlice({
   name: "contacts",
-  initialState: emptyLogs,
-  reducers: {
-    changed(state, { payload: { officeType, log } }) {
-      state[officeType] = Object.freeze(log);
-    },
-  },
+  initialState: EMPTY_LOG,
+  reducers: { changed: logIn },
   extraReducers: (builder) =>
     builder
-      .addMatcher(isAnyOf(storageOpened, searchRestarted), (_, { payload }) =>
-        byKind(payload),
-      )
-      .addMatcher(isAnyOf(recordsDeleted, everythingDeleted), emptyLogs),
+      .addMatcher(isAnyOf(storageOpened, searchRestarted), logIn)
+      .addMatcher(isAnyOf(recordsDeleted, everythingDeleted), () => EMPTY_LOG),
 });
 
 export const contactsReducer = reducer;
 
-export const selectLogs = (state) => state.contacts;
-export const selectLog = (state, officeType) => state.contacts[officeType];
+export const selectLog = (state) => state.contacts;
 
-const reachedKinds = (logs) =>
-  forEachKind((type) => logs[type].entries.some(gotThrough));
+const hasEntry = ({ entries }, officeType, isCounted) =>
+  entries.some((entry) => entry.officeType === officeType && isCounted(entry));
 
-export const selectReachedKinds = createSelector(selectLogs, reachedKinds);
+const reachedKinds = (log) =>
+  forEachKind((officeType) => hasEntry(log, officeType, gotThrough));
 
-export const selectContactedCount = (state) =>
-  OFFICE_TYPES.filter((type) => selectLog(state, type).entries.some(isCall))
-    .length;
+export const selectReachedKinds = createSelector(selectLog, reachedKinds);
 
-/** Stores `change(log, state)`, with the task's tick if that follows it. */
-const logChange = (officeType, change) => async (db, state) => {
-  const before = selectLog(state, officeType);
-  const log = change(before, state);
+export const selectContactedCount = createSelector(
+  selectLog,
+  (log) =>
+    OFFICE_TYPES.filter((officeType) => hasEntry(log, officeType, isCall))
+      .length,
+);
+
+function stampChanged(before, after, stamp) {
+  const untouched = new Set(before);
+  return after.map((row) => (untouched.has(row) ? row : { ...row, ...stamp }));
+}
+
+/** Stores `change(log)`, with any task's tick that follows it. */
+const logChange = (change) => async (db, state) => {
+  const before = selectLog(state);
+  const after = change(before);
+  const caseId = selectCaseId(state);
+  const log = {
+    offices: stampChanged(before.offices, after.offices, { caseId }),
+    entries: stampChanged(before.entries, after.entries, {
+      caseId,
+      updatedAt: currentInstant(),
+    }),
+  };
   await putLog(db, before, log);
-  const tick = tickFollowingLog(
-    officeType,
-    selectReachedKinds(state),
-    reachedKinds({ ...selectLogs(state), [officeType]: log }),
-  );
-  const ticked = tick ? [await taskTicks.write(db, state, tick)] : [];
-  return [actions.changed({ officeType, log }), ...ticked];
+  const ticks = ticksFollowingLog(selectReachedKinds(state), reachedKinds(log));
+  return [actions.changed(log), ...(await taskTicks.write(db, state, ticks))];
 };
 
-/** Saves the rows that `decideSave` gave. */
-export const saveEntry = (formKey, { entry, office }) =>
+/** Stores the log that `decideSave` or `decideDelete` made from `before`. */
+export const saveLog = (formKey, before, after) =>
   settleForm(
     formKey,
-    logChange(entry.officeType, (log, state) => {
-      const caseId = selectCaseId(state);
-      const rows = {
-        entry: { ...entry, caseId, updatedAt: currentInstant() },
-        office: { ...office, caseId },
-      };
-      return withEntry(log, rows, {
-        newId: newId(),
-        today: currentDay(),
-        region: selectRegion(state),
-      });
+    logChange((log) => {
+      // Storing it would undo a slow write that has landed since.
+      if (log !== before) throw new Error("The log changed during Save");
+      return after;
     }),
   );
 
-export const deleteEntry = (formKey, { id, officeType }) =>
+export const saveCard = (formKey, animalId, values) =>
   settleForm(
     formKey,
-    logChange(officeType, (log, state) =>
-      withoutEntry(log, id, selectRegion(state)),
-    ),
+    logChange((log) => withCardValues(log, animalId, values)),
   );
 
-export const ruleOnMatch = (call, isRuledOut) =>
-  commit(
-    logChange(call.officeType, (log) => withRuling(log, call, isRuledOut)),
-  );
+export const chooseNumber = (officeId, phone) =>
+  commit(logChange((log) => withNumber(log, officeId, phone)));

@@ -7,10 +7,10 @@ import {
 } from "../database/write";
 import { currentDay, currentInstant } from "../device/clock";
 import { removeAllPhotos } from "../device/photos";
-import { isCallForm } from "../helpers/forms/storedForms";
+import { isLogForm } from "../helpers/forms/storedForms";
 import { EMPTY_LOG } from "../helpers/log/entries";
 import { asPlans } from "../helpers/log/logChanges";
-import { selectLogs } from "./contacts";
+import { selectLog } from "./contacts";
 import { removeUnusedPhotos, selectDraft, writeDraft } from "./drafts";
 import { everythingDeleted, recordsDeleted, searchRestarted } from "./events";
 import { writeSearch } from "./search";
@@ -39,7 +39,7 @@ export const deleteRecords = () =>
       await removeRecords(db);
       return [recordsDeleted()];
     },
-    (form) => !isCallForm(form),
+    (form) => !isLogForm(form),
   );
 
 export const deleteEverything = () => async (dispatch) => {
@@ -53,10 +53,7 @@ export const deleteEverything = () => async (dispatch) => {
 };
 
 const restartSearch = (form, keepsPhoto) => async (db, state) => {
-  const offices = Object.values(selectLogs(state)).flatMap(
-    (log) => log.offices,
-  );
-  const plans = asPlans(offices, {
+  const plans = asPlans(selectLog(state), {
     contactDate: currentDay(),
     updatedAt: currentInstant(),
   });

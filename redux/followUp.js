@@ -1,28 +1,18 @@
 // What the log means today: who is due, who is not reached, what is pinned.
 import { createSelector } from "@reduxjs/toolkit";
+import { cardsIn, isOpen } from "../helpers/log/cards";
 import {
-  animalsIn,
   forEachKind,
   isAside,
-  KINDS,
   officesWithEntries,
+  ofKind,
 } from "../helpers/log/entries";
-import {
-  byUrgency,
-  countWaiting,
-  waitsForOpening,
-  withFollowUp,
-} from "../helpers/log/followUp";
+import { byUrgency, countWaiting, withFollowUp } from "../helpers/log/followUp";
 import { nextOpeningDay } from "../helpers/log/officeHours";
 import { selectNow, selectToday } from "./clock";
 import { selectLog } from "./contacts";
 import { selectInJapan, selectRegion } from "./locale";
 import { selectIsFound } from "./search";
-
-const openMatchesAt = (office) =>
-  animalsIn(office.calls)
-    .filter((animal) => !animal.isRuledOut)
-    .map((animal) => ({ office, animal }));
 
 /** The day, place and state of the search, on which the log's rules depend. */
 export const selectCircumstances = createSelector(
@@ -33,47 +23,48 @@ export const selectCircumstances = createSelector(
   (today, inJapan, region, isFound) => ({ today, inJapan, region, isFound }),
 );
 
-const kindSelectors = forEachKind((officeType) =>
-  createSelector(
-    createSelector((state) => selectLog(state, officeType), officesWithEntries),
-    selectCircumstances,
-    (latestFirst, circumstances) => {
+/** Every card, until the pet is found. */
+export const selectCards = createSelector(
+  selectLog,
+  selectCircumstances,
+  (log, { today, isFound }) => (isFound ? [] : cardsIn(log, today)),
+);
+
+/** The cards that are on Now. */
+export const selectMatches = createSelector(selectCards, (cards) =>
+  cards.filter(isOpen),
+);
+
+const selectKinds = createSelector(
+  createSelector(selectLog, officesWithEntries),
+  selectMatches,
+  selectCircumstances,
+  (allOffices, matches, circumstances) =>
+    forEachKind((officeType) => {
+      const latestFirst = ofKind(allOffices, officeType);
       const offices = withFollowUp(latestFirst, circumstances);
       return {
         offices,
         latestDay: latestFirst[0]?.calls[0]?.contactDate,
         callCount: offices.reduce((sum, { calls }) => sum + calls.length, 0),
-        matches: circumstances.isFound ? [] : offices.flatMap(openMatchesAt),
+        matches: matches.filter(
+          ({ office }) => office.officeType === officeType,
+        ),
         ...countWaiting(offices),
       };
-    },
-  ),
+    }),
 );
 
 /** One kind's offices by urgency, with their calls, and its totals. */
-export const selectKind = (state, officeType) =>
-  kindSelectors[officeType](state);
+export const selectKind = (state, officeType) => selectKinds(state)[officeType];
 
-const acrossKinds = (name) =>
-  createSelector(
-    KINDS.map((officeType) => kindSelectors[officeType]),
-    (...kinds) => kinds.flatMap((kind) => kind[name]),
-  );
+export const selectOffices = createSelector(selectKinds, (kinds) =>
+  Object.values(kinds).flatMap(({ offices }) => offices),
+);
 
-export const selectOffices = acrossKinds("offices");
-
-export const selectWaiting = createSelector(selectOffices, countWaiting);
-
-/** Each `animal` that is not ruled out, with its `office`, soonest first. */
-export const selectMatches = createSelector(
-  acrossKinds("matches"),
-  selectToday,
-  (matches, today) => {
-    const timeOf = ({ animal }) => Date.parse(animal.goBy ?? today);
-    return [...matches].sort(
-      (a, b) => isAside(a.office) - isAside(b.office) || timeOf(a) - timeOf(b),
-    );
-  },
+/** The Contacted card's figures, which leave out Anyone else. */
+export const selectWaiting = createSelector(selectOffices, (offices) =>
+  countWaiting(offices.filter((office) => !isAside(office))),
 );
 
 export const selectOpeningDay = createSelector(
@@ -88,7 +79,7 @@ export const selectCallsToMake = createSelector(
   selectOpeningDay,
   (offices, openingDay) => {
     const due = offices.filter((office) => office.isDue).sort(byUrgency);
-    const waits = (office) => openingDay !== null && waitsForOpening(office);
+    const waits = (office) => openingDay !== null && office.waitsForOpening;
     return {
       now: due.filter((office) => !waits(office)),
       waiting: due.filter(waits),

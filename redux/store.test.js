@@ -1,12 +1,12 @@
 import * as fc from "fast-check";
 import { openDatabase } from "../database/connection";
 import { createStandInBilling } from "../device/billing/standIn";
-import { decideSave } from "../helpers/log/decideSave";
-import { NEW } from "../helpers/log/entries";
+import { askInTurn } from "../helpers/app/askInTurn";
+import { decideDelete, decideSave } from "../helpers/log/decideSave";
 import { EMPTY_PET } from "../helpers/timeline/petForm";
-import { fill, openEditor, tapChip } from "../testing/editor";
+import { fill, newId, openEditor } from "../testing/log";
 import { disk } from "../testing/phone/sqlite";
-import { deleteEntry, ruleOnMatch, saveEntry } from "./contacts";
+import { chooseNumber, saveCard, saveLog } from "./contacts";
 import { saveDraft } from "./drafts";
 import { buyUnlock } from "./entitlement";
 import { deleteEverything, deleteRecords, startNewSearch } from "./erase";
@@ -31,11 +31,7 @@ const stored = (store) => {
 };
 
 const pickFrom = (list, number) => list[number % list.length];
-const recordAt = (state, n) =>
-  pickFrom(
-    Object.values(state.contacts).flatMap(({ entries }) => entries),
-    n,
-  );
+const recordAt = (state, n) => pickFrom(state.contacts.entries, n);
 const form = (notes) => ({
   screen: "ContactEditor",
   params: { officeType: "police" },
@@ -44,18 +40,17 @@ const form = (notes) => ({
 
 const PET_FORM = { ...EMPTY_PET, missingAt: "2027-01-01T00:00:00.000Z" };
 
-function saveCall(state, { officeType, id }, values, n) {
-  const log = state.contacts[officeType];
-  const draft = fill(openEditor(log, id && { id }), {
-    animalId: NEW,
-    ...values,
-  });
-  const { clean } = decideSave({
-    ...tapChip(draft, log.offices[n % 3]?.id ?? NEW),
-    officeType,
-  });
-  return clean && saveEntry("form", clean);
+/** The thunk for Save or Delete, with the `n`th answer to every question. */
+async function decided(decide, editing, n) {
+  const { log } = await askInTurn(
+    decide(editing, newId),
+    ({ answers }) => !answers || pickFrom(answers, n).id,
+  );
+  return log && saveLog("form", editing.log, log);
 }
+
+const openRecord = (state, n) =>
+  openEditor(state.contacts, { id: recordAt(state, n).id });
 
 const startCase = (name) =>
   saveSearch("form", { ...PET_FORM, name, lostPlace: name });
@@ -74,20 +69,35 @@ const EDITS = {
       n >> 1,
     );
     const values = {
-      name: "Kita",
+      officeName: "Kita",
       phone: `03-${n}`,
       referenceNo: "7",
       outcome,
       notes,
     };
-    return saveCall(state, { officeType }, values, n);
+    return decided(
+      decideSave,
+      fill(openEditor(state.contacts, { officeType }), values),
+      n,
+    );
   },
   edit: (notes, n, state) =>
-    recordAt(state, n) && saveCall(state, recordAt(state, n), { notes }, n),
-  ruleOut: (_, n, state) =>
-    recordAt(state, n) && ruleOnMatch(recordAt(state, n), n % 3 > 0),
+    recordAt(state, n) &&
+    decided(
+      decideSave,
+      fill(openRecord(state, n), { notes, officeName: notes }),
+      n,
+    ),
+  card: (description, n, state) =>
+    recordAt(state, n)?.animalId &&
+    saveCard("form", recordAt(state, n).animalId, {
+      description,
+      matchStatus: "sent",
+    }),
+  number: (_, n, state) =>
+    recordAt(state, n) && chooseNumber(recordAt(state, n).officeId, `06-${n}`),
   remove: (_, n, state) =>
-    recordAt(state, n) && deleteEntry("form", recordAt(state, n)),
+    recordAt(state, n) && decided(decideDelete, openRecord(state, n), n),
   again: (name) => startNewSearch({ ...PET_FORM, name }),
   language: (_, n) => chooseScriptLanguage(pickFrom(["en", "ja"], n)),
   draft: (headline) => saveDraft("form", "post", { headline }),
@@ -137,8 +147,10 @@ test("through edits, failed writes and restarts, the screens' state is the datab
         if (!selectHasCase(store.getState()))
           await store.dispatch(startCase(""));
         disk.failing = failing;
-        const thunks = [...alongside, edit].map(({ name, text, number }) =>
-          EDITS[name](text, number, store.getState()),
+        const thunks = await Promise.all(
+          [...alongside, edit].map(({ name, text, number }) =>
+            EDITS[name](text, number, store.getState()),
+          ),
         );
         await Promise.allSettled(thunks.filter(Boolean).map(store.dispatch));
         disk.failing = null;

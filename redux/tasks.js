@@ -31,8 +31,6 @@ export const selectClosingLine = (state) =>
 export const saveProfile = (formKey, form) =>
   settleForm(formKey, async (db, state) => {
     const actions = await writeSearch(db, state, form);
-    for (const id of tasksFilledBy(form)) {
-      actions.push(await taskTicks.write(db, state, { id, isDone: true }));
-    }
-    return actions;
+    const ticks = [...tasksFilledBy(form)].map((id) => ({ id, isDone: true }));
+    return [...actions, ...(await taskTicks.write(db, state, ticks))];
   });

@@ -1,14 +1,11 @@
 import * as fc from "fast-check";
 import stages from "../content/stages.json";
-import { decideSave } from "../helpers/log/decideSave";
-import { EMPTY_LOG, forEachKind, KINDS, NEW } from "../helpers/log/entries";
-import { withEntry } from "../helpers/log/logChanges";
+import { KINDS } from "../helpers/log/entries";
 import { OUTCOMES } from "../helpers/log/outcomes";
 import { dayOf, shiftDay } from "../helpers/timeline/days";
 import { EMPTY_PET } from "../helpers/timeline/petForm";
 import { taskOrder, tickAt } from "../helpers/timeline/tasks";
 import { taskWording } from "../helpers/timeline/taskWording";
-import { fill, openEditor, tapChip } from "../testing/editor";
 import { selectOffices } from "./followUp";
 import { selectStage } from "./search";
 import { selectClosingLine, selectTasks } from "./tasks";
@@ -29,18 +26,14 @@ const ASKS = {
 function stateOf({ minute, minutesMissing, species, tickedIds, calls }) {
   // From a Monday in April, through Golden Week.
   const now = Date.parse("2027-04-26T00:00+09:00") + minute * MINUTE;
-  const contacts = forEachKind(() => EMPTY_LOG);
-  for (const [index, { officeType, outcome, daysAgo }] of calls.entries()) {
-    const today = shiftDay(dayOf(now), -daysAgo);
-    const log = contacts[officeType];
-    const draft = tapChip(
-      fill(openEditor(log, {}, today), { name: "Kita", outcome }),
-      NEW,
-    );
-    const { clean } = decideSave({ ...draft, officeType });
-    contacts[officeType] = withEntry(log, clean, {
-      newId: `id-${index}`,
-      today,
+  const contacts = { offices: [], entries: [] };
+  for (const [position, { officeType, outcome, daysAgo }] of calls.entries()) {
+    const id = `id-${position}`;
+    contacts.offices.push({ id, officeType });
+    contacts.entries.push({
+      ...{ id, officeId: id, officeType, outcome, position },
+      contactDate: shiftDay(dayOf(now), -daysAgo),
+      ...(outcome === "match" && { animalId: id, matchStatus: "there" }),
     });
   }
   const missingAt = new Date(now - minutesMissing * MINUTE).toISOString();

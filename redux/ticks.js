@@ -65,11 +65,15 @@ function createTicks({ name, markDone, put, clearedBy }) {
       }
     };
 
-  /** Sets a tick inside a `commit`, and resolves to the action for it. */
-  async function write(db, state, { id, isDone }) {
-    const mark = isDone ? markDone() : null;
-    await put(db, selectCaseId(state), id, mark);
-    return actions.settled({ id, mark, token: null, isSaved: true });
+  /** Sets each `{ id, isDone }` inside a `commit`, and resolves to their actions. */
+  async function write(db, state, changes) {
+    const written = [];
+    for (const { id, isDone } of changes) {
+      const mark = isDone ? markDone() : null;
+      await put(db, selectCaseId(state), id, mark);
+      written.push(actions.settled({ id, mark, token: null, isSaved: true }));
+    }
+    return written;
   }
 
   return { reducer, selectMarks, set, write };

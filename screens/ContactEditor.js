@@ -1,23 +1,30 @@
 import { Button } from "../components/Button";
+import { cardWarningsIfSaved } from "../helpers/log/ifSaved";
 import { isPlan } from "../helpers/log/outcomes";
+import { knownOffice } from "../helpers/log/whichOffice";
+import { joinLines } from "../helpers/wording/format";
 import { t } from "../helpers/wording/translate";
 import { ContactFields } from "./contacts/ContactFields";
 import { useContactForm } from "./contacts/useContactForm";
 import { FormPage } from "./forms/FormPage";
 
 /**
- * Edits the entry `id`, or else logs a new call, to `officeId` if given and about
- * `animalId` if from a match. With `dials` it rings as it opens.
+ * Edits the entry `id`, or else logs a new call, to `officeId` if given. With
+ * `dials` it rings as it opens, on `phone` if that is given.
  */
-export function ContactEditor({ navigation }) {
+export function ContactEditor() {
   const editor = useContactForm();
-  const { form, isSaved } = editor;
+  const { form, editing, isSaved } = editor;
+  const office = knownOffice(editing);
+  // Pinned, as a change to any of several fields can have this effect on a card.
+  const warning = office && joinLines(cardWarningsIfSaved(editing, office));
   const savedAs = isPlan(form.saved) ? "plan" : "saved";
   return (
     <FormPage
       title={t(`editor.titles.${isSaved ? savedAs : "new"}`)}
       form={form}
-      onSave={() => editor.saveThen(navigation.goBack)}
+      onSave={() => editor.save()}
+      warning={warning}
       endLabel={t("common.done")}
       foot={
         isSaved && (
@@ -30,7 +37,7 @@ export function ContactEditor({ navigation }) {
         )
       }
     >
-      <ContactFields editor={editor} />
+      <ContactFields {...{ editor, office }} />
     </FormPage>
   );
 }

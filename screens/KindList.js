@@ -6,13 +6,15 @@ import { Card } from "../components/Card";
 import { ListPage } from "../components/Page";
 import { folding, Row } from "../components/Row";
 import { listRows } from "../helpers/log/listRows";
-import { kindTitle, ownDetails } from "../helpers/log/logWording";
+import { kindTitle, ownNumber } from "../helpers/log/logWording";
 import { t } from "../helpers/wording/translate";
-import { selectKind } from "../redux/followUp";
+import { selectCards, selectKind } from "../redux/followUp";
+import { selectRegion } from "../redux/locale";
 import { PAGE_PADDING } from "../theme/metrics";
 import { EntryCard } from "./contacts/EntryCard";
 import { KindGuide } from "./contacts/KindGuide";
 import { OfficeHeading } from "./contacts/OfficeHeading";
+import { MatchCard } from "./shared/MatchCard";
 import { useOpenWithCase } from "./shared/useOpenWithCase";
 
 const ADD_SIZE = 56;
@@ -23,15 +25,23 @@ export function KindList({ route }) {
   const title = kindTitle(officeType);
   const openWithCase = useOpenWithCase();
   const { offices } = useSelector((state) => selectKind(state, officeType));
+  const cards = useSelector(selectCards);
+  const region = useSelector(selectRegion);
   const [unfoldedIds, setUnfoldedIds] = useState([]);
   const addContact = () => openWithCase("ContactEditor", { officeType });
   const [isGuideOpen, setGuideOpen] = useState(false);
 
-  function renderRow({ item: { office, entry, foldedCount } }) {
+  function renderRow({ item: { office, card, entry, foldedCount } }) {
+    if (card) return <MatchCard card={card} />;
     if (entry) {
-      const isWaiting = office.isDue && entry === office.entries[0];
+      const isLatest = entry === office.entries[0];
       return (
-        <EntryCard {...{ entry, isWaiting }} own={ownDetails(entry, office)} />
+        <EntryCard
+          {...{ entry, isLatest }}
+          officeName={office.name}
+          ownNumber={ownNumber(entry, office, region)}
+          isWaiting={office.isDue && isLatest}
+        />
       );
     }
     if (!foldedCount) return <OfficeHeading office={office} />;
@@ -49,7 +59,7 @@ export function KindList({ route }) {
     <ListPage
       title={title}
       bottom={ADD_SIZE + PAGE_PADDING}
-      data={listRows(offices, unfoldedIds)}
+      data={listRows(offices, cards, unfoldedIds)}
       renderItem={renderRow}
       initialNumToRender={6}
       ListHeaderComponent={

@@ -30,6 +30,10 @@ export async function startSearch({ since, species, name, ...options } = {}) {
   return app;
 }
 
+/** In office hours. */
+export const startOnMonday = () =>
+  startSearch({ now: "2027-01-18T10:00:00+09:00" });
+
 export async function tapAll(app, ...names) {
   for (const name of names) await app.tap(name);
 }
@@ -63,25 +67,27 @@ export async function saveAs(app, outcome = "Spoke to them") {
   await app.tap("Save");
 }
 
-/** Answers a question in the dialog on Save. */
-export const answer = (app, name) => app.tap(name, "radio");
+/** Answers the questions in the dialog on Save. */
+export async function answer(app, ...names) {
+  for (const name of names) await app.tap(name, "radio");
+}
 
 /**
  * Logs a call from the Contacts tab. `dates` and other keys are by label, and
- * `office` answers "Which office?".
+ * `answers` are to Save's questions.
  */
 export async function logCall(
   app,
   kind,
-  { date, outcome = "Spoke to them", dates = {}, office, ...texts } = {},
+  { date, outcome = "Spoke to them", dates = {}, answers = [], ...texts } = {},
 ) {
   await openNewCall(app, kind);
   if (date) await app.pick("Contact date", date);
-  await fillIn(app, texts);
   await app.tap(outcome, "radio");
+  await fillIn(app, texts);
   for (const [label, day] of Object.entries(dates)) await app.pick(label, day);
   await app.tap("Save");
-  if (office) await answer(app, office);
+  await answer(app, ...answers);
 }
 
 /** Puts the phone away, and takes it out at a time in Tokyo. */

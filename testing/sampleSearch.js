@@ -5,7 +5,7 @@ const path = require("node:path");
 const write = require("../database/write");
 
 // Emptied first. It brings the tables, as the app itself made them.
-const TEMPLATE = path.join(__dirname, "fixtures/format-3.db");
+const TEMPLATE = path.join(__dirname, "fixtures/format-4.db");
 const HOUR_MS = 3_600_000;
 const caseId = "sample";
 
@@ -52,7 +52,10 @@ const TEXTS = {
 };
 const OFFICE_TYPES = ["health", "police", "health", "welfare"];
 
-function logOf({ callCount, hoursMissing, now, hasMatch }, { offices, notes }) {
+function logOf(
+  { callCount, hoursMissing, now, hasMatch },
+  { offices, notes, pet },
+) {
   // A long log reaches more offices as well as ringing each more often.
   const length = Math.min(callCount, Math.max(4, Math.ceil(callCount / 12)));
   const known = Array.from({ length }, (_, index) => ({
@@ -63,7 +66,7 @@ function logOf({ callCount, hoursMissing, now, hasMatch }, { offices, notes }) {
     phone: `03-0123-${4567 + index}`,
   }));
   const calls = Array.from({ length: callCount }, (_, index) => {
-    const { id: officeId, officeType, name, phone } = known[index % length];
+    const { id: officeId, officeType, phone } = known[index % length];
     const hoursAgo = hoursMissing * (1 - (index + 0.5) / callCount);
     const updatedAt = new Date(now - hoursAgo * HOUR_MS).toISOString();
     const isMatch = hasMatch && index === callCount - 1;
@@ -78,10 +81,9 @@ function logOf({ callCount, hoursMissing, now, hasMatch }, { offices, notes }) {
       },
       contactDate: updatedAt.slice(0, 10),
       position: index + 1,
-      officeName: name,
-      isOwnPhone: index < length,
       animalId: isMatch ? "animal" : null,
-      isRuledOut: false,
+      matchStatus: isMatch ? "there" : null,
+      description: isMatch ? pet.coatColour : "",
       referenceNo: `${204 + (index % length)}`,
       notes: notes[index % 4].repeat(1 + (index % 7 === 6) * 5),
       outcome: isMatch ? "match" : index % 5 === 2 ? "noAnswer" : "spoke",

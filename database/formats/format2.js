@@ -83,7 +83,8 @@ async function upgradeTicks(db) {
   const ticks = await db.getAllAsync(
     "SELECT * FROM taskTicks WHERE done AND doneAt NOT NULL ORDER BY doneAt",
   );
-  await db.execAsync("DELETE FROM taskTicks");
+  // An unticked task keeps its row, or the next step would tick it.
+  await db.execAsync("DELETE FROM taskTicks WHERE done");
   // Where tasks now share a job, the latest tick stands.
   for (const { caseId, taskId, doneAt } of ticks) {
     await db.runAsync("REPLACE INTO taskTicks VALUES (?, ?, TRUE, ?, ?)", [

@@ -1,13 +1,13 @@
 // Format 1 stored no offices. Its release worked them out from each call's
 // text by the rules here, which must therefore stay as they are.
 
-const nameKey = (name) =>
+export const nameKey = (name) =>
   name
     .normalize("NFKC")
     .toLowerCase()
     .replace(/[\s\p{Default_Ignorable_Code_Point}]/gu, "");
 
-function groupBy(items, keyOf) {
+export function groupBy(items, keyOf) {
   const groups = new Map();
   for (const item of items) {
     const key = keyOf(item);
@@ -17,7 +17,7 @@ function groupBy(items, keyOf) {
   return groups;
 }
 
-function numberKey(phone) {
+export function numberKey(phone) {
   const isInternational = /^\D*\+/.test(phone);
   if (!isInternational) return `tel:${phone.replace(/\D/g, "")}`;
   const digits = phone

@@ -15,3 +15,7 @@ export async function askInTurn(questions, ask) {
   }
   return step.value;
 }
+
+export function* only(question) {
+  return yield question;
+}

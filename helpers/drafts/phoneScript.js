@@ -1,4 +1,5 @@
-import { gotThrough } from "../log/outcomes";
+import { isAside, referencesOf } from "../log/entries";
+import { gotThrough, isMatch } from "../log/outcomes";
 import { formatMoment } from "../wording/format";
 import {
   animalWord,
@@ -8,10 +9,16 @@ import {
   sentence,
 } from "./factSentences";
 
-/** Why the owner is ringing an office that has these other `calls`. */
-export function purposeOf({ calls, referenceNo }, isFound) {
-  const isKnown = Boolean(referenceNo) || calls.some(gotThrough);
-  const searching = isKnown ? "followUp" : "report";
+/** Why the owner is ringing an office that has these other `entries`. */
+export function purposeOf(office, isFound) {
+  if (isAside(office)) return { purpose: isFound ? "thanks" : "enquiry" };
+  const { entries } = office;
+  // A reference that came with a match is that animal's, and not the report's.
+  const [referenceNo] = referencesOf({
+    entries: entries.filter((entry) => !isMatch(entry)),
+  });
+  const searching =
+    referenceNo || entries.some(gotThrough) ? "followUp" : "report";
   return { purpose: isFound ? "found" : searching, referenceNo };
 }
 
@@ -35,7 +42,7 @@ export function scriptSentences(facts, words, placeholder = "") {
       (species ?? "other") === "other" &&
       words("script.animal", { value: breed }),
   ];
-  const isLost = purpose !== "found";
+  const isLost = purpose !== "found" && purpose !== "thanks";
   return [
     purpose && words(`script.purposes.${purpose}`),
     factSentence(words, "reference", facts.referenceNo),

@@ -1,16 +1,19 @@
 import * as fc from "fast-check";
-import { fill, openEditor } from "../../testing/editor";
-import { decideSave } from "../log/decideSave";
+import { fill, openEditor } from "../../testing/log";
+import { checkContactForm } from "../log/contactForm";
 import { checkMissingAt, mayBeNewSearch } from "../timeline/petForm";
 import { checkText, cleanText, isOversized } from "./typedText";
 
 const today = "2027-01-12";
 function checked(change, saved) {
-  const draft = fill(openEditor(undefined, {}, today), {
-    outcome: "spoke",
+  const editing = fill(openEditor(undefined, { today }), {
+    outcome: "match",
     ...change,
   });
-  return decideSave({ ...draft, saved: { ...draft.saved, ...saved } });
+  return checkContactForm({
+    ...editing,
+    saved: { ...editing.saved, ...saved },
+  });
 }
 const contactErrors = (change, contactDate) =>
   checked(change, { contactDate }).errors;
@@ -19,6 +22,7 @@ test.each([
   ["officeName", 100],
   ["referenceNo", 50],
   ["notes", 2000],
+  ["description", 100],
 ])("%s holds %i code points and refuses more", (name, limit) => {
   expect(contactErrors({ [name]: ` ${"𠮷".repeat(limit)}\n` })).toEqual({});
   expect(contactErrors({ [name]: "𠮷".repeat(limit + 1) })).toEqual({
@@ -70,6 +74,7 @@ test.each([
     { callAgainOn: "2207-01-14" },
     "Check the year. This date is more than a year away.",
   ],
+  [{ callAgainOn: "" }, "This is not a whole date. Finish it, or remove it."],
   [{ callAgainOn: today }, undefined],
   [{ callAgainOn: "2027-01-11", outcome: "finished" }, undefined],
 ])("the next date in %j gives %s", (change, message) => {
@@ -78,7 +83,7 @@ test.each([
 
 test("a match with no date is stored with none", () => {
   const { clean } = checked({ outcome: "match", contactDate: "2027-01-10" });
-  expect(clean.entry.nextDay).toBeNull();
+  expect(clean.goBy).toBeNull();
 });
 
 test("notes that an earlier release stored too long do not block an edit", () => {

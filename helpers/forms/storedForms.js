@@ -2,8 +2,9 @@
 // is left out, so that no stored row can keep a screen from opening.
 import { basisKey } from "../drafts/basis";
 import { SECTIONS } from "../drafts/templates";
+import { findCard, MATCH_STATUSES } from "../log/cards";
 import { KINDS } from "../log/entries";
-import { FORM_FIELDS } from "../log/entryFields";
+import { CARD_FIELDS, FORM_FIELDS } from "../log/entryFields";
 import { OUTCOMES } from "../log/outcomes";
 import { PET_RULES, SIZES, SPECIES } from "../timeline/petForm";
 import { isObject, mapValues, parseObject, pickEntries } from "./checks";
@@ -58,21 +59,29 @@ function petForm() {
 
 const FIELD_KINDS = {
   text: isText,
-  textOrNull: isEmptyOr(isText),
-  day: isEmptyOr(isTyped(isDay)),
+  phone: isText,
+  id: isEmptyOr(isText),
+  day: isEmptyOr(isDay),
+  laterDay: isEmptyOr(isDay),
+  callDay: isEmptyOr(isTyped(isDay)),
   flag: isFlag,
   outcome: isEmptyOr(isAmong(OUTCOMES)),
+  matchStatus: isAmong(MATCH_STATUSES),
 };
 
-function callForm() {
-  const values = mapValues(FORM_FIELDS, (kind) => FIELD_KINDS[kind]);
-  const params = {
-    officeType: isAmong(KINDS),
-    ...each(["id", "officeId", "animalId"], isText),
-    typed: fits(values),
-  };
-  return { values, params };
-}
+const shapeOf = (fields) => mapValues(fields, ({ kind }) => FIELD_KINDS[kind]);
+
+const callForm = () => ({
+  values: shapeOf(FORM_FIELDS),
+  params: { officeType: isAmong(KINDS), id: isText, officeId: isText },
+  needs: "officeType",
+});
+
+const cardForm = (log) => ({
+  values: shapeOf(CARD_FIELDS),
+  params: { animalId: (id) => findCard(log, id) !== undefined },
+  needs: "animalId",
+});
 
 const SCREENS_AFTER_SETUP = [
   "PetProfile",
@@ -86,20 +95,22 @@ const FORMS = new Map([
   ["Setup", petForm],
   ["PetProfile", petForm],
   ["ContactEditor", callForm],
+  ["CardEditor", cardForm],
   ["Post", () => ({ values: draftShape("post"), params: {} })],
   ["Poster", () => ({ values: draftShape("poster"), params: {} })],
 ]);
 
-export const isCallForm = ({ screen }) => FORMS.get(screen) === callForm;
+export const isLogForm = ({ screen }) =>
+  [callForm, cardForm].includes(FORMS.get(screen));
 
 /** `{ screen, params, values, refused }`, or null if it cannot be reopened. */
-export function readForm(json, hasCase) {
+export function readForm(json, { activeCase, ...log }) {
   const stored = parseObject(json);
   const { screen } = stored;
-  const shapes = FORMS.get(screen)?.();
-  if (!shapes || !(hasCase || screen === "Setup")) return null;
+  const shapes = FORMS.get(screen)?.(log);
+  if (!shapes || !(activeCase || screen === "Setup")) return null;
   const params = pick(shapes.params, stored.params);
-  if (isCallForm(stored) && !params.officeType) return null;
+  if (shapes.needs && !params[shapes.needs]) return null;
   const values = pick(shapes.values, stored.values);
   const refused = Object.keys(shapes.values).filter((name) =>
     isOversized(stored.values?.[name]),

@@ -1,88 +1,85 @@
-// What Save does with a `draft`: refuse it, ask, or give what to store.
-import { gatherChecks, refusal } from "../forms/checks";
-import { contactChecks } from "./contactForm";
-import { findById, NEW } from "./entries";
-import { officeAfterSave } from "./officeDetails";
-import { isMatch, isPlan, meaningOf } from "./outcomes";
-import { officeOf } from "./placement";
-import {
-  animalsOffered,
-  changeFor,
-  mayPlanAt,
-  openQuestions,
-  withChange,
-} from "./saveQuestions";
+// What Save and Delete do. Each yields the questions that it must ask, for
+// `askInTurn`, and returns what to store.
+import { gatherChecks, isEmpty, refusal } from "../forms/checks";
+import { t } from "../wording/translate";
+import { cardWarning } from "./cardWording";
+import { checkContactForm, entryOf, storedEntry } from "./contactForm";
+import { entriesAt, isIdentified, NEW } from "./entries";
+import { withEntry, withOffice, withoutEntry } from "./logChanges";
+import { settleNumberLeft, settleNumbers } from "./officeNumbers";
+import { isCall, isPlan, OUTCOMES } from "./outcomes";
+import { settleAnimals } from "./whichAnimal";
+import { knownOffice, settleOffice } from "./whichOffice";
 
-function planRefusals(draft, office, { officeName, phone }) {
-  if (!office || !isPlan(draft.values)) return {};
-  if (!mayPlanAt(draft, office)) return { outcome: refusal("editor.hasCalls") };
-  const isBlank = officeName.value === "" && phone.value === "";
-  return isBlank ? { officeName: refusal("editor.blankPlan") } : {};
+/** "Not called yet" is for an office with no other call. A saved plan stays one. */
+const mayPlanAt = ({ log, saved }, office) =>
+  isPlan(saved) ||
+  !entriesAt(log, office?.id).some(
+    (entry) => isCall(entry) && entry.id !== saved.id,
+  );
+
+export const outcomesOffered = (editing, office) =>
+  isPlan(editing.values) || mayPlanAt(editing, office)
+    ? OUTCOMES
+    : OUTCOMES.filter((outcome) => isCall({ outcome }));
+
+const howDidItGo = (editing) => ({
+  scope: "asks.outcome",
+  answers: outcomesOffered(editing, knownOffice(editing)).map((id) => ({
+    id,
+    label: t(`outcome.${id}`),
+  })),
+});
+
+function checkPlan(editing, office, phone) {
+  if (!mayPlanAt(editing, office))
+    return { outcome: refusal("editor.hasCalls") };
+  return isIdentified({ name: office.name, phone })
+    ? {}
+    : { officeName: refusal("editor.blankPlan") };
 }
 
-/** A call that leaves an office leaves behind the reference that it copied there. */
-function referenceAt({ log, saved }, office, referenceNo) {
-  const index = log.entries.findIndex(({ id }) => id === saved.id);
-  const isCopy = log.entries
-    .slice(0, index < 0 ? undefined : index)
-    .some(
-      (e) => e.officeId === saved.officeId && e.referenceNo === referenceNo,
-    );
-  return office.id !== saved.officeId && isCopy ? "" : referenceNo;
+/**
+ * Returns `errors` by field, or else the new `log`. With that may come a `notice`
+ * for the owner, and the ids of `cardsToOpen` for their date.
+ */
+export function* decideSave(typed, newId) {
+  const { clean, errors } = checkContactForm(typed);
+  if (!isEmpty(errors)) return { errors };
+  const editing = { ...typed, values: clean };
+  const { officeType, today } = editing;
+
+  const outcome = clean.outcome ?? (yield howDidItGo(editing));
+  const { office, phone: given } = yield* settleOffice(editing);
+  const phone = storedEntry(editing) ? given : given || office.phone;
+  const refusals = isPlan({ outcome }) ? checkPlan(editing, office, phone) : {};
+  if (!isEmpty(refusals)) return { errors: gatherChecks(refusals).errors };
+
+  const officeId = office.id === NEW ? newId() : office.id;
+  // The form may already hold a date for the outcome that was answered.
+  const values = { ...typed.values, outcome };
+  const answered = checkContactForm({ ...typed, values }).clean;
+  const entry = entryOf(editing, { ...answered, officeId, phone });
+  const placed = withEntry(
+    withOffice(editing.log, { ...office, id: officeId, officeType }),
+    entry,
+    today,
+  );
+  const numbered = yield* settleNumbers(editing, placed, entry);
+  return yield* settleAnimals(editing, numbered, entry, newId);
 }
 
-/** The animal that was named; else the entry's own, unless others share that. */
-function animalAt(draft, office, entry) {
-  if (!isMatch(draft.values)) return { animalId: null, isRuledOut: false };
-  const animals = animalsOffered(draft, office);
-  const named = findById(animals, draft.values.animalId);
-  if (named) return { animalId: named.id, isRuledOut: named.isRuledOut };
-  return entry?.animalId && !findById(animals, entry.animalId)
-    ? { animalId: entry.animalId, isRuledOut: entry.isRuledOut }
-    : { animalId: NEW, isRuledOut: false };
-}
-
-function rowsOf(draft, office, clean) {
-  const { log, values, officeType } = draft;
-  const { officeName, phone, notes, outcome, contactDate } = clean;
-  const entry = findById(log.entries, values.id);
-  const keepsOwnPhone = Boolean(entry?.isOwnPhone) && entry.phone === phone;
-  return {
-    office: {
-      ...officeAfterSave(draft, { name: officeName, phone }),
-      officeType,
-    },
-    entry: {
-      id: values.id,
-      officeType,
-      officeName,
-      phone,
-      notes,
-      outcome,
-      contactDate,
-      ...animalAt(draft, office, entry),
-      referenceNo: referenceAt(draft, office, clean.referenceNo),
-      nextDay: clean[meaningOf(values).date] ?? null,
-      isOwnPhone: values.phone !== null || keepsOwnPhone,
+/** Returns the new `log`. */
+export function* decideDelete(editing) {
+  const { log: before, today } = editing;
+  const entry = storedEntry(editing);
+  const after = withoutEntry(before, entry.id);
+  const isLast = entriesAt(after, entry.officeId).length === 0;
+  yield {
+    scope: `editor.${isLast ? "removeLast" : "remove"}.${isPlan(entry) ? "plan" : "call"}`,
+    values: {
+      warning: cardWarning(entry.animalId, { before, after, today }) ?? "",
     },
   };
-}
-
-/** Gives `errors` by field; without any, `questions`; without any, `clean` rows. */
-export function decideSave(typed) {
-  const office = officeOf(typed);
-  // An office that is known without a tap is filled in as if it had one.
-  const isUnpicked = office && office.id !== typed.values.officeId;
-  const draft = isUnpicked
-    ? withChange(typed, changeFor(typed, { officeId: office.id }))
-    : typed;
-  const checks = contactChecks(draft);
-  const { clean, errors } = gatherChecks({
-    ...checks,
-    ...planRefusals(draft, office, checks),
-  });
-  if (Object.keys(errors).length > 0) return { errors };
-  const questions = openQuestions(draft);
-  if (Object.keys(questions).length > 0) return { errors, questions };
-  return { errors, clean: rowsOf(draft, office, clean) };
+  return { log: yield* settleNumberLeft(editing, after, entry) };
 }

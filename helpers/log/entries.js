@@ -1,7 +1,8 @@
-// One kind's log is `{ offices, entries }`, both in the order they were added.
-// An entry is a call or a plan, and every office has at least one.
+// The log is `{ offices, entries }`, both in the order they were added. An entry
+// is a call or a plan, and every office has at least one.
 import officeKinds from "../../content/offices.json";
-import { isCall, isMatch } from "./outcomes";
+import { nameKey } from "../forms/typedText";
+import { isCall } from "./outcomes";
 
 export const KINDS = Object.keys(officeKinds);
 
@@ -21,56 +22,54 @@ export const NEW = "new";
 export const forEachKind = (valueOf) =>
   Object.fromEntries(KINDS.map((type) => [type, valueOf(type)]));
 
+export const ofKind = (rows, officeType) =>
+  rows.filter((row) => row.officeType === officeType);
+
 export const isIdentified = ({ name, phone }) => Boolean(name || phone);
 
 export const findById = (items, id) => items.find((item) => item.id === id);
 
+/** Lists of the items that share a key, in the order first met. */
+export function groupsOf(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return [...groups.values()];
+}
+
+/** The first of the texts that share a key, blanks aside. */
+export const distinctTexts = (texts, keyOf) =>
+  groupsOf(new Set(texts.filter(Boolean)), keyOf).map(([first]) => first);
+
+/** The calls, latest first, and then the plans likewise. */
 export const latestFirst = (entries) =>
-  [...entries].sort((a, b) => b.position - a.position);
+  [...entries].sort((a, b) => isCall(b) - isCall(a) || b.position - a.position);
 
 export const entriesAt = ({ entries }, officeId) =>
   latestFirst(entries.filter((entry) => entry.officeId === officeId));
 
-/** The first value that any of the `entries` gives for a field. */
-export const firstGiven = (entries, field) =>
-  entries.find((entry) => entry[field])?.[field];
-
-function groupBy(items, key) {
-  const groups = new Map();
-  for (const item of items) {
-    if (groups.has(item[key])) groups.get(item[key]).push(item);
-    else groups.set(item[key], [item]);
-  }
-  return [...groups];
-}
-
-/** The animals in one office's `entries`, each with its calls, latest first. */
-export const animalsIn = (entries) =>
-  groupBy(entries.filter(isMatch), "animalId").map(([id, calls]) => ({
-    id,
-    calls,
-    goBy: firstGiven(calls, "nextDay") ?? null,
-    notes: firstGiven(calls, "notes") ?? "",
-    isRuledOut: calls[0].isRuledOut,
-  }));
-
-/** An office with its `entries`, given latest first, and what they hold. */
+/** An office with its `entries`, given latest first, and the `calls` among them. */
 export const withEntries = (office, entries) => ({
   ...office,
   entries,
   calls: entries.filter(isCall),
-  referenceNo: firstGiven(entries, "referenceNo") ?? "",
 });
 
-/** Latest first, and so with those that are only planned last. */
+export const officeWithEntries = (log, officeId) =>
+  withEntries(findById(log.offices, officeId), entriesAt(log, officeId));
+
+/** The one called last comes first, and those that are only planned last. */
 export const officesWithEntries = ({ offices, entries }) =>
-  groupBy(latestFirst(entries), "officeId").map(([id, own]) =>
-    withEntries(findById(offices, id), own),
+  groupsOf(latestFirst(entries), ({ officeId }) => officeId).map((own) =>
+    withEntries(findById(offices, own[0].officeId), own),
   );
 
-/** The office, if there is one, with all its entries but the one being edited. */
-export const besideEntry = (log, office, entryId) =>
-  withEntries(
-    office,
-    entriesAt(log, office?.id).filter(({ id }) => id !== entryId),
+/** Every different reference that an office has given, earliest first. */
+export const referencesOf = ({ entries }) =>
+  distinctTexts(
+    entries.map(({ referenceNo }) => referenceNo).reverse(),
+    nameKey,
   );

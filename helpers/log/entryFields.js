@@ -1,55 +1,53 @@
-// Every field of a call, with its kind. The editor's blank form, the check of a
-// stored form and the query at launch all follow from these.
 import { mapValues } from "../forms/checks";
 
-const IN_BOTH = {
-  id: "textOrNull",
-  officeId: "textOrNull",
-  // In a form, these two are null until they are typed.
-  officeName: "textOrNull",
-  phone: "textOrNull",
-  referenceNo: "text",
-  notes: "text",
-  outcome: "outcome",
-  contactDate: "day",
-  animalId: "textOrNull",
+/**
+ * What the owner fills in for a call or a plan, in the editor's order, which is
+ * also that of its errors. The blank form, its checks, its stored copy, the saved
+ * row and the query at launch all follow from this list.
+ */
+export const ENTRY_FIELDS = {
+  phone: { kind: "phone" },
+  outcome: { kind: "outcome" },
+  notes: { kind: "text", limit: 2000, multiline: true },
+  goBy: { kind: "laterDay" },
+  description: { kind: "text", limit: 100, multiline: true },
+  animalId: { kind: "id" },
+  callAgainOn: { kind: "laterDay" },
+  callOn: { kind: "laterDay" },
+  referenceNo: { kind: "text", limit: 50 },
+  contactDate: { kind: "callDay" },
 };
 
 export const FORM_FIELDS = {
-  ...IN_BOTH,
-  // Each outcome's date has its own place, so a change of mind erases none.
-  callAgainOn: "day",
-  goBy: "day",
-  callOn: "day",
+  id: { kind: "id" },
+  // The office that the entry came from, or whose chip was tapped.
+  officeId: { kind: "id" },
+  officeName: { kind: "text", limit: 100 },
+  ...ENTRY_FIELDS,
   // The day on which the owner last tapped Call, or else first typed.
-  startedOn: "day",
-  isDialled: "flag",
-  // Typed since the office was last picked.
-  isNameFresh: "flag",
-  isPhoneFresh: "flag",
+  startedOn: { kind: "day" },
+  isDialled: { kind: "flag" },
 };
 
 export const ROW_FIELDS = {
-  ...IN_BOTH,
-  caseId: "text",
-  officeType: "text",
-  position: "number",
-  nextDay: "day",
-  isRuledOut: "flag",
-  // Typed in this entry, and not filled in from its office.
-  isOwnPhone: "flag",
-  // JSON of the plan that went into this entry.
-  joinedPlan: "textOrNull",
-  updatedAt: "text",
+  id: { kind: "id" },
+  caseId: { kind: "id" },
+  officeId: { kind: "id" },
+  officeType: { kind: "id" },
+  ...ENTRY_FIELDS,
+  position: { kind: "number" },
+  matchStatus: { kind: "matchStatus" },
+  updatedAt: { kind: "instant" },
 };
 
-const BLANKS = { text: "", flag: false, number: 0 };
+/** What a card's own screen edits. */
+export const CARD_FIELDS = {
+  description: ROW_FIELDS.description,
+  goBy: ROW_FIELDS.goBy,
+  matchStatus: ROW_FIELDS.matchStatus,
+};
+
+const BLANKS = { text: "", phone: "", flag: false };
 
 export const blankOf = (fields) =>
-  mapValues(fields, (kind) => BLANKS[kind] ?? null);
-
-export const CONTACT_RULES = {
-  officeName: { limit: 100 },
-  referenceNo: { limit: 50 },
-  notes: { limit: 2000, multiline: true },
-};
+  mapValues(fields, ({ kind }) => BLANKS[kind] ?? null);

@@ -2,7 +2,7 @@ import officeKinds from "../../content/offices.json";
 import { earlierDay, isFromWrongClock, shiftDay } from "../timeline/days";
 import { isAside } from "./entries";
 import { isClosedDay, openDayFrom } from "./officeHours";
-import { gotThrough, isMatch, meaningOf } from "./outcomes";
+import { gotThrough, isUnanswered, meaningOf } from "./outcomes";
 
 /** The day to ring again after a conversation, or null if there is no need. */
 export function usualNextDay({ officeType, contactDate }, inJapan) {
@@ -19,38 +19,40 @@ export function usualNextDay({ officeType, contactDate }, inJapan) {
 
 /** The latest day that the owner set for a call, until a call meets or ends it. */
 function ownersDayIn(entries) {
-  // A match's own date is for the visit.
-  const setsDay = (entry) => entry.nextDay && !isMatch(entry);
-  const index = entries.findIndex((e) => setsDay(e) || !meaningOf(e).due);
-  const day = entries[index]?.nextDay;
+  const dayIn = (entry) => entry?.callAgainOn ?? entry?.callOn;
+  const index = entries.findIndex((e) => dayIn(e) || !meaningOf(e).due);
+  const day = dayIn(entries[index]);
   const since = entries.slice(0, index);
   return day && since.every((e) => e.contactDate < day) ? day : null;
 }
 
-/** Police take a first report at any hour. */
-const isAlwaysOpen = ({ officeType, isNotReached }) =>
-  officeType === "police" && isNotReached;
-
-/** An office's `dueDay`, and whether it `isDue`, `isNotReached` or `isOwnersDay`. */
+/**
+ * An office's `dueDay`, whether it `isDue` or `isNotReached`, and whether the call
+ * `waitsForOpening` outside the usual hours.
+ */
 export function followUpOf({ officeType, calls, entries }, { today, inJapan }) {
   const deciding = calls.length > 0 ? calls : entries;
-  const { contactDate } = deciding[0];
-  const { due } = meaningOf(deciding[0]);
+  const [latest] = deciding;
+  const { contactDate } = latest;
+  const { due } = meaningOf(latest);
   const isOffice = !isAside({ officeType });
   const isNotReached = isOffice && !calls.some(gotThrough);
   const ownersDay = ownersDayIn(deciding);
+  // The police take a first report at any hour, and are worth trying again at any.
+  const isPolice = officeType === "police";
+  const isAlwaysOpen = isPolice && (isNotReached || isUnanswered(latest));
   const on = (dueDay, isDue = dueDay !== null && dueDay <= today) => ({
     dueDay,
     isDue,
     isNotReached,
     isOwnersDay: ownersDay !== null,
+    waitsForOpening: !isAlwaysOpen && ownersDay !== today,
   });
 
   if (ownersDay || !due || !isOffice) return on(ownersDay);
   if (due === "atOnce") {
     const day = earlierDay(contactDate, today);
-    const isOpen = isAlwaysOpen({ officeType, isNotReached });
-    return on(isOpen ? day : openDayFrom(day, inJapan), true);
+    return on(isPolice && isNotReached ? day : openDayFrom(day, inJapan), true);
   }
   const day = usualNextDay({ officeType, contactDate }, inJapan);
   // A call whose real day is unknown is not waited on.
@@ -78,14 +80,9 @@ export const withFollowUp = (offices, when) =>
     .sort(byUrgency);
 
 export function countWaiting(offices) {
-  const count = (isCounted) =>
-    offices.filter((o) => !isAside(o) && isCounted(o)).length;
+  const count = (isCounted) => offices.filter(isCounted).length;
   return {
     notReachedCount: count((office) => office.isNotReached),
     againCount: count((office) => office.isDue && !office.isNotReached),
   };
 }
-
-/** An office's own word on when to ring stands, whatever the hour. */
-export const waitsForOpening = (office) =>
-  !office.isOwnersDay && !isAlwaysOpen(office);

@@ -3,7 +3,7 @@ import * as fc from "fast-check";
 import cases from "../../testing/cases/next-calls.json";
 import { daysSince, noonOf, shiftDay } from "../timeline/days";
 import { withEntries } from "./entries";
-import { usualNextDay, waitsForOpening, withFollowUp } from "./followUp";
+import { usualNextDay, withFollowUp } from "./followUp";
 import { isClosedDay, nextOpeningDay } from "./officeHours";
 
 test.each(cases)(
@@ -68,10 +68,13 @@ function followUpOn(date, call, { isFound = false, earlier = [] } = {}) {
 
 test.each([
   [{ outcome: "spoke" }, 20],
-  [{ outcome: "spoke", nextDay: "2027-01-19" }, 19],
-  [{ outcome: "spoke", officeType: "microchip", nextDay: "2027-01-25" }, 25],
-  [{ outcome: "match", nextDay: "2027-01-28" }, 20],
-  [{ outcome: "noAnswer", nextDay: "2027-01-21" }, 21],
+  [{ outcome: "spoke", callAgainOn: "2027-01-19" }, 19],
+  [
+    { outcome: "spoke", officeType: "microchip", callAgainOn: "2027-01-25" },
+    25,
+  ],
+  [{ outcome: "match", goBy: "2027-01-28" }, 20],
+  [{ outcome: "noAnswer", callAgainOn: "2027-01-21" }, 21],
 ])("%j is due on the %ith, and not the day before", (call, date) => {
   const dueness = [-1, 0, 1].map((d) => followUpOn(date + d, call).isDue);
   expect(dueness).toEqual([false, true, true]);
@@ -122,14 +125,14 @@ test("the longest waiting is first, and on one day those not reached", () => {
 test.each([
   [{ outcome: "spoke", contactDate: "2027-01-22" }, "2027-01-26"],
   [{ outcome: "noAnswer", contactDate: "2027-01-22" }, "2027-01-26"],
-  [{ outcome: "match", nextDay: "2027-01-20" }, "2027-01-26"],
-  [{ outcome: "spoke", nextDay: "2027-01-20" }, "2027-01-20"],
+  [{ outcome: "match", goBy: "2027-01-20" }, "2027-01-26"],
+  [{ outcome: "spoke", callAgainOn: "2027-01-20" }, "2027-01-20"],
   [{ outcome: "spoke", contactDate: "2027-01-26" }, "2027-01-28"],
   [{ outcome: "finished" }, null],
 ])("told to ring on the 26th, after %j it is due on %s", (call, dueDay) => {
   const earlier = [
     { outcome: "noAnswer" },
-    { outcome: "spoke", nextDay: "2027-01-26" },
+    { outcome: "spoke", callAgainOn: "2027-01-26" },
   ];
   expect(followUpOn(26, call, { earlier }).dueDay).toBe(dueDay);
 });
@@ -137,7 +140,7 @@ test.each([
 test("a date does not come back from beyond No need to call again", () => {
   const earlier = [
     { outcome: "finished" },
-    { outcome: "spoke", nextDay: "2027-01-26" },
+    { outcome: "spoke", callAgainOn: "2027-01-26" },
   ];
   expect(followUpOn(19, { outcome: "spoke" }, { earlier }).dueDay).toBe(
     "2027-01-20",
@@ -173,13 +176,18 @@ test.each([
 });
 
 test.each([
-  [{ officeType: "health", isNotReached: true }, true],
-  [{ officeType: "police", isNotReached: false }, true],
-  [{ officeType: "police", isNotReached: true }, false],
-  [{ officeType: "health", isOwnersDay: true }, false],
-])("%j waits for opening time: %s", (office, waits) => {
-  expect(waitsForOpening(office)).toBe(waits);
-});
+  [{ outcome: "noAnswer" }, true],
+  [{ officeType: "police", outcome: "spoke" }, true],
+  [{ officeType: "police", outcome: "noAnswer" }, false],
+  [{ outcome: "spoke", callAgainOn: "2027-01-22" }, false],
+  [{ outcome: "spoke", callAgainOn: "2027-01-21" }, true],
+])(
+  "on the 22nd, after %j, the call waits for opening time: %s",
+  (call, waits) => {
+    const earlier = [{ outcome: "spoke" }];
+    expect(followUpOn(22, call, { earlier }).waitsForOpening).toBe(waits);
+  },
+);
 
 test("a call that only a wrong clock can have dated ahead is due at once", () => {
   expect(followUpOn(15, { outcome: "spoke" }).dueDay).toBe("2027-01-15");

@@ -1,15 +1,16 @@
 import checklist from "../../content/checklist.json";
 import { joinParts } from "../wording/format";
 import { itemWording, t } from "../wording/translate";
-import { kindTitle, referenceLine } from "./logWording";
+import { kindTitle, referencesLine } from "./logWording";
 
 const bundledItem = (id) => ({ id, ...itemWording(`checklist.${id}`) });
 
-function officeItem({ id, officeType, name, phone, referenceNo }) {
+function officeItem(office) {
+  const { id, officeType, name, phone } = office;
   const details = [
     name && kindTitle(officeType),
     phone,
-    referenceLine(referenceNo),
+    referencesLine(office),
   ];
   return {
     id: `tell-${id}`,

@@ -2,8 +2,8 @@
 const FOLD_ABOVE = 5;
 const SHOWN_WHEN_FOLDED = 3;
 
-/** A kind's list: each `office`, then a row with each `entry` or a `foldedCount`. */
-export function listRows(offices, unfoldedIds) {
+/** A kind's list: each `office`, then rows with a `card`, an `entry` or a `foldedCount`. */
+export function listRows(offices, cards, unfoldedIds) {
   return offices.flatMap((office) => {
     const { id, entries } = office;
     const isFolded = entries.length > FOLD_ABOVE && !unfoldedIds.includes(id);
@@ -11,6 +11,9 @@ export function listRows(offices, unfoldedIds) {
     const foldedCount = entries.length - shown.length;
     return [
       { key: `office:${id}`, office },
+      ...cards
+        .filter((card) => card.office.id === id)
+        .map((card) => ({ key: `card:${card.id}`, card })),
       ...shown.map((entry) => ({ key: entry.id, office, entry })),
       ...(isFolded ? [{ key: `more:${id}`, office, foldedCount }] : []),
     ];

@@ -1,6 +1,6 @@
 // content/outcomes.json says what each outcome means: whether it `isCall`,
-// `isReached` or `isMatch`, the editor's `date` for it, and when the office is
-// then `due`: atOnce, byRule or never.
+// `isReached` or `isMatch`, the `fields` that it adds to the editor, and when the
+// office is then `due`: atOnce, byRule or never.
 import meanings from "../../content/outcomes.json";
 
 export const OUTCOMES = Object.keys(meanings);
@@ -15,4 +15,13 @@ export const isPlan = (entry) => Boolean(entry.outcome) && !isCall(entry);
 
 export const gotThrough = (entry) => Boolean(meaningOf(entry).isReached);
 
+export const isUnanswered = (entry) => isCall(entry) && !gotThrough(entry);
+
 export const isMatch = (entry) => Boolean(meaningOf(entry).isMatch);
+
+const ADDED_FIELDS = Object.values(meanings).flatMap(({ fields }) => fields);
+
+/** A field that no outcome adds belongs to every entry. */
+export const hasField = (entry, name) =>
+  !ADDED_FIELDS.includes(name) ||
+  Boolean(meaningOf(entry).fields?.includes(name));

@@ -65,9 +65,25 @@ function findNumbers(text, region) {
 }
 
 /** Equal for one line however it is written, from abroad or at home. */
-export function lineOf(typed, region) {
-  const phone = tidyPhone(typed);
-  return parse(phone, region)?.number ?? digitsOf(phone);
+function lineOf(phone, region) {
+  // The library would supply a missing 0, which the dialler does not.
+  return isWhole(phone, region)
+    ? parse(phone, region).number
+    : diallable(phone);
+}
+
+/** Whether both ring one line. A blank, or text beside a number, rings none. */
+export function isSameLine(a, b, region) {
+  if (!a || !b) return false;
+  if (a === b) return true;
+  const [first, second] = [a, b].map(tidyPhone);
+  // Most numbers differ at the end, which is far quicker to see than to parse.
+  const endOf = (phone) => digitsOf(phone).slice(-4);
+  return (
+    endOf(first) === endOf(second) &&
+    !FORBIDDEN.test(first + second) &&
+    lineOf(first, region) === lineOf(second, region)
+  );
 }
 
 /** What to dial for a stored number: its digits, after any leading plus. */

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import cases from "../../testing/cases/phones.json";
-import { checkPhone, diallable, lineOf } from "./phoneNumbers";
+import { checkPhone, diallable, isSameLine } from "./phoneNumbers";
 
 const check = (typed) => checkPhone(typed, "JP");
 
@@ -90,8 +90,15 @@ test("the refused character is named whole", () => {
   expect(check("📞03-0123-4567").error.message).toContain("“📞”");
 });
 
-test("a number is the same office from abroad and at home", () => {
-  expect(lineOf("+81 (0)3-0123-4567", "JP")).toBe(lineOf("0301234567", "JP"));
+test.each([
+  ["+81 (0)3-0123-4567", true],
+  ["０３（０１２３）４５６７", true],
+  ["3-0123-4567", false],
+  ["06-0123-4567", false],
+  ["Main desk 03-0123-4567", false],
+  ["", false],
+])("%j is the line 0301234567: %s", (typed, isSame) => {
+  expect(isSameLine(typed, "0301234567", "JP")).toBe(isSame);
 });
 
 test("width, dash style and hidden marks never change the number", () => {

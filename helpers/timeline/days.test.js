@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import cases from "../../testing/cases/days.json";
-import { fill, openEditor } from "../../testing/editor";
-import { decideSave } from "../log/decideSave";
+import { fill, openEditor } from "../../testing/log";
+import { checkContactForm } from "../log/contactForm";
 import {
   formatDay,
   formatDaysAgo,
@@ -16,8 +16,8 @@ test.each(cases)("$zone: $why", ({ zone, now, contactDate, days }) => {
   global.setProcessTimeZone(zone);
   const today = dayOf(Date.parse(now));
   expect(daysSince(contactDate, today)).toBe(days);
-  const { errors } = decideSave(
-    fill(openEditor(undefined, {}, today), { contactDate }),
+  const { errors } = checkContactForm(
+    fill(openEditor(undefined, { today }), { contactDate }),
   );
   expect(errors.contactDate?.message).toBe(
     days < 0 ? "Date cannot be in the future" : undefined,

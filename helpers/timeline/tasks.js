@@ -37,8 +37,8 @@ export function isTicked(task, tick, searchDay) {
   );
 }
 
-const allReached = (offices, reachedKinds) =>
-  offices.every((officeType) => reachedKinds[officeType]);
+const isReached = ({ offices }, reachedKinds) =>
+  offices?.every((officeType) => reachedKinds[officeType]);
 
 const isFilled = ({ fills }, pet) => fills?.every((field) => pet[field]);
 
@@ -71,8 +71,7 @@ export function taskRows(stage, state) {
       ? ticks[task.id]
       : null;
     // A report that was ticked by hand is not done until a call gets through.
-    const isAwaitingCall =
-      task.needsCall && !allReached(task.offices, reachedKinds);
+    const isAwaitingCall = task.needsCall && !isReached(task, reachedKinds);
     const isDone = tick !== null && !isAwaitingCall;
     const opensOn = task.keepsHours && !isDone ? openingDay : null;
     return {
@@ -99,15 +98,16 @@ export function taskOrder(rows) {
   };
 }
 
-/**
- * How the tick of the task for one kind of office follows a change in which
- * kinds are reached: `{ id, isDone }`, or null if it stays.
- */
-export function tickFollowingLog(officeType, reachedBefore, reachedAfter) {
-  const { id, offices = [] } =
-    stages.at(-1).tasks.find((task) => task.offices?.includes(officeType)) ??
-    {};
-  const wasDone = allReached(offices, reachedBefore);
-  const isDone = allReached(offices, reachedAfter);
-  return wasDone === isDone ? null : { id, isDone };
+/** `{ id, isDone }` for each job that `isDoneBy` one of the two and not the other. */
+function ticksChanged(isDoneBy, before, after) {
+  const jobs = new Map(
+    stages.flatMap(({ tasks }) => tasks.map((task) => [task.id, task])),
+  );
+  return [...jobs.values()]
+    .filter((task) => isDoneBy(task, before) !== isDoneBy(task, after))
+    .map((task) => ({ id: task.id, isDone: isDoneBy(task, after) }));
 }
+
+/** The ticks that follow a change in which kinds of office are reached. */
+export const ticksFollowingLog = (before, after) =>
+  ticksChanged(isReached, before, after);

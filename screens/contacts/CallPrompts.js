@@ -6,7 +6,8 @@ import { Detail, Text } from "../../components/Text";
 import { Wrap } from "../../components/Wrap";
 import officeKinds from "../../content/offices.json";
 import { purposeOf } from "../../helpers/drafts/phoneScript";
-import { besideEntry } from "../../helpers/log/entries";
+import { officeWithEntries } from "../../helpers/log/entries";
+import { isCall } from "../../helpers/log/outcomes";
 import { t } from "../../helpers/wording/translate";
 import { ReadAloud } from "../shared/ReadAloud";
 import {
@@ -14,7 +15,7 @@ import {
   useScriptLanguage,
 } from "../shared/ScriptLanguage";
 import { KindGuide } from "./KindGuide";
-import { EarlierCalls, SaidLast } from "./SaidBefore";
+import { AtAGlance, EarlierEntries } from "./KnownBefore";
 
 function Questions({ officeType }) {
   const { language, words, isForeign } = useScriptLanguage();
@@ -30,31 +31,31 @@ function Questions({ officeType }) {
 export const CallPrompts = memo(function CallPrompts({
   officeType,
   log,
-  office,
+  officeId,
   entryId,
-  animalId,
   isFound,
   today,
 }) {
   const [opened, setOpened] = useState({});
-  const known = besideEntry(log, office, entryId);
-  const { calls } = known;
+  const office = officeWithEntries(log, officeId);
+  const entries = office.entries.filter(({ id }) => id !== entryId);
+  const known = { id: officeId, officeType, entries };
   const panels = {
-    ...(!office?.phone &&
-      calls.length === 0 && {
+    ...(!office.phone &&
+      !entries.some(isCall) && {
         find: () => <KindGuide officeType={officeType} />,
       }),
     script: () => <ReadAloud call={purposeOf(known, isFound)} />,
     ...(!isFound && { ask: () => <Questions officeType={officeType} /> }),
-    ...(calls.length > 0 && {
-      earlier: () => <EarlierCalls {...{ calls, today }} />,
+    ...(entries.length > 0 && {
+      earlier: () => <EarlierEntries {...{ entries, today }} />,
     }),
   };
   const names = Object.keys(panels);
 
   return (
     <>
-      <SaidLast office={known} {...{ animalId, today }} />
+      <AtAGlance office={known} today={today} />
       <Wrap>
         {names.map((name) => (
           <Button

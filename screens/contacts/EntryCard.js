@@ -3,15 +3,16 @@ import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import { Card, stripFor } from "../../components/Card";
 import { Note } from "../../components/Note";
-import { Words } from "../../components/Text";
+import { Detail, Words } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { excerpt } from "../../helpers/forms/typedText";
-import { outcomeLine, referenceLine } from "../../helpers/log/logWording";
+import { referenceLine } from "../../helpers/log/logWording";
 import { isCall, meaningOf } from "../../helpers/log/outcomes";
 import { daysSince } from "../../helpers/timeline/days";
 import {
   formatDay,
   formatDaysAgo,
+  formatNearDay,
   joinParts,
 } from "../../helpers/wording/format";
 import { t } from "../../helpers/wording/translate";
@@ -20,24 +21,51 @@ import { GAP } from "../../theme/metrics";
 
 const NOTES_SHOWN = 160;
 
-/** A call or a plan, which a tap opens. `own` is its details, if not its office's. */
-export const EntryCard = memo(function EntryCard({ entry, own, isWaiting }) {
+function QuietPlan({ entry, ...link }) {
+  const day = formatNearDay(entry.contactDate, useSelector(selectToday));
+  const line = joinParts([
+    t("call.planned", { day }),
+    excerpt(entry.notes, NOTES_SHOWN),
+  ]);
+  return (
+    <Touch aria-label={line} style={styles.quiet} {...link}>
+      <Detail numberOfLines={1}>{line}</Detail>
+    </Touch>
+  );
+}
+
+/** A call or a plan, which a tap opens. A plan that no longer decides is one line. */
+export const EntryCard = memo(function EntryCard({
+  entry,
+  officeName,
+  ownNumber,
+  isLatest,
+  isWaiting,
+}) {
   const today = useSelector(selectToday);
-  const { id, officeType, officeName, contactDate } = entry;
+  const { id, officeType, contactDate } = entry;
+  const link = { to: "ContactEditor", params: { officeType, id } };
+  if (!isCall(entry) && !isLatest) return <QuietPlan entry={entry} {...link} />;
+
   const ago = isCall(entry) && formatDaysAgo(daysSince(contactDate, today));
   const day = ago && formatDay(contactDate);
-  const outcome = outcomeLine(entry, today);
-  const reference = referenceLine(entry.referenceNo);
-  const notes = excerpt(entry.notes, NOTES_SHOWN);
-  const spoken = [t("call.edit"), own || officeName, ago, day, outcome];
+  const lines = [
+    { icon: "call", text: ownNumber },
+    { icon: meaningOf(entry).icon, text: t(`outcome.${entry.outcome}`) },
+    { icon: "label", text: excerpt(entry.description, NOTES_SHOWN) },
+    { icon: "tag", text: referenceLine(entry.referenceNo) },
+    { icon: "notes", text: excerpt(entry.notes, NOTES_SHOWN) },
+  ].filter(({ text }) => text);
+  const spoken = [
+    t("call.edit"),
+    officeName,
+    ago,
+    day,
+    ...lines.map(({ text }) => text),
+  ];
   return (
     <Card strip={stripFor(isCall(entry), isWaiting)}>
-      <Touch
-        aria-label={joinParts([...spoken, reference, notes])}
-        to="ContactEditor"
-        params={{ officeType, id }}
-        style={styles.entry}
-      >
+      <Touch aria-label={joinParts(spoken)} style={styles.entry} {...link}>
         {ago && (
           <Words
             lines={[
@@ -46,13 +74,15 @@ export const EntryCard = memo(function EntryCard({ entry, own, isWaiting }) {
             ]}
           />
         )}
-        {own !== "" && <Note icon="business" text={own} />}
-        <Note icon={meaningOf(entry).icon} text={outcome} />
-        {reference !== "" && <Note icon="tag" text={reference} />}
-        {notes !== "" && <Note icon="notes" text={notes} />}
+        {lines.map((line) => (
+          <Note key={line.icon} {...line} />
+        ))}
       </Touch>
     </Card>
   );
 });
 
-const styles = StyleSheet.create({ entry: { gap: 4, padding: GAP } });
+const styles = StyleSheet.create({
+  entry: { gap: 4, padding: GAP },
+  quiet: { justifyContent: "center", paddingHorizontal: GAP },
+});

@@ -1,50 +1,103 @@
-import { useSelector } from "react-redux";
 import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
 import { ChoiceField } from "../../components/ChoiceField";
-import { Text } from "../../components/Text";
-import { findById, NEW } from "../../helpers/log/entries";
-import { animalAnswers, animalsOffered } from "../../helpers/log/saveQuestions";
+import { Note } from "../../components/Note";
+import { TextField } from "../../components/TextField";
+import { findCard } from "../../helpers/log/cards";
+import { cardSummary } from "../../helpers/log/cardWording";
+import { findById, isAside, NEW } from "../../helpers/log/entries";
+import { CARD_FIELDS } from "../../helpers/log/entryFields";
+import { isMatch } from "../../helpers/log/outcomes";
+import { animalAnswer, cardsOffered } from "../../helpers/log/whichAnimal";
+import { joinLines } from "../../helpers/wording/format";
 import { t } from "../../helpers/wording/translate";
-import { ruleOnMatch, selectLog } from "../../redux/contacts";
-import { useWrite } from "../shared/useWrite";
+import { labelledField } from "./labelledField";
+import { OptionalDayField } from "./OptionalDayField";
+import { cardRoute } from "./useContactForm";
 
-/** A saved match: what to bring, or that it was ruled out and how to undo that. */
-export function MatchStatus({ officeType, id }) {
-  const write = useWrite();
-  const call = useSelector((s) =>
-    findById(selectLog(s, officeType).entries, id),
-  );
-  if (!call?.isRuledOut) {
-    return (
-      <Card tone="urgent">
-        <Text variant="detail" ink="onTertiaryContainer">
-          {t("match.bring")}
-        </Text>
-      </Card>
-    );
-  }
-  const undo = () => write(ruleOnMatch(call, false));
+export function DescriptionField({ form, officeType }) {
   return (
-    <Card>
-      <Text>{t("match.isRuledOut")}</Text>
-      <Button icon="undo" label={t("match.undo")} onPress={undo} />
-    </Card>
+    <TextField
+      icon="pets"
+      placeholder={t(
+        isAside({ officeType })
+          ? "editor.sightingHint"
+          : "editor.descriptionHint",
+      )}
+      rule={CARD_FIELDS.description}
+      lines={2}
+      {...labelledField(form, "description")}
+    />
   );
 }
 
-/** Puts right an earlier answer to "Same animal?". */
-export function AnimalField({ draft, office, value, ...field }) {
-  const animals = animalsOffered(draft, office);
-  if (animals.length === 0) return null;
-  const isAnswered = value === NEW || office.id === draft.saved.officeId;
+export function GoByField({ form, ...props }) {
+  return (
+    <OptionalDayField
+      icon="directions-walk"
+      {...labelledField(form, "goBy")}
+      {...props}
+    />
+  );
+}
+
+/** Says when the card no longer has this call's date, and leads there. */
+function ReplacedDate({ editor }) {
+  const { log, saved, today } = editor.editing;
+  const card = findCard(log, saved.animalId);
+  const deciding = card?.callsThere.find(
+    ({ id, goBy }) => goBy || id === saved.id,
+  );
+  if (!card || deciding?.id === saved.id) return null;
+  const key = saved.goBy ? "match.dateReplaced" : "match.laterDecides";
+  return (
+    <>
+      <Note tone="warning" text={t(key, { card: cardSummary(card, today) })} />
+      <Button
+        look="outlined"
+        label={t("match.openCard")}
+        onPress={() => editor.goOnTo(() => cardRoute(card.id))}
+      />
+    </>
+  );
+}
+
+/** Puts right an earlier answer to "Which animal?". */
+function AnimalField({ editor: { form, editing }, office }) {
+  const { saved, today } = editing;
+  const cards = cardsOffered(editing, { ...saved, officeId: office?.id });
+  if (cards.length === 0) return null;
+  // A call that is alone with its animal is "another animal" already.
+  const anotherId = findById(cards, saved.animalId) ? NEW : saved.animalId;
+  const options = cards
+    .map((card) => animalAnswer(card, today))
+    .map(({ id, label, detail }) => [id, joinLines([label, detail])]);
   return (
     <ChoiceField
       icon="pets"
-      options={animalAnswers(draft, animals)}
-      value={findById(animals, value)?.id ?? (isAnswered && NEW)}
+      options={{
+        ...Object.fromEntries(options),
+        [anotherId]: t("asks.animal.another"),
+      }}
       least="100%"
-      {...field}
+      {...labelledField(form, "animalId")}
     />
+  );
+}
+
+export function MatchFields({ editor, office }) {
+  const { form, editing } = editor;
+  const { officeType, saved, isFound } = editing;
+  return (
+    <>
+      {!isFound && (
+        <GoByField {...{ form, officeType }}>
+          <ReplacedDate editor={editor} />
+        </GoByField>
+      )}
+      <DescriptionField {...{ form, officeType }} />
+      {isMatch(saved) && !isAside(editing) && (
+        <AnimalField {...{ editor, office }} />
+      )}
+    </>
   );
 }

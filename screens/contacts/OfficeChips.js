@@ -1,52 +1,65 @@
 import { useState } from "react";
 import { Button } from "../../components/Button";
+import { Note } from "../../components/Note";
 import { Wrap } from "../../components/Wrap";
 import { NEW } from "../../helpers/log/entries";
-import { officeLabel, officeTitle } from "../../helpers/log/logWording";
-import { chosenOffice, pickOffice } from "../../helpers/log/placement";
-import { officesOffered } from "../../helpers/log/saveQuestions";
+import { officeWarningIfSaved } from "../../helpers/log/ifSaved";
+import { officeDetail, officeTitle } from "../../helpers/log/logWording";
+import { chipChange, officesOffered } from "../../helpers/log/whichOffice";
+import { joinLines } from "../../helpers/wording/format";
 import { t } from "../../helpers/wording/translate";
 
 const FIRST_SHOWN = 3;
 
-/** The kind's offices and "New office", with a tick on the one that is chosen. */
-export function OfficeChips({ form, draft }) {
-  const [limit, setLimit] = useState(FIRST_SHOWN);
-  const offices = officesOffered(draft);
+/** The kind's offices and "New office", with a tick on the `office` that Save takes. */
+export function OfficeChips({ form, editing, office }) {
+  const [isWhole, setWhole] = useState(false);
+  const offices = officesOffered(editing);
   if (offices.length === 0) return null;
-  const chosenId = chosenOffice(draft)?.id;
-  const shown = offices.filter(({ id }, i) => i < limit || id === chosenId);
-  const hasNamesake = (office) =>
-    offices.some((o) => o !== office && officeTitle(o) === officeTitle(office));
+  const shown = offices.filter(
+    ({ id }, index) =>
+      isWhole ||
+      index < FIRST_SHOWN ||
+      id === office?.id ||
+      id === editing.saved.officeId,
+  );
+  const hasNamesake = (one) =>
+    offices.some(
+      (other) => other !== one && officeTitle(other) === officeTitle(one),
+    );
+  const labelOf = (one) =>
+    joinLines([
+      officeTitle(one),
+      hasNamesake(one) && officeDetail(one, editing.today),
+    ]);
   const chip = (id, label) => (
     <Button
       key={id}
       label={label}
-      look={id === chosenId ? "chosen" : "chip"}
+      look={id === office?.id ? "chosen" : "chip"}
       // A browser reads the first of these, and a phone the second.
-      aria-pressed={id === chosenId}
-      accessibilityState={{ selected: id === chosenId }}
-      onPress={() => form.change((values) => pickOffice(values, id))}
+      aria-pressed={id === office?.id}
+      accessibilityState={{ selected: id === office?.id }}
+      onPress={() =>
+        form.change((values) => chipChange({ ...editing, values }, id))
+      }
     />
   );
+  const warning = office && officeWarningIfSaved(editing, office);
   return (
-    <Wrap>
-      {shown.map((office) =>
-        chip(
-          office.id,
-          hasNamesake(office)
-            ? officeLabel(office, draft.today)
-            : officeTitle(office),
-        ),
-      )}
-      {offices.length > shown.length && (
-        <Button
-          look="chip"
-          label={t("editor.moreOffices")}
-          onPress={() => setLimit(limit * 8)}
-        />
-      )}
-      {chip(NEW, t("editor.newOffice"))}
-    </Wrap>
+    <>
+      <Wrap>
+        {shown.map((one) => chip(one.id, labelOf(one)))}
+        {offices.length > shown.length && (
+          <Button
+            look="chip"
+            label={t("editor.moreOffices")}
+            onPress={() => setWhole(true)}
+          />
+        )}
+        {chip(NEW, t("editor.newOffice"))}
+      </Wrap>
+      {warning && <Note tone="hint" text={warning} />}
+    </>
   );
 }

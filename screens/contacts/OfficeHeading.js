@@ -5,24 +5,22 @@ import { Badge } from "../../components/Badge";
 import { Detail, Heading } from "../../components/Text";
 import { Wrap } from "../../components/Wrap";
 import {
-  followUpLine,
+  followUpLines,
   officeTitle,
-  referenceLine,
+  referencesLine,
 } from "../../helpers/log/logWording";
 import { joinParts } from "../../helpers/wording/format";
 import { t } from "../../helpers/wording/translate";
 import { selectToday } from "../../redux/clock";
 import { OfficeCallButton } from "../shared/OfficeCallButton";
+import { OtherNumbers } from "./OtherNumbers";
 
 export const OfficeHeading = memo(function OfficeHeading({ office }) {
-  const { name, phone, calls, entries, isDue } = office;
+  const { name, phone, calls, isDue } = office;
   const title = officeTitle(office);
-  const followUp = followUpLine(office, useSelector(selectToday));
-  // The latest card says so itself if it holds the reference.
-  const reference =
-    !entries[0].referenceNo && referenceLine(office.referenceNo);
+  const followUp = followUpLines(office, useSelector(selectToday));
   const details = joinParts(
-    [name && phone, reference, !isDue && followUp],
+    [name && phone, referencesLine(office), ...(isDue ? [] : followUp)],
     " · ",
   );
   const logLabel = t(calls.length > 0 ? "office.logAnother" : "office.log");
@@ -31,7 +29,13 @@ export const OfficeHeading = memo(function OfficeHeading({ office }) {
     <View style={styles.office}>
       <Heading>{title}</Heading>
       {Boolean(details) && <Detail>{details}</Detail>}
-      {isDue && <Badge label={followUp} />}
+      {isDue && (
+        <Wrap>
+          {followUp.map((line) => (
+            <Badge key={line} label={line} />
+          ))}
+        </Wrap>
+      )}
       <Wrap style={styles.actions}>
         {Boolean(phone) && (
           <OfficeCallButton
@@ -48,6 +52,7 @@ export const OfficeHeading = memo(function OfficeHeading({ office }) {
           aria-label={logLabel}
           accessibilityHint={title}
         />
+        <OtherNumbers office={office} />
       </Wrap>
     </View>
   );

@@ -1,25 +1,29 @@
-import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
 import { Note } from "../../components/Note";
 import { TextField } from "../../components/TextField";
 import { Wrap } from "../../components/Wrap";
-import { currentDay } from "../../device/clock";
 import { dial } from "../../device/dialler";
 import { checkContactPhone } from "../../helpers/log/contactForm";
-import { findById } from "../../helpers/log/entries";
-import { typeDetail } from "../../helpers/log/officeDetails";
 import { isPlan } from "../../helpers/log/outcomes";
 import { hasDigit } from "../../helpers/phone/pastedNumbers";
-import { checkPhone, diallable } from "../../helpers/phone/phoneNumbers";
+import {
+  checkPhone,
+  diallable,
+  isSameLine,
+} from "../../helpers/phone/phoneNumbers";
 import { t } from "../../helpers/wording/translate";
 import { copyWithToast } from "../shared/copyWithToast";
+import { dialledNow } from "./useContactForm";
 
-export function PhoneField({ editor, phone }) {
-  const navigation = useNavigation();
-  const { form, draft, params, isSaved } = editor;
-  const { officeType, region, values } = draft;
+export function PhoneField({ editor, office }) {
+  const { form, editing, dials, isSaved } = editor;
+  const { officeType, region, values } = editing;
+  const { phone } = values;
+  const isNotOffices = Boolean(
+    isSaved && office?.phone && !isSameLine(phone, office.phone, region),
+  );
   const isEmpty = !hasDigit(phone);
   const { isDoubtful } = useMemo(
     () => checkPhone(phone, region),
@@ -27,46 +31,28 @@ export function PhoneField({ editor, phone }) {
   );
 
   function withNumber(action) {
-    const { value, error } = checkContactPhone(draft);
+    const { value, error } = checkContactPhone(editing);
     return error ? form.showErrors({ phone: error }) : action(value);
   }
 
-  // It rings the office's current number, or this record's if it has none.
-  function openNewCall() {
-    const { offices, entries } = editor.currentLog();
-    const entry = findById(entries, values.id);
-    const { officeId, animalId } = entry;
-    navigation.replace("ContactEditor", {
-      officeType,
-      officeId,
-      animalId,
-      dials: true,
-      ...(!findById(offices, officeId).phone && {
-        typed: { phone: entry.phone },
-      }),
-    });
-  }
+  const openNewCall = (number) =>
+    editor.goOnTo(({ officeId }) => ({
+      name: "ContactEditor",
+      params: { officeType, officeId, dials: true, phone: number },
+    }));
 
   async function ring(number) {
-    // From here a new call is worth keeping even with nothing typed.
-    form.change({
-      ...(isPlan(values) && { outcome: null }),
-      isDialled: true,
-      startedOn: currentDay(),
-    });
+    form.change({ ...(isPlan(values) && { outcome: null }), ...dialledNow() });
     await form.flush();
     if (await dial(diallable(number))) return;
     await copyWithToast(number, t("phone.copiedInstead"));
   }
 
-  function call() {
-    if (!isSaved) return withNumber(ring);
-    return form.isEdited ? editor.saveThen(openNewCall) : openNewCall();
-  }
+  const call = () => withNumber(isSaved ? openNewCall : ring);
 
   // A form that comes back after a restart has dialled already.
   const callOnOpening = useEffectEvent(() => {
-    if (params.dials && !isEmpty && !form.isReopened) call();
+    if (dials && !isEmpty && !form.isReopened) call();
   });
   useEffect(() => callOnOpening(), []);
 
@@ -77,8 +63,6 @@ export function PhoneField({ editor, phone }) {
       keyboard="phone"
       {...form.field("phone")}
       onOffer={form.change}
-      value={phone}
-      onChange={(text) => form.change(typeDetail(draft, "phone", text))}
       footer={
         <>
           <Wrap>
@@ -98,6 +82,11 @@ export function PhoneField({ editor, phone }) {
               onPress={() => withNumber(copyWithToast)}
             />
           </Wrap>
+          {isNotOffices && (
+            <Note
+              text={t("editor.notOfficesNumber", { phone: office.phone })}
+            />
+          )}
           {isDoubtful && <Note tone="hint" text={t("phone.doubtful")} />}
         </>
       }

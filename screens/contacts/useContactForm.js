@@ -1,98 +1,113 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMemo } from "react";
+import { useRef } from "react";
 import { useSelector, useStore } from "react-redux";
-import { useAsk, useConfirm } from "../../components/Confirm";
+import { useAsk } from "../../components/Confirm";
+import { showToast } from "../../components/Toasts";
 import { currentDay } from "../../device/clock";
 import { newId } from "../../device/ids";
+import { findCard } from "../../helpers/log/cards";
 import { contactValues } from "../../helpers/log/contactForm";
-import { decideSave } from "../../helpers/log/decideSave";
-import { entriesAt } from "../../helpers/log/entries";
-import { isMatch, isPlan } from "../../helpers/log/outcomes";
-import { changeFor } from "../../helpers/log/saveQuestions";
-import { deleteEntry, saveEntry, selectLog } from "../../redux/contacts";
+import { decideDelete, decideSave } from "../../helpers/log/decideSave";
+import { saveLog, selectLog } from "../../redux/contacts";
 import { selectCircumstances } from "../../redux/followUp";
 import { useForm } from "../forms/useForm";
 import { useFormRoute } from "../forms/useFormRoute";
-import { saveQuestions } from "./SaveQuestions";
 
-/** The editor's `form`, the `draft` that the log's rules take, and its two ends. */
+/** What tapping Call sets: from then a call is worth keeping with nothing typed. */
+export const dialledNow = () => ({ isDialled: true, startedOn: currentDay() });
+
+export const cardRoute = (animalId) => ({
+  name: "CardEditor",
+  params: { animalId },
+});
+
+/** Closes the editor, leaving `routes` open with the first on top. */
+function leaveFor(navigation, routes) {
+  const [lowest, ...above] = [...routes].reverse();
+  if (!lowest) return navigation.goBack();
+  navigation.replace(lowest.name, lowest.params);
+  for (const { name, params } of above) navigation.push(name, params);
+}
+
+/** The editor's `form`, the `editing` that the log's rules take, and its two ends. */
 export function useContactForm() {
   const navigation = useNavigation();
   const store = useStore();
   const ask = useAsk();
-  const confirm = useConfirm();
   const route = useFormRoute();
-  const { officeType, officeId, dials } = route.params;
+  const { officeType, officeId, dials, phone } = route.params;
   const context = { officeType, ...useSelector(selectCircumstances) };
-  const currentLog = () => selectLog(store.getState(), officeType);
+  const log = useSelector(selectLog);
+  // They wait here if typing during a slow Save keeps the editor open.
+  const cardsToOpen = useRef([]);
 
   const form = useForm({
     route,
-    opening: dials && {
-      ...route.params.typed,
-      isDialled: true,
-      startedOn: context.today,
-    },
-    firstEditStamp: () => ({
-      startedOn: currentDay(),
-      isNameFresh: false,
-      isPhoneFresh: false,
-    }),
+    opening: dials && { ...dialledNow(), ...(phone && { phone }) },
+    firstEditStamp: () => ({ startedOn: currentDay() }),
     discardScope: ({ isDialled }) =>
       isDialled ? "editor.unlogged" : "form.discard",
     // A new call has its id from the start, so saving it twice makes one.
     readSaved(state, values) {
       const id = values.id ?? route.params.id ?? newId();
-      return contactValues(selectLog(state, officeType), { id, officeId });
-    },
-    check(values, saved) {
-      const draft = {
-        ...context,
-        today: currentDay(),
-        log: currentLog(),
-        values,
-        saved,
-      };
-      return { ...decideSave(draft), draft };
+      return contactValues(selectLog(state), { id, officeId });
     },
   });
-  const { values, saved } = form;
-  // Read along with `saved`, so that a closing editor is not drawn again.
-  const log = useMemo(
-    () => saved && selectLog(store.getState(), officeType),
-    [saved, store, officeType],
-  );
 
-  async function saveThen(leave) {
-    const draft = { ...context, log: currentLog(), ...form.readLatest() };
-    const { questions } = decideSave(draft);
-    if (questions) {
-      const answers = await ask(saveQuestions(draft));
-      if (!answers) return;
-      form.change(changeFor(draft, answers));
-      if (isMatch(answers)) return form.reveal("goBy");
-    }
-    await form.save(saveEntry, leave);
+  const editingNow = () => ({
+    ...context,
+    ...form.readLatest(),
+    today: currentDay(),
+    log: selectLog(store.getState()),
+  });
+
+  /** Saves, and then goes back or on to `nextRoute(saved)`. */
+  async function save(nextRoute) {
+    const editing = editingNow();
+    const decided = await ask(decideSave(editing, newId));
+    form.showErrors(decided?.errors ?? {});
+    if (!decided?.log) return;
+    const cardIds = [
+      ...cardsToOpen.current,
+      ...(decided.cardsToOpen ?? []),
+    ].filter((id) => findCard(decided.log, id));
+    const isWritten = await form.commit(
+      (formKey) => saveLog(formKey, editing.log, decided.log),
+      () =>
+        leaveFor(
+          navigation,
+          [
+            nextRoute?.(form.readLatest().saved),
+            ...cardIds.map(cardRoute),
+          ].filter(Boolean),
+        ),
+    );
+    if (!isWritten) return;
+    cardsToOpen.current = cardIds;
+    if (decided.notice) showToast(decided.notice);
   }
 
   async function remove() {
-    const { id } = saved;
-    const last = isPlan(saved) ? "plan" : "lastCall";
-    const scope = entriesAt(log, saved.officeId).length > 1 ? "call" : last;
-    if (!(await confirm(`editor.remove.${scope}`))) return;
-    form.commit(
-      (key) => deleteEntry(key, { officeType, id }),
+    const editing = editingNow();
+    const decided = await ask(decideDelete(editing));
+    if (!decided) return;
+    await form.commit(
+      (formKey) => saveLog(formKey, editing.log, decided.log),
       navigation.goBack,
     );
   }
 
   return {
     form,
-    params: route.params,
-    draft: { ...context, log, values, saved },
-    isSaved: saved.outcome !== null,
-    currentLog,
-    saveThen,
+    dials,
+    editing: { ...context, log, values: form.values, saved: form.saved },
+    isSaved: form.saved.outcome !== null,
+    save,
     remove,
+    /** Replaces a saved entry's editor with `nextRoute(saved)`, saving any changes first. */
+    goOnTo: (nextRoute) =>
+      form.isEdited
+        ? save(nextRoute)
+        : leaveFor(navigation, [nextRoute(form.saved)]),
   };
 }

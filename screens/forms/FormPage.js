@@ -1,20 +1,21 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { Button } from "../../components/Button";
-import { Problem } from "../../components/Note";
+import { Problem, Warning } from "../../components/Note";
 import { Page } from "../../components/Page";
 import { writeFailureMessage } from "../../helpers/app/faults";
 import { t } from "../../helpers/wording/translate";
 
-/** Its own component, as it is drawn again with each change of navigation. */
+/** Apart from the page, which this hook would redraw on every navigation. */
 function LeaveGuard({ form }) {
   usePreventRemove(form.isEdited, form.askBeforeLeaving);
   return null;
 }
 
 /**
- * Save stays in the header, above any keyboard, with a failed write below it. A
- * button named `endLabel` saves too, within reach of one thumb, before any `foot`.
+ * Save stays in the header, above any keyboard, with a failed write or a `warning`
+ * below it. A button named `endLabel` saves too, within reach of one thumb, before
+ * any `foot`.
  */
 export function FormPage({
   form,
@@ -22,6 +23,7 @@ export function FormPage({
   endLabel,
   onSave,
   foot,
+  warning,
   children,
   ...page
 }) {
@@ -34,7 +36,11 @@ export function FormPage({
     <Page
       action={{ label: saveLabel, "aria-busy": isSaving, onPress }}
       pinned={
-        form.failure && <Problem message={writeFailureMessage(form.failure)} />
+        form.failure ? (
+          <Problem message={writeFailureMessage(form.failure)} />
+        ) : (
+          Boolean(warning) && <Warning message={warning} />
+        )
       }
       {...page}
     >

@@ -6,7 +6,7 @@ import { Words } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { excerpt } from "../../helpers/forms/typedText";
 import {
-  followUpLine,
+  followUpLines,
   officeOrKindTitle,
   openingLine,
 } from "../../helpers/log/logWording";
@@ -24,11 +24,11 @@ const CallRow = memo(function CallRow({ office, today }) {
   const styles = useStyles();
   const { id: officeId, officeType } = office;
   const name = excerpt(officeOrKindTitle(office), 48);
-  const why = followUpLine(office, today);
+  const why = followUpLines(office, today);
   return (
     <View style={styles.row}>
       <Touch
-        aria-label={joinParts([name, why])}
+        aria-label={joinParts([name, ...why])}
         to="ContactEditor"
         params={{ officeType, officeId }}
         style={styles.words}
@@ -36,7 +36,7 @@ const CallRow = memo(function CallRow({ office, today }) {
         <Words
           lines={[
             { text: name, variant: "strong", ink: "onSurface" },
-            { text: why, ink: "tertiary" },
+            ...why.map((text) => ({ text, ink: "tertiary" })),
           ]}
         />
       </Touch>

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { use, useEffect, useRef } from "react";
-import { useSelector } from "react-redux";
+import { useSelector, useStore } from "react-redux";
 import { Note } from "../../components/Note";
 import { SafetyNotice } from "../../components/Notices";
 import { RevealContext } from "../../components/Page";
@@ -9,7 +9,9 @@ import { showToast } from "../../components/Toasts";
 import { stageTitle } from "../../helpers/timeline/stages";
 import { t } from "../../helpers/wording/translate";
 import { selectSearchDay } from "../../redux/clock";
+import { selectMatches } from "../../redux/followUp";
 import { selectStage } from "../../redux/search";
+import { useOnReturn } from "../shared/useOnReturn";
 import { Hero } from "./Hero";
 import { Matches } from "./Matches";
 import { Timeline } from "./Timeline";
@@ -29,10 +31,23 @@ function useStageChange(stage) {
   }, [stage, navigation, reveal]);
 }
 
+/** The owner comes back to the top of Now if it has a new card. */
+function useTopOnReturn() {
+  const reveal = use(RevealContext);
+  const store = useStore();
+  const onTop = () => selectMatches(store.getState()).map(({ id }) => id);
+  const seen = useRef(onTop());
+  useOnReturn(() => {
+    if (onTop().some((key) => !seen.current.includes(key))) reveal();
+    seen.current = onTop();
+  });
+}
+
 export function Searching() {
   const stage = useSelector(selectStage);
   const searchDay = useSelector(selectSearchDay);
   useStageChange(stage);
+  useTopOnReturn();
 
   return (
     <>

@@ -1,13 +1,24 @@
 import { useSelector, useStore } from "react-redux";
 import { Button } from "../../components/Button";
-import { logText } from "../../helpers/log/logWording";
+import { logText } from "../../helpers/log/logText";
 import { t } from "../../helpers/wording/translate";
-import { selectOffices } from "../../redux/followUp";
-import { selectFacts } from "../../redux/search";
+import {
+  selectCards,
+  selectCircumstances,
+  selectOffices,
+} from "../../redux/followUp";
+import { selectFacts, selectFoundAt } from "../../redux/search";
 import { copyWithToast } from "./copyWithToast";
 
-const copy = (state) =>
-  copyWithToast(logText(selectFacts(state), selectOffices(state)));
+function copy(state) {
+  const search = {
+    facts: selectFacts(state),
+    foundAt: selectFoundAt(state),
+    offices: selectOffices(state),
+    cards: selectCards(state),
+  };
+  return copyWithToast(logText(search, selectCircumstances(state)));
+}
 
 /** Nothing while the log is empty. */
 export function CopyLogButton() {

@@ -5,7 +5,6 @@ import { t } from "../../helpers/wording/translate";
 /** Opens a new call to the office. It dials from there, so none goes unlogged. */
 export function OfficeCallButton({
   office,
-  animalId,
   dials = Boolean(office.phone),
   ...props
 }) {
@@ -17,12 +16,7 @@ export function OfficeCallButton({
       label={t(dials ? "office.call" : "office.log")}
       aria-label={t(dials ? "office.callName" : "office.logName", { name })}
       to="ContactEditor"
-      params={{
-        officeType,
-        officeId,
-        animalId,
-        dials,
-      }}
+      params={{ officeType, officeId, dials }}
       {...props}
     />
   );

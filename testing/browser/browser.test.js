@@ -125,6 +125,30 @@ test("a date typed key by key is kept, and a cleared one is refused", async () =
   await app.expectValue("Missing since", "2027-01-01T01:01");
 });
 
+test.each([
+  ["Go by", "0120"],
+  ["Call again on", "02302027"],
+])("%s typed as %s is refused, until it is removed", async (label, keys) => {
+  const app = await startSearch();
+  await openNewCall(app, "Police");
+  await app.tap("Possible match", "radio");
+  await app.page.getByLabel(label).focus();
+  await app.page.keyboard.type(keys);
+  await app.tap("Save");
+  await app.expectText(/^This is not a whole date/);
+  await app.tap("Remove the date");
+  expect(
+    await app.page
+      .getByLabel(label)
+      .evaluate((input) => input.validity.badInput),
+  ).toBe(false);
+  await app.page.getByLabel(label).focus();
+  await app.page.keyboard.type("01202027");
+  await app.expectValue(label, "2027-01-20");
+  await app.tap("Save");
+  await app.expectControl("button", /^Police, 1 record/);
+});
+
 test("Call copies the number, since a browser may have no dialler", async () => {
   const app = await startSearch();
   await openNewCall(app, "Police");

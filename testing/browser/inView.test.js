@@ -1,13 +1,13 @@
 import {
   install,
   logCall,
-  openNewCall,
   openTab,
   openTool,
   startSearch,
   startUnlocked,
   tapAll,
 } from "../owner";
+import { wordsIn } from "../words";
 import { withLargeText } from "./largeText";
 import { openSample } from "./tour";
 
@@ -55,18 +55,27 @@ test("a match logged while Now was scrolled down is in view on return", async ()
   await expectInView(app.control("button", /^Possible match at/));
 });
 
-test("Outcome is on the editor's first screen, and a match's date is brought to it", async () => {
-  const app = await openSample({ callCount: 240 });
-  await openNewCall(app, "Public health centre");
-  await app
-    .control("button", /health centre \d+$/)
-    .first()
-    .click();
-  await expectInView(app.control("radio", "Spoke to them"));
-  await app.tap("Save");
-  await app.tap("Possible match", "radio");
-  await expectInView(app.page.getByLabel("Go by"));
-});
+test.each(["en", "ja"])(
+  "in %s Outcome is on the editor's first screen, under all that is known",
+  async (language) => {
+    const t = wordsIn(language);
+    const app = await openSample({
+      language,
+      callCount: 241,
+      hasMatch: true,
+      ...onScreen(390, 844 - 81),
+    });
+    await app
+      .control(
+        "button",
+        new RegExp(`^${t("office.callName", { name: ".+" })}$`),
+      )
+      .first()
+      .click();
+    await app.wait(10_000);
+    await expectInView(app.control("radio", t("outcome.spoke")));
+  },
+);
 
 test("Missing again shows all of its buttons on the smallest phone", async () => {
   const app = await openSample({ language: "ja", ...onScreen(320, 568) });

@@ -8,6 +8,11 @@ const { openApp } = require("./openApp");
 // A Thursday, in office hours.
 const NOW = "2027-01-14T10:00:00+09:00";
 
+const TYPED = {
+  en: { office: "Nishi health centre", animal: "White cat, red collar" },
+  ja: { office: "西区保健所", animal: "白い猫、赤い首輪" },
+};
+
 /** The app holding a sample search. Other options are `writeSampleSearch`'s. */
 async function openSample({ browser, locale, now = NOW, ...search } = {}) {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), "lost-pet-search-"));
@@ -28,7 +33,9 @@ async function openSample({ browser, locale, now = NOW, ...search } = {}) {
 
 const startingWith = (text) => new RegExp(`^${text}`);
 
-async function tourLog({ app, t, show }) {
+const answer = (name) => ({ name, role: "radio" });
+
+async function tourLog({ app, t, show, typed }) {
   const health = t("kinds.health.title");
   const add = t("contacts.add", { kind: health });
   const back = t("common.back");
@@ -47,29 +54,19 @@ async function tourLog({ app, t, show }) {
     t(`editor.panels.${p}`),
   );
   await show("editor-prompts", ...panels);
+  for (const panel of panels) await app.tap(panel);
+  await app.type(t("editor.fields.officeName"), typed.office);
   await app.type(t("editor.fields.phone"), "03-0123-0000");
-  await app.tap(t("outcome.match"), "radio");
+  await show("ask-outcome", save);
+  await show("ask-office", answer(t("outcome.match")));
+  await show("ask-number", answer(/^Rename|に直す$/));
+  await show("new-card", answer(startingWith(t("asks.number.fromNow"))));
+  await app.type(t("editor.fields.description"), typed.animal);
   await app.pick(t("editor.fields.goBy"), "2027-01-16");
-  await show("editor-outcome", ...panels);
-  await app.tap(save);
-  await app.tap(add);
-  await app.type(t("editor.fields.phone"), "03-0123-1111");
-  await show("save-questions", save);
-  await app.tap(t("outcome.match"), "radio");
-  await app.tap(save);
-  await app.control("radio", /03-0123-0000$/).click();
-  await show("same-animal");
-  await app
-    .control("radio", startingWith(t("editor.sameAnimal", { animal: "" })))
-    .click();
-  await app.wait(400);
-  await app
-    .control("button", new RegExp(`^${t("call.edit")}.*${t("outcome.match")}`))
-    .first()
-    .click();
-  await show("saved-match");
-  await show("delete-call", t("common.delete"));
-  await show("new-call", t("common.cancel"), back, add);
+  await show("card");
+  await show("card-in-list", save);
+  await show("other-numbers", startingWith(t("office.otherNumbers")));
+  await show("new-call", t("common.cancel"), add);
   await app.type(t("editor.fields.phone"), "電話:03-0123-4560（代表）");
   await app.type(t("editor.fields.referenceNo"), "1".repeat(51));
   await app.pick(t("editor.fields.contactDate"), "2027-02-01");
@@ -81,9 +78,63 @@ async function tourLog({ app, t, show }) {
   await app.tap(t("outcome.notCalled"), "radio");
   await app.tap(t("editor.newOffice"));
   await show("plan", save);
+}
+
+async function tourMatches({ app, t, show, typed }) {
+  const save = t("common.save");
+  const spoke = answer(t("outcome.spoke"));
+  const welfare = t("kinds.welfare.title");
+  const card = new RegExp(`^${t("match.at", { name: ".+" })}`);
   await show("match", ["NowTab"]);
-  await show("not-my-pet", t("match.notMine"));
-  await app.tap(t("match.notMine"));
+  await app.tap(t("office.callName", { name: typed.office }));
+  await app.wait(10_000);
+  await show("editor-with-match", spoke);
+  await show("ask-news", save);
+  await show("sent-elsewhere", answer(t("matchStatus.sent")));
+  await show("card-sent", card);
+  await app.tap(t("matchStatus.there"), "radio");
+  await show(
+    "new-office",
+    save,
+    ["ContactsTab"],
+    t("contacts.add", { kind: welfare }),
+  );
+  await app.tap(t("outcome.match"), "radio");
+  await app.pick(t("editor.fields.goBy"), "2027-01-15");
+  await show("editor-outcome");
+  await show("ask-animal", save);
+  await show(
+    "ask-where",
+    answer(startingWith(t("asks.animal.same", { animal: "" }))),
+  );
+  await show(
+    "saved-match",
+    answer(startingWith(welfare)),
+    startingWith(`${welfare}[,、]`),
+    startingWith(t("call.edit")),
+  );
+  await show("card-warning", spoke);
+  await show("delete-call", t("common.delete"));
+  await app.tap(t("common.delete"));
+  await show(
+    "ask-here",
+    ["NowTab"],
+    card,
+    answer(t("matchStatus.sent")),
+    save,
+    t("match.findNewPlace"),
+    t("contacts.add", { kind: welfare }),
+    spoke,
+    save,
+  );
+  await show(
+    "not-my-pet",
+    answer(t("asks.here.isNot")),
+    ["NowTab"],
+    card,
+    answer(t("matchStatus.notMine")),
+  );
+  await show("taken-off", save);
   await app.leave();
   await app.returnAt("2027-01-15T21:00:00+09:00");
   await show("at-night");
@@ -155,12 +206,12 @@ async function tour(options, visit) {
   const tickedIds = ["police", "1-describe"];
   const app = await openSample({ tickedIds, ...options });
   const t = wordsIn(options.language ?? "en");
-  // Taps the buttons in turn, or a tab given as [route].
+  // Taps the buttons in turn, an `answer`, or a tab given as [route].
   async function show(name, ...taps) {
     for (const tap of taps) {
       await (Array.isArray(tap)
         ? app.tap(t(`tabs.${tap[0]}`), "tab")
-        : app.tap(tap));
+        : app.tap(tap.name ?? tap, tap.role));
     }
     // Long enough for the press to fade and a dialog to appear.
     await app.wait(400);
@@ -173,8 +224,8 @@ async function tour(options, visit) {
     t("now.position.earlier", { stage: t("stages.2.title") }),
   );
   await app.tap(t("now.backToCurrent"));
-  for (const part of [tourLog, tourTools, tourStart])
-    await part({ app, t, show });
+  for (const part of [tourLog, tourMatches, tourTools, tourStart])
+    await part({ app, t, show, typed: TYPED[options.language ?? "en"] });
 
   const secondTab = await app.page.context().newPage();
   await secondTab.goto(app.origin);

@@ -194,7 +194,6 @@ describe("follow-up", () => {
     await logCall(app, HEALTH, {
       date: "2027-01-08",
       ...MINAMI,
-      office: "New office",
     });
     await app.expectControl("button", /^Public health.*, 2 to call again$/);
     await logCall(app, HEALTH, MINAMI);
@@ -242,7 +241,7 @@ describe("follow-up", () => {
     await logCall(app, HEALTH, KITA);
     await logCall(app, HEALTH, {
       "Office name": "Minami",
-      office: "New office",
+      answers: ["New office"],
     });
     await openNewCall(app, HEALTH);
     await app.tap("Kita");

@@ -1,169 +1,261 @@
 import {
   answer,
   comeBack,
+  fillIn,
   logCall,
   openNewCall,
   openTab,
   saveAs,
-  startSearch,
+  startOnMonday,
   tapAll,
 } from "../owner";
 
 const HEALTH = "Public health centre";
 const KITA = { "Office name": "Kita", "Phone number": "03-0123-4567" };
-const MATCH = { ...KITA, outcome: "Possible match" };
+const KOBAN = { "Office name": "Koban", "Phone number": "03-0123-0110" };
 
-const startOnMonday = () => startSearch({ now: "2027-01-18T10:00:00+09:00" });
-const cards = async (app) =>
-  (await app.namesOf("button", /^Possible match at/)).map((name) =>
-    name.replace("Possible match at ", ""),
-  );
+const match = (Description, date) => ({
+  outcome: "Possible match",
+  Description,
+  dates: date && { "Go by": `2027-01-${date}` },
+});
 
-async function withTabby() {
+/** Now's cards, without the day on which each was noted. */
+async function expectCards(app, ...cards) {
+  await openTab(app, "Now");
+  const names = await app.namesOf("button", /^Possible match (at|from)/);
+  expect(
+    names.map((name) => name.replace(/^Possible match \w+ |, Noted on.*/g, "")),
+  ).toEqual(cards);
+}
+
+async function withDogAt(kind, office) {
   const app = await startOnMonday();
-  await logCall(app, HEALTH, {
-    ...MATCH,
-    Notes: "Tabby",
-    dates: { "Go by": "2027-01-20" },
-  });
+  await logCall(app, kind, { ...office, ...match("Brown", 22) });
   await openTab(app, "Now");
   return app;
 }
 
-test("a possible match stays pinned until it is ruled out", async () => {
-  const app = await startOnMonday();
-  const pinned = "Possible match at Kita";
-  await logCall(app, HEALTH, {
-    ...KITA,
-    outcome: "Possible match",
-    dates: { "Go by": "2027-01-20" },
-  });
-  await openTab(app, "Now");
-  await app.expectText("Go by Wed 20 Jan");
-  await comeBack(app, "2027-01-20T22:00");
-  await app.expectText("Go today, the last day");
-  await logCall(app, HEALTH, { ...KITA, outcome: "No need to call again" });
-  await comeBack(app, "2027-01-21T09:00");
+async function openLatestCall(app) {
+  await openTab(app, "Contacts");
+  await app.tap(/^Public health centre, /);
+  const [latest] = await app.namesOf("button", /^Edit call/);
+  await app.tap(latest);
+}
+
+test("a deadline brought forward under Spoke to them is asked about, and reaches the card", async () => {
+  const app = await withDogAt(HEALTH, KITA);
+  await app.tap("Call Kita");
+  await app.expectText("Go by Fri 22 Jan · Brown");
+  await app.type("Notes", "Only until Wednesday now");
+  await saveAs(app);
+  await app.expectControl("heading", "Any news of this animal?");
+  await app.expectText(/Go by Fri 22 Jan\sBrown/);
+  await answer(app, "New date");
+  await app.pick("Go by", "2027-01-17");
+  await app.tap("Save");
+  await app.expectText("This date cannot be before the call.");
+  await app.pick("Go by", "2027-01-20");
   await app.restart();
-  await app.expectText(/^The date was Wed 20 Jan/);
-  await tapAll(app, "Pet found", "Cancel");
-  await app.expectNoText(pinned);
-  await tapAll(app, "Still searching", "Resume", "Not my pet", "Cancel");
-  await app.expectText(pinned);
-  await app.tap("Not my pet");
-  await app.tap("Not my pet");
-  await app.restart();
-  await app.expectNoText(pinned);
+  await app.tap("Save");
+  await expectCards(app, "Kita, Go by Wed 20 Jan, Brown");
 });
 
-test("an office that rings back with a match gets its card, with Call and no deadline", async () => {
+test("with a card there, a call takes four taps and its note does not replace the description", async () => {
+  const app = await withDogAt(HEALTH, KITA);
+  await comeBack(app, "2027-01-19T10:00");
+  app.taps = 0;
+  await app.tap("Call Kita");
+  await app.type("Notes", "still there");
+  await saveAs(app);
+  await answer(app, "No change");
+  expect(app.taps).toBe(4);
+  await app.expectControl(
+    "button",
+    "Possible match at Kita, Go by Fri 22 Jan, Brown, Noted on Mon 18 Jan",
+  );
+});
+
+test("a card stays until it is taken off Now, and comes back from under its office", async () => {
+  const app = await withDogAt(HEALTH, KITA);
+  await comeBack(app, "2027-01-23T09:00");
+  await app.expectText(/^The date was Fri 22 Jan/);
+  await tapAll(app, "Pet found", "Cancel");
+  await expectCards(app);
+  await tapAll(app, "Still searching", "Resume", /^Possible match at/);
+  await app.expectText(/Bring ID/);
+  await saveAs(app, "Not my pet");
+  await app.expectText(
+    "Taken off Now. The card stays in Contacts, under Kita.",
+  );
+  await app.restart();
+  await expectCards(app);
+  await tapAll(
+    app,
+    /^Public health centre, 5/,
+    /^Possible match at Kita, Not my pet, Brown/,
+  );
+  await saveAs(app, "Still there");
+  await app.tap("Back");
+  await expectCards(
+    app,
+    "Kita, The date was Fri 22 Jan. Ring them now., Brown",
+  );
+});
+
+test("Possible match in Save's dialog saves, and opens the card for its date", async () => {
   const app = await startOnMonday();
   await logCall(app, HEALTH, KITA);
   await openNewCall(app, HEALTH);
   await app.type("Notes", "Tabby");
   await app.tap("Save");
-  await answer(app, "Possible match");
-  await app.expectControl("radio", "Possible match", { checked: true });
-  await app.tap("Save");
-  await answer(app, /^Kita/);
+  await answer(app, "Possible match", /^Kita/);
+  await app.expectControl("radio", "Still there", { checked: true });
+  await app.tap("Back");
   await app.expectControl(
     "button",
-    /^Public health centre, .*1 possible match$/,
+    /^Public health centre, 2 records.*1 possible match$/,
   );
-  await openTab(app, "Now");
   await comeBack(app, "2027-01-19T09:00");
-  expect(await cards(app)).toEqual(["Kita, Go today, Tabby"]);
-  await app.expectControl("button", "Call Kita");
-  await app.tap(/^Possible match at/);
-  await app.expectText(/Bring ID/);
+  await expectCards(app, "Kita, Go today, Tabby");
 });
 
-test("a later deadline for the same animal is one card, and a wrong answer can be put right", async () => {
-  const app = await withTabby();
-  await app.tap("Call Kita");
-  await app.type("Notes", "Held longer");
-  await app.tap("Possible match", "radio");
-  await app.pick("Go by", "2027-01-25");
-  await app.tap("Save");
-  await answer(app, "Same animal: Tabby");
-  await app.restart();
-  expect(await cards(app)).toEqual(["Kita, Go by Mon 25 Jan, Held longer"]);
-  await app.tap(/^Possible match at/);
-  await app.tap("Another animal", "radio");
-  await app.tap("Save");
-  expect(await cards(app)).toEqual([
-    "Kita, Go by Wed 20 Jan, Tabby",
-    "Kita, Go by Mon 25 Jan, Held longer",
-  ]);
-});
+describe("a dog that the police hand to a centre", () => {
+  test("is one card all the way", async () => {
+    const app = await withDogAt("Police", KOBAN);
+    await app.tap("Call Koban");
+    await saveAs(app);
+    await answer(app, "Sent elsewhere");
+    await expectCards(
+      app,
+      "Koban, Sent elsewhere. Ring the new place today, Go by Fri 22 Jan, Brown",
+    );
+    await tapAll(app, "Open Contacts", `Add contact, ${HEALTH}`);
+    await fillIn(app, KITA);
+    await saveAs(app);
+    await answer(app, "Yes, it is at Kita");
+    await app.pick("Go by", "2027-01-20");
+    await app.tap("Save");
+    await expectCards(app, "Kita, Go by Wed 20 Jan, Brown");
 
-test("Call from a card shows that animal, and not one that was ruled out", async () => {
-  const app = await withTabby();
-  await tapAll(app, "Not my pet", "Not my pet");
-  await logCall(app, HEALTH, {
-    ...MATCH,
-    Notes: "Black",
-    date: "2027-01-17",
-    dates: { "Go by": "2027-01-22" },
+    await openTab(app, "Contacts");
+    await tapAll(app, /^Police/, /Possible match, Brown$/);
+    await app.expectText(
+      /^A later call has replaced this date.*Kita, Go by Wed 20 Jan/,
+    );
+    await app.tap("Open the card");
+    await app.expectDay("Go by", "2027-01-20");
   });
-  await openTab(app, "Now");
-  await app.tap("Call Kita");
-  await app.expectText("Black");
-  await app.expectText(/go by Fri 22 Jan$/);
-  await app.expectNoText("Tabby");
-  await saveAs(app, "No answer");
-  expect(await cards(app)).toEqual(["Kita, Go by Fri 22 Jan, Black"]);
+
+  test("goes back when a wrong Yes is edited or deleted, as the editor warns", async () => {
+    const warning =
+      /The card will then read: Possible match at Koban, Go by Fri 22 Jan/;
+    const app = await withDogAt("Police", KOBAN);
+    await logCall(app, HEALTH, { ...KITA, answers: [/^Yes/] });
+    await app.tap("Back");
+    await openLatestCall(app);
+    await app.tap("Delete");
+    await app.expectText(warning);
+    await app.tap("Cancel");
+    await app.tap("Spoke to them", "radio");
+    await app.expectText(warning);
+    await app.tap("Save");
+    await expectCards(app, "Koban, Go by Fri 22 Jan, Brown");
+  });
+
+  test("gets there after a wrong No, a wrong place and a wrong Another animal", async () => {
+    const app = await withDogAt("Police", KOBAN);
+    await logCall(app, HEALTH, { ...KITA, answers: [/^No/] });
+    await openLatestCall(app);
+    await saveAs(app, "Possible match");
+    await answer(app, /^Same animal: Brown, Koban/, /^Koban/);
+    await app.expectText(/^Saved as “Spoke to them”/);
+    await app.tap(/^Edit call/);
+    await saveAs(app, "Possible match");
+    await answer(app, "Another animal");
+    await expectCards(app, "Kita, Go today", "Koban, Go by Fri 22 Jan, Brown");
+    await openLatestCall(app);
+    await saveAs(app, /^Same animal: Brown/);
+    await answer(app, /^Kita/);
+    await expectCards(app, "Kita, Go today, Brown");
+  });
+});
+
+test("two dogs at one centre get their new dates in Now's order", async () => {
+  const app = await withDogAt(HEALTH, KITA);
+  await logCall(app, HEALTH, {
+    ...KITA,
+    ...match("Black", 20),
+    answers: ["Another animal"],
+  });
+  await logCall(app, HEALTH, { ...KITA, answers: ["Not my pet"] });
+  await tapAll(app, "Keep editing", "Save");
+  await answer(app, "New date", "New date");
+  for (const [description, day] of [
+    ["Black", "2027-01-26"],
+    ["Brown", "2027-01-19"],
+  ]) {
+    await app.expectValue("Description", description);
+    await app.pick("Go by", day);
+    await app.tap("Save");
+  }
+  await expectCards(
+    app,
+    "Kita, Go by Tue 19 Jan, Brown",
+    "Kita, Go by Tue 26 Jan, Black",
+  );
+});
+
+test("a sighting says who and how long ago, with no office's advice or script", async () => {
+  const app = await startOnMonday();
+  await logCall(app, "Anyone else", {
+    ...KITA,
+    "Office name": "Next door",
+    ...match("By the river"),
+  });
+  await comeBack(app, "2027-01-20T10:00");
+  await expectCards(app, "Next door, Reported 2 days ago, By the river");
+  await app.tap(/^Possible match from/);
+  await app.expectNoText(/seal|fees/);
+  await tapAll(app, "Back", "Call Next door", "Phone script", "Copy");
+  expect(await app.clipboard()).toMatch(/^I am looking for my lost pet/);
 });
 
 test("each outcome keeps its own date through a change of mind", async () => {
-  const app = await withTabby();
-  await app.tap(/^Possible match at/);
+  const app = await withDogAt(HEALTH, KITA);
+  await openLatestCall(app);
   await app.tap("Spoke to them", "radio");
+  await app.expectText("This takes away the card for “Brown”.");
   await app.pick("Call again on", "2027-01-25");
   await app.tap("Possible match", "radio");
-  await app.expectDay("Go by", "2027-01-20");
-  await app.tap("No answer", "radio");
+  await app.expectDay("Go by", "2027-01-22");
   await app.expectDay("Call again on", "2027-01-25");
-});
-
-test("a ruled-out match says so, stays off Now through an edit, and can be pinned again", async () => {
-  const app = await withTabby();
-  await tapAll(
-    app,
-    "Not my pet",
-    "Not my pet",
-    "Public health centre, today",
-    /not my pet, Tabby$/,
-  );
-  await app.expectText(/^You chose “Not my pet”/);
-  await app.pick("Go by", "2027-01-22");
-  await tapAll(
-    app,
-    "Save",
-    /not my pet, Tabby$/,
-    "Undo, and pin it again",
-    "Back",
-  );
-  await app.restart();
-  expect(await cards(app)).toEqual(["Kita, Go by Fri 22 Jan, Tabby"]);
 });
 
 test("a card warns while its last day is a closed one still to come", async () => {
   const app = await startOnMonday();
-  const warning = "Usually closed that day, so go sooner.";
-  await logCall(app, HEALTH, { ...MATCH, dates: { "Go by": "2027-01-24" } });
-  await openTab(app, "Now");
-  expect(await cards(app)).toEqual([`Kita, Go by Sun 24 Jan, ${warning}`]);
+  await logCall(app, HEALTH, { ...KITA, ...match("", 24) });
+  await expectCards(
+    app,
+    "Kita, Go by Sun 24 Jan, Usually closed that day, so go sooner.",
+  );
   await comeBack(app, "2027-01-24T09:00");
-  expect(await cards(app)).toEqual(["Kita, Go today, the last day"]);
+  await expectCards(app, "Kita, Go today, the last day");
 });
 
-test("a call from a card says which outcome changes the card's date", async () => {
-  const app = await withTabby();
-  const hint = "For a new day to go by, choose Possible match.";
-  await app.tap("Call Kita");
-  await app.tap("Spoke to them", "radio");
-  await app.expectText(hint);
-  await app.tap("Possible match", "radio");
-  await app.expectNoText(hint);
+test("the copied log has the open matches, or that the pet is found, near its top", async () => {
+  const app = await withDogAt(HEALTH, KITA);
+  async function copiedTop() {
+    await openTab(app, "Contacts");
+    await app.tap("Copy the log");
+    return (await app.clipboard()).split("\n").slice(1, 6).join("|");
+  }
+  expect(await copiedTop()).toBe(
+    "Still missing.||Possible match at Kita|Go by Fri 22 Jan|Brown",
+  );
+  await openTab(app, "Now");
+  await tapAll(app, "Pet found", "Cancel");
+  expect(await copiedTop()).toMatch(
+    /^Found at 10:0\d on Mon 18 Jan 2027.\|\|Public health/,
+  );
 });

@@ -312,7 +312,8 @@ test("with every task ticked, Now points to the call or the match that is left",
   await logCall(app, "Animal welfare centre");
   await openTab(app, "Now");
   await app.expectText(/What matters now is the possible match/);
-  await tapAll(app, "Not my pet", "Not my pet");
+  await app.tap(/^Possible match at/);
+  await saveAs(app, "Nothing more to do");
   await app.expectText(/^All done for today/);
 });
 

@@ -163,7 +163,7 @@ test("Pet found opens the checklist, with an item for each office", async () => 
   });
   await logCall(app, "Police", {
     "Office name": "Minami",
-    office: "New office",
+    answers: ["New office"],
   });
   await openTab(app, "Now");
   await app.tap("Pet found");
@@ -173,7 +173,7 @@ test("Pet found opens the checklist, with an item for each office", async () => 
     "Tell Kita. Police, Reference 7",
   ]);
   await app.tap(/^Tell Kita/, "checkbox");
-  await logCall(app, "Police", { office: "New office" });
+  await logCall(app, "Police", { answers: ["New office"] });
   await app.restart();
   await app.tap("Found checklist");
   await expectTicked(app, /^Tell Kita/);

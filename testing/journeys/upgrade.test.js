@@ -23,7 +23,7 @@ test("what release 1.0 stored is all on screen", async () => {
   );
   await expectTicked(app, /^File a lost-property report/);
   await expectTicked(app, /^Search close to home/);
-  await expectTicked(app, /^Check the microchip/);
+  await expectTicked(app, /^Finish anything the registry/, false);
 
   await openTab(app, "Contacts");
   await app.tap(/^Police, 1 record, 1 day ago/);

@@ -23,6 +23,8 @@ export async function answerPicker(local) {
 
   if (Platform.OS === "ios") {
     const timestamp = atTime(onDay(pickerTime()));
+    // It listens for UIControlEventValueChanged, which only a turn sends.
+    if (timestamp === pickerTime()) return;
     return fireEvent(wheel(), "change", { nativeEvent: { timestamp } });
   }
   // Each Android dialog changes its own half of the value that it was given.

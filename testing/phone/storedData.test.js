@@ -76,13 +76,28 @@ describe("a format 1 file", () => {
     await openTab(app, "Contacts");
     await app.tap(/^Animal welfare centre, 3 records/);
     expect(await app.namesOf("heading", /^Kita/)).toEqual(["Kita police"]);
-    await app.expectText("Kita polce");
+    await app.expectText("Office name: Kita polce");
   });
 
   test("ticks the task of a call that got through", async () => {
     const app = await upgradeWith(() => disk.query("DELETE FROM taskTicks"));
     await expectTicked(app, /^File a lost-property report/);
     await expectTicked(app, /^Reach the health centre/, false);
+  });
+
+  test.each([
+    [
+      "that the owner had unticked",
+      "UPDATE taskTicks SET done = 0, doneAt = NULL",
+      "spoke",
+    ],
+    ["whose call had no answer", "DELETE FROM taskTicks", "noAnswer"],
+  ])("leaves open a task %s", async (_, sql, outcome) => {
+    const app = await upgradeWith(() => {
+      disk.query(sql);
+      disk.query("UPDATE contactRecords SET outcome = ?", [outcome]);
+    });
+    await expectTicked(app, /report (with|to) the police/, false);
   });
 
   test("keeps the later of two ticks that now share a job", async () => {
@@ -158,7 +173,7 @@ describe("a format 1 file", () => {
     await app.tap("Call");
     await app.expectDay("Contact date", "2027-01-13");
     await app.tap("Save");
-    await answer(app, "Spoke to them");
+    await answer(app, "Spoke to them", /^Only this call/);
     await openTab(app, "Contacts");
     await app.expectControl("button", /^Police, 2 records/);
     expect(disk.query("SELECT * FROM unsavedForms")).toEqual([]);
@@ -232,8 +247,8 @@ describe("a format 2 file", () => {
         FROM contactRecords WHERE outcome = 'match'`),
     );
     expect(await app.namesOf("button", /^Possible match/)).toEqual([
-      "Possible match at Shelter, Go today, Grey cat",
-      "Possible match at Shelter, Go by Thu 14 Jan, White cat",
+      "Possible match at Shelter, Go today, Grey cat, Noted on Tue 12 Jan",
+      "Possible match at Shelter, Go by Thu 14 Jan, White cat, Noted on Tue 12 Jan",
     ]);
   });
 
@@ -282,12 +297,12 @@ describe("a format 2 file", () => {
     await app.type("Office name", "Minami");
     await app.tap("Save");
     await answer(app, "Spoke to them");
-    await answer(app, "New office");
+    await answer(app, /^New office/);
     expect(
       disk.query(
-        "SELECT phone, referenceNo, nextDay FROM contactRecords WHERE id = 'x'",
+        "SELECT phone, referenceNo, callAgainOn FROM contactRecords WHERE id = 'x'",
       ),
-    ).toEqual([{ phone: "", referenceNo: "", nextDay: "2027-01-20" }]);
+    ).toEqual([{ phone: "", referenceNo: "007", callAgainOn: "2027-01-20" }]);
   });
 
   test.each([
@@ -308,6 +323,8 @@ describe("a format 2 file", () => {
     );
     await app.expectDay(label, "2027-01-20");
     await app.tap("Save");
+    await answer(app, /^Correct it/);
+    if (outcome === "match") await answer(app, "Another animal");
     expect(
       disk.query("SELECT name, phone FROM offices WHERE officeType = 'health'"),
     ).toEqual([
@@ -402,6 +419,7 @@ test("no stored form or draft keeps the owner from the log or a screen", async (
       "PetProfile",
       "ContactEditor",
       "ContactEditor",
+      "CardEditor",
       "Post",
       "Poster",
       "Tabs",

@@ -9,6 +9,7 @@ import {
   openNewCall,
   saveProfile,
   startSearch,
+  tapAll,
 } from "../owner";
 import { answerPicker, pickerTime } from "./pickers";
 import { disk } from "./sqlite";
@@ -123,13 +124,16 @@ test.each([
   },
 );
 
-test("looking at an empty date's picker sets no date", async () => {
+test("an empty date can take the day that its picker opens on, and be emptied again", async () => {
   const app = await startSearch();
   await openNewCall(app, "Police");
   await app.tap("Possible match", "radio");
-  await app.tap("Go by");
+  await app.pick("Go by", "2027-01-12");
+  await app.pick("Call again on", "2027-01-15");
   await app.tap("Save");
-  expect(disk.query("SELECT nextDay FROM contactRecords")).toEqual([
-    { nextDay: null },
+  expect(disk.query("SELECT goBy, callAgainOn FROM contactRecords")).toEqual([
+    { goBy: "2027-01-12", callAgainOn: "2027-01-15" },
   ]);
+  await tapAll(app, /^Police/, /^Possible match at/, "Remove the date", "Save");
+  await app.expectText("Go today");
 });

@@ -1,0 +1,63 @@
+// A card is one animal, worked out from the Possible match calls about it.
+import { findById, groupsOf, isAside, latestFirst } from "./entries";
+import { isMatch } from "./outcomes";
+
+export const MATCH_STATUSES = ["there", "sent", "notMine", "done"];
+
+export const isStillThere = ({ matchStatus }) => matchStatus === "there";
+
+export const isSent = ({ matchStatus }) => matchStatus === "sent";
+
+/** An open card is on Now. Any other stays under its office. */
+export const isOpen = (card) => isStillThere(card) || isSent(card);
+
+function cardOf(calls, offices) {
+  const [latest] = calls;
+  const elsewhere = calls.findIndex(
+    (call) => call.officeId !== latest.officeId,
+  );
+  const callsThere = elsewhere < 0 ? calls : calls.slice(0, elsewhere);
+  const describedIn =
+    calls.findLast((call) => call.description) ??
+    calls.findLast((call) => call.notes) ??
+    calls.at(-1);
+  return {
+    id: latest.animalId,
+    office: findById(offices, latest.officeId),
+    matchStatus: latest.matchStatus,
+    goBy: callsThere.find((call) => call.goBy)?.goBy ?? null,
+    description: describedIn.description,
+    describedIn,
+    // Both latest first: all its calls, and those since it came to its office.
+    calls,
+    callsThere,
+  };
+}
+
+/** Now's order: the offices' cards, soonest first, then Anyone else's, newest first. */
+function inOrder(cards, today) {
+  const timeOf = (card) =>
+    Date.parse(isSent(card) ? today : (card.goBy ?? today));
+  const held = cards.filter(({ office }) => !isAside(office));
+  const ordered = [
+    ...held.sort((a, b) => timeOf(a) - timeOf(b)),
+    ...cards.filter(({ office }) => isAside(office)),
+  ];
+  return ordered.sort((a, b) => isOpen(b) - isOpen(a));
+}
+
+/** Every card: the open ones in Now's order, and then the rest. */
+export function cardsIn({ offices, entries }, today) {
+  const matches = latestFirst(entries.filter(isMatch));
+  const cards = groupsOf(matches, ({ animalId }) => animalId).map((calls) =>
+    cardOf(calls, offices),
+  );
+  return inOrder(cards, today);
+}
+
+export function findCard({ offices, entries }, animalId) {
+  const calls = entries.filter(
+    (entry) => isMatch(entry) && entry.animalId === animalId,
+  );
+  return calls.length > 0 ? cardOf(latestFirst(calls), offices) : undefined;
+}

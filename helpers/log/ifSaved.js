@@ -1,0 +1,56 @@
+// What the editor can say in advance, by saving the form at `office` on a copy
+// of the log. The form may not be valid yet.
+import { t } from "../wording/translate";
+import { cardWarning } from "./cardWording";
+import { contactDateOf, entryOf, storedEntry } from "./contactForm";
+import { entriesAt, findById, officeWithEntries } from "./entries";
+import { followUpOf } from "./followUp";
+import { withEntry, withOffice } from "./logChanges";
+import { officeTitle } from "./logWording";
+import { isMatch } from "./outcomes";
+
+function logIfSaved(editing, office, change) {
+  const { log, values, officeType, today } = editing;
+  const entry = entryOf(editing, {
+    ...values,
+    ...change,
+    officeId: office.id,
+    contactDate: contactDateOf(editing) || today,
+  });
+  return withEntry(withOffice(log, { ...office, officeType }), entry, today);
+}
+
+/** The office's follow-up if the owner sets no day, and if this entry `isLatest`. */
+export function followUpIfSaved(editing, office) {
+  const log = logIfSaved(editing, office, { callAgainOn: null, callOn: null });
+  const saved = officeWithEntries(log, office.id);
+  return {
+    ...followUpOf(saved, editing),
+    isLatest: saved.entries[0].id === editing.values.id,
+  };
+}
+
+export function officeWarningIfSaved(editing, office) {
+  const { log } = editing;
+  const ownId = storedEntry(editing)?.officeId;
+  const isEmptied = ownId !== office.id && entriesAt(log, ownId).length === 1;
+  return isEmptied
+    ? t("editor.officeGoes", {
+        name: officeTitle(findById(log.offices, ownId)),
+      })
+    : null;
+}
+
+export function cardWarningsIfSaved(editing, office) {
+  const { log, saved, values, today } = editing;
+  if (!isMatch(saved)) return [];
+  const change = {
+    before: log,
+    after: logIfSaved(editing, office),
+    ownGoBy: isMatch(values) ? values.goBy || null : undefined,
+    today,
+  };
+  return [...new Set([saved.animalId, values.animalId])]
+    .map((animalId) => cardWarning(animalId, change))
+    .filter(Boolean);
+}

@@ -1,0 +1,83 @@
+// "Copy the log": plain text for a partner's chat.
+import { extraSentences, scriptSentences } from "../drafts/phoneScript";
+import {
+  formatDay,
+  formatMoment,
+  joinLines,
+  joinParts,
+} from "../wording/format";
+import { t } from "../wording/translate";
+import { isOpen } from "./cards";
+import { animalLabel, cardText, standingLines } from "./cardWording";
+import { referencesOf } from "./entries";
+import {
+  kindTitle,
+  ownNumber,
+  referenceLine,
+  referencesLine,
+} from "./logWording";
+import { isCall } from "./outcomes";
+
+const indented = (text) => text && text.replace(/^/gm, "  ");
+
+const labelled = (label, text) => text && label + t("grammar.colon") + text;
+
+const dayLine = (entry, name) =>
+  entry[name] && labelled(t(`editor.fields.${name}`), formatDay(entry[name]));
+
+function entryTexts(office, { region }) {
+  const hasOneReference = referencesOf(office).length === 1;
+  return office.entries.map((entry) => {
+    const line = joinParts([
+      isCall(entry) && formatDay(entry.contactDate),
+      t(`outcome.${entry.outcome}`),
+      ownNumber(entry, office, region),
+      !hasOneReference && referenceLine(entry.referenceNo),
+      dayLine(entry, "callAgainOn"),
+      dayLine(entry, "callOn"),
+    ]);
+    return joinLines([
+      `- ${line}`,
+      indented(entry.description),
+      indented(entry.notes),
+    ]);
+  });
+}
+
+function officeText(office, cards, circumstances) {
+  const { today } = circumstances;
+  const { id, officeType, name, phone, dueDay, isDue } = office;
+  const cardLine = (card) =>
+    labelled(
+      t("outcome.match"),
+      joinParts([animalLabel(card, today), ...standingLines(card, today)]),
+    );
+  return joinLines([
+    joinParts([kindTitle(officeType), name], t("grammar.colon")),
+    phone,
+    referencesLine(office),
+    dueDay && t("office.nextCall", { day: formatDay(isDue ? today : dueDay) }),
+    ...cards.filter((card) => card.office.id === id).map(cardLine),
+    ...entryTexts(office, circumstances),
+  ]);
+}
+
+/** The pet, the open matches, then every office with all that its entries hold. */
+export function logText({ facts, foundAt, offices, cards }, circumstances) {
+  const { today } = circumstances;
+  const pet = joinLines([
+    ...scriptSentences(facts, t),
+    ...extraSentences(facts, t),
+    foundAt
+      ? t("contacts.foundAt", { moment: formatMoment(foundAt, today) })
+      : t("contacts.stillMissing"),
+  ]);
+  const matches = cards
+    .filter(isOpen)
+    .map((card) => joinLines([cardText(card, today), card.office.phone]));
+  return [
+    pet,
+    ...matches,
+    ...offices.map((office) => officeText(office, cards, circumstances)),
+  ].join("\n\n");
+}

@@ -1,0 +1,156 @@
+// An office has one number to ring, its `phone`, and keeps its `oldPhones`. Only
+// the owner's answer replaces one with another.
+import { isSameLine } from "../phone/phoneNumbers";
+import { formatNearDay } from "../wording/format";
+import { t } from "../wording/translate";
+import { storedEntry } from "./contactForm";
+import { findById, officeWithEntries } from "./entries";
+import { withEntriesChanged, withOffice } from "./logChanges";
+import { officeOrKindTitle } from "./logWording";
+
+function distinctLines(phones, region) {
+  const given = [...new Set(phones.filter(Boolean))];
+  return given.filter(
+    (phone) =>
+      phone === given.find((first) => isSameLine(first, phone, region)),
+  );
+}
+
+/** Every line that an office or its entries hold, the one to ring first. */
+export const numbersOf = ({ phone, oldPhones, entries }, region) =>
+  distinctLines(
+    [phone, ...entries.map((entry) => entry.phone), ...oldPhones],
+    region,
+  );
+
+const holdersOf = (phone, { entries }, region) =>
+  entries.filter((entry) => isSameLine(entry.phone, phone, region));
+
+/** The log once the office is to be rung on `phone`. It also takes in `more`. */
+export function withNumber(log, officeId, phone, more = []) {
+  const office = findById(log.offices, officeId);
+  const had = new Set([office.phone, ...office.oldPhones, ...more]);
+  const oldPhones = [...had].filter((old) => old && old !== phone);
+  return withOffice(log, { ...office, phone, oldPhones });
+}
+
+/** Offers each of an office's numbers. `merged` is an office that is joining it. */
+export function whichToRing(office, { region, today }, merged) {
+  function detailOf(phone) {
+    const [holder] = holdersOf(phone, office, region);
+    if (phone === office.phone) return t("asks.ring.current");
+    if (phone === merged?.phone) return t("asks.ring.merged");
+    return holder
+      ? t("asks.ring.held", { day: formatNearDay(holder.contactDate, today) })
+      : t("asks.ring.replaced");
+  }
+  return {
+    scope: "asks.ring",
+    values: { name: officeOrKindTitle(office) },
+    role: "button",
+    answers: numbersOf(office, region).map((phone) => ({
+      id: phone,
+      label: phone,
+      detail: detailOf(phone),
+    })),
+  };
+}
+
+/** Asks what it means that the entry's number is not its office's. */
+function* settleDifference({ region }, log, entry) {
+  const office = officeWithEntries(log, entry.officeId);
+  const holders = holdersOf(office.phone, office, region);
+  const values = {
+    name: officeOrKindTitle(office),
+    old: office.phone,
+    phone: entry.phone || t("asks.number.none"),
+    count: holders.length,
+  };
+  const effects = `asks.number.${entry.phone ? "replacing" : "clearing"}`;
+  const answer = (id, effect = id) => ({
+    id,
+    label: t(`asks.number.${id}`),
+    detail: t(`${effects}.${effect}`, values),
+  });
+  const choice = yield {
+    scope: "asks.number",
+    values,
+    answers: [
+      answer("once"),
+      answer("fromNow"),
+      answer("correct", holders.length > 0 ? "correctAll" : "correct"),
+    ],
+  };
+  if (choice === "once") return log;
+  const changed = withNumber(log, office.id, entry.phone);
+  return choice === "correct"
+    ? withEntriesChanged(changed, (each) => holders.includes(each), {
+        phone: entry.phone,
+      })
+    : changed;
+}
+
+/** The office takes in the numbers of one whose last entry has moved to it. */
+function* settleMerger(editing, log, entry, merged) {
+  const { id, phone } = findById(log.offices, entry.officeId);
+  const joined = withNumber(log, id, phone, [
+    merged.phone,
+    ...merged.oldPhones,
+  ]);
+  const office = officeWithEntries(joined, id);
+  const toRing =
+    numbersOf(office, editing.region).length > 1
+      ? yield whichToRing(office, editing, merged)
+      : phone || entry.phone || merged.phone;
+  return withNumber(joined, id, toRing);
+}
+
+/** Asks again if the entry that has `left` an office was the last on its number. */
+export function* settleNumberLeft(editing, log, left) {
+  const { region } = editing;
+  const office = officeWithEntries(log, left.officeId);
+  const isInDoubt =
+    office.entries.length > 0 &&
+    isSameLine(left.phone, office.phone, region) &&
+    holdersOf(office.phone, office, region).length === 0 &&
+    numbersOf(office, region).length > 1;
+  return isInDoubt
+    ? withNumber(log, office.id, yield whichToRing(office, editing))
+    : log;
+}
+
+function* settleOwnOffice(editing, log, entry) {
+  const stored = storedEntry(editing);
+  const office = findById(log.offices, entry.officeId);
+  if (!office.phone) {
+    // Editing an old call's notes must not bring back a number that was cleared.
+    const isAsBefore =
+      stored?.officeId === office.id && stored.phone === entry.phone;
+    return isAsBefore ? log : withNumber(log, office.id, entry.phone);
+  }
+  const holdsOffices = ({ phone }) =>
+    isSameLine(phone, office.phone, editing.region);
+  const isInDoubt = !holdsOffices(entry) && (!stored || holdsOffices(stored));
+  return isInDoubt ? yield* settleDifference(editing, log, entry) : log;
+}
+
+/** Returns `log`, which holds the entry as it is being saved, with its numbers settled. */
+export function* settleNumbers(editing, log, entry) {
+  const stored = storedEntry(editing);
+  const isMoved = stored && stored.officeId !== entry.officeId;
+  const { offices } = editing.log;
+  if (
+    isMoved &&
+    findById(offices, entry.officeId) &&
+    !findById(log.offices, stored.officeId)
+  ) {
+    return yield* settleMerger(
+      editing,
+      log,
+      entry,
+      findById(offices, stored.officeId),
+    );
+  }
+  const settled = yield* settleOwnOffice(editing, log, entry);
+  return isMoved ? yield* settleNumberLeft(editing, settled, stored) : settled;
+}
