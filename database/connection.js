@@ -25,12 +25,13 @@ async function prepare(db, language) {
   if (version > MIGRATIONS.length) {
     throw new Error(`Format ${version} was written by a newer version`);
   }
-  for (let next = version; next < MIGRATIONS.length; next++) {
-    await inTransaction(db, async () => {
-      await MIGRATIONS[next](db, language);
-      await db.execAsync(`PRAGMA user_version = ${next + 1}`);
-    });
-  }
+  if (version === MIGRATIONS.length) return db;
+  // All the steps or none, so that a failure leaves the file as its release wrote it.
+  await inTransaction(db, async () => {
+    for (const migrate of MIGRATIONS.slice(version))
+      await migrate(db, language);
+    await db.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
   return db;
 }
 

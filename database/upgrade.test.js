@@ -1,0 +1,112 @@
+import fs from "node:fs";
+import path from "node:path";
+import { gunzipSync } from "node:zlib";
+import { cardsIn, isOpen } from "../helpers/log/cards";
+import { checkContactForm } from "../helpers/log/contactForm";
+import { officeWithEntries } from "../helpers/log/entries";
+import { followUpOf } from "../helpers/log/followUp";
+import { diallable } from "../helpers/phone/phoneNumbers";
+import { openEditor } from "../testing/log";
+import { disk } from "../testing/phone/sqlite";
+import { openDatabase } from "./connection";
+
+const FIXTURES = path.join(__dirname, "../testing/fixtures");
+const PLAYED = path.join(FIXTURES, "played");
+
+const SEEDS = fs
+  .readdirSync(PLAYED)
+  .flatMap((name) => /^(\d+)\.db/.exec(name)?.[1] ?? []);
+const played = (name) =>
+  gunzipSync(fs.readFileSync(path.join(PLAYED, `${name}.gz`)));
+const byFirstCall = (cards) =>
+  [...cards].sort((a, b) => a.callIds[0].localeCompare(b.callIds[0]));
+
+// Release 1.2.0 wrote each file from random use, beside JSON of what it then showed.
+test.each(SEEDS)(
+  "a log played with seed %s shows what it did",
+  async (seed) => {
+    fs.writeFileSync(disk.file, played(`${seed}.db`));
+    const { today, offices, forms } = JSON.parse(played(`${seed}.json`));
+    const log = await openDatabase("en").contents;
+
+    expect(log.offices).toHaveLength(offices.length);
+    for (const { cards, entries, ...shown } of offices) {
+      const office = officeWithEntries(log, shown.id);
+      expect({
+        ...office,
+        ...followUpOf(office, { today, inJapan: true }),
+        dials: diallable(office.phone),
+      }).toMatchObject(shown);
+      expect(office.entries).toMatchObject(
+        entries.map(({ ownName, notes, ...entry }) => ({
+          ...entry,
+          notes: ownName ? `${notes}\nOffice name: ${ownName}`.trim() : notes,
+        })),
+      );
+      const own = cardsIn(log, today)
+        .filter((card) => card.office.id === shown.id)
+        .map((card) => ({
+          callIds: card.calls.map(({ id }) => id),
+          goBy: card.goBy,
+          isOpen: isOpen(card),
+        }));
+      expect(byFirstCall(own)).toEqual(byFirstCall(cards));
+    }
+    expect(log.unsavedForms).toMatchObject(forms);
+    for (const { id } of log.entries) {
+      expect(checkContactForm(openEditor(log, { id, today })).errors).toEqual(
+        {},
+      );
+    }
+  },
+);
+
+test.each([1, 2, 3])(
+  "a failure at any statement leaves a format %i file as it was",
+  async (format) => {
+    const original = fs.readFileSync(
+      path.join(FIXTURES, `format-${format}.db`),
+    );
+    async function upgradeFailingAt(failingIndex) {
+      const statements = [];
+      fs.writeFileSync(disk.file, original);
+      disk.failing = {
+        test: (sql) => statements.push(sql) === failingIndex + 1,
+      };
+      const [{ status }] = await Promise.allSettled([
+        openDatabase("en").contents,
+      ]);
+      disk.disconnect();
+      return { status, statements };
+    }
+
+    const lastIndex = (await upgradeFailingAt(Infinity)).statements.lastIndexOf(
+      "COMMIT",
+    );
+    expect(lastIndex).toBeGreaterThan(7);
+    for (let index = 0; index <= lastIndex; index++) {
+      const { status } = await upgradeFailingAt(index);
+      expect([
+        index,
+        status,
+        fs.readFileSync(disk.file).equals(original),
+      ]).toEqual([index, "rejected", true]);
+    }
+  },
+);
+
+test("a plan that was postponed 18 times comes out as a small row", async () => {
+  fs.copyFileSync(path.join(FIXTURES, "format-3.db"), disk.file);
+  const readPlan = () =>
+    disk.query("SELECT * FROM contactRecords WHERE outcome = 'notCalled'")[0];
+  for (let count = 0; count < 18; count++) {
+    disk.query(
+      "UPDATE contactRecords SET joinedPlan = ? WHERE outcome = 'notCalled'",
+      [JSON.stringify(readPlan())],
+    );
+  }
+  expect(fs.statSync(disk.file).size).toBeGreaterThan(10_000_000);
+  await openDatabase("en").contents;
+  expect(readPlan().notes).toBe("Ext. 12");
+  expect(JSON.stringify(readPlan()).length).toBeLessThan(500);
+});
