@@ -11,6 +11,7 @@ import {
   saveAs,
   startSearch,
   startUnlocked,
+  tapAll,
 } from "../owner";
 
 test("a second tab says so, and opens once the first is closed", async () => {
@@ -68,6 +69,7 @@ test("a double tap leaves open the dialog that it opens", async () => {
   await app.tap("No answer", "radio");
   await openTab(app, "Settings");
   await touchTwice(app, "button", "Delete records only");
+  await tapAll(app, "Cancel", "Delete records only");
   expect(await app.page.evaluate(() => document.activeElement.innerText)).toBe(
     "Delete records only?",
   );
@@ -95,7 +97,7 @@ test("a long unbroken reference wraps inside its card", async () => {
   const app = await startSearch();
   await logCall(app, "Police", { "Reference number": "8".repeat(50) });
   await app.tap(/^Police/);
-  const { x, width } = await app.page.getByText(/^Reference 8/).boundingBox();
+  const { x, width } = await app.page.getByText(/^Reference 8+$/).boundingBox();
   expect(x + width).toBeLessThan(390);
 });
 
