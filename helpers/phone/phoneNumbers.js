@@ -23,8 +23,12 @@ function parse(phone, region) {
 // The small metadata lets any Japanese number be a digit short or long. Only
 // those that start 0x0 have eleven digits, and none ends in a lone digit.
 const JAPANESE_LENGTHS = /^([25-9]0\d{8}|(?![25789]0)\d{9})$/;
+// Without its 0 or +81, what looks like its start may be a house number.
+const JAPANESE_START = /^\D*(\+|0)/;
 const fitsJapan = (phone, { nationalNumber }) =>
-  JAPANESE_LENGTHS.test(nationalNumber) && !/\D\d\)?$/.test(phone);
+  JAPANESE_START.test(phone) &&
+  JAPANESE_LENGTHS.test(nationalNumber) &&
+  !/\D\d\)?$/.test(phone);
 
 /** Whether this can be dialled as it stands, area code and all. */
 function isWhole(phone, region) {
@@ -37,15 +41,20 @@ function isWhole(phone, region) {
   );
 }
 
-// The library reads on through spaces and brackets, and gives up on a number
-// that has more digits after it. So each whole number is closed off first.
+// The library reads on through spaces and brackets, and misses a number that has
+// other digits beside it. So each whole number in a run is closed off with "|".
 function closeOffNumbers(run, region) {
   const end = [...run.slice(0, 2 * PHONE_RULE.limit).matchAll(/\d\b/g)]
     .map(({ index }) => index + 1)
     .findLast((length) => isWhole(run.slice(0, length), region));
-  if (!end || !hasDigit(run.slice(end))) return run;
-  return `${run.slice(0, end)}|${closeOffNumbers(run.slice(end + 1), region)}`;
+  const cut = end ?? run.search(/(?<=\d) /);
+  if (cut < 0 || !hasDigit(run.slice(cut))) return run;
+  return `${run.slice(0, cut)}|${closeOffNumbers(run.slice(cut + 1), region)}`;
 }
+
+// A number that is whole without spaces takes nothing from before it, such as a
+// postcode, except a country code.
+const AFTER_A_SPACE = /(?<!\+\d{1,3}\)?) (\(?0[\d()-]+)/g;
 
 /** Each whole number in tidied text, as `{ phone, start, end }`. */
 function findNumbers(text, region) {
@@ -53,6 +62,9 @@ function findNumbers(text, region) {
   const bare = text
     .replace(/(?<=\d)[.．・･·](?=\d)/g, "-")
     .replace(/[^\d+\-() ]/g, "|")
+    .replace(AFTER_A_SPACE, (spaced, phone) =>
+      isWhole(phone, region) ? `|${phone}` : spaced,
+    )
     .replace(/[^|]+/g, (run) => closeOffNumbers(run, region));
   return findPhoneNumbersInText(bare, region)
     .map(({ startsAt, endsAt }) => {

@@ -156,3 +156,32 @@ test.each(["090-1234-567", "0742-00-11112", "072-123-45678", "301234567"])(
     expect(check(typed)).toEqual({ value: typed, isDoubtful: true });
   },
 );
+
+test("a house number or postcode is never taken for a number's start", () => {
+  const house = fc
+    .array(fc.integer({ min: 1, max: 150 }), { minLength: 1, maxLength: 3 })
+    .map((parts) => `北町${parts.join("-")}`);
+  const postcode = fc.stringMatching(/^〒0\d\d-\d{4}$/);
+  const number = fc.constantFrom(
+    "088-612-3456",
+    "0885-31-2345",
+    "03-0123-4567",
+    "017-734-0000",
+    "090-0123-4567",
+    "0886123456",
+    "088(612)3456",
+  );
+  fc.assert(
+    fc.property(fc.oneof(house, postcode), number, (address, phone) => {
+      expect(check(`${address} ${phone}`).error.numbers).toEqual([phone]);
+    }),
+    { numRuns: 1000 },
+  );
+});
+
+test.each(["088 612 3456", "(088)612-3456", "+81 88-612-3456"])(
+  "after a house number, %s is the only offer",
+  (phone) => {
+    expect(check(`北町2-12 ${phone}`).error.numbers).toEqual([phone]);
+  },
+);
