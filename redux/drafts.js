@@ -28,6 +28,14 @@ const NO_EDITS = {};
 export const selectDraft = (state, draftType) =>
   state.drafts[draftType] ?? NO_EDITS;
 
+/** The photo that the poster shows, whether or not it has been saved. */
+export function selectPosterPhoto(state) {
+  const unsaved = Object.values(selectUnsavedForms(state)).find(
+    ({ screen }) => screen === "Poster",
+  );
+  return { ...selectDraft(state, "poster"), ...unsaved?.values }.photo;
+}
+
 /** Stores a draft inside a `commit`. */
 export async function writeDraft(db, state, draftType, sections) {
   const caseId = selectCaseId(state);

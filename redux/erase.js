@@ -11,7 +11,7 @@ import { isLogForm } from "../helpers/forms/storedForms";
 import { EMPTY_LOG } from "../helpers/log/entries";
 import { asPlans } from "../helpers/log/logChanges";
 import { selectLog } from "./contacts";
-import { removeUnusedPhotos, selectDraft, writeDraft } from "./drafts";
+import { removeUnusedPhotos, selectPosterPhoto, writeDraft } from "./drafts";
 import { everythingDeleted, recordsDeleted, searchRestarted } from "./events";
 import { writeSearch } from "./search";
 import { selectUnsavedForms, settleForms } from "./unsavedForms";
@@ -57,7 +57,7 @@ const restartSearch = (form, keepsPhoto) => async (db, state) => {
     contactDate: currentDay(),
     updatedAt: currentInstant(),
   });
-  const { photo } = selectDraft(state, "poster");
+  const photo = selectPosterPhoto(state);
   await removeRecords(db);
   await removeDrafts(db);
   await putLog(db, EMPTY_LOG, plans);

@@ -1,7 +1,8 @@
 import * as fc from "fast-check";
 import { fill, openEditor } from "../../testing/log";
 import { checkContactForm } from "../log/contactForm";
-import { checkMissingAt, mayBeNewSearch } from "../timeline/petForm";
+import { mayBeNewSearch } from "../timeline/newSearch";
+import { checkMissingAt } from "../timeline/petForm";
 import { checkText, cleanText, isOversized } from "./typedText";
 
 const today = "2027-01-12";

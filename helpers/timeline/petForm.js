@@ -1,12 +1,5 @@
 import { addDays } from "date-fns/addDays";
-import {
-  changesFrom,
-  checkTexts,
-  checkYear,
-  gatherChecks,
-  refusal,
-} from "../forms/checks";
-import { nameKey } from "../forms/typedText";
+import { checkTexts, checkYear, gatherChecks, refusal } from "../forms/checks";
 import { t } from "../wording/translate";
 import { dayOf } from "./days";
 
@@ -64,31 +57,4 @@ export function checkPetForm(values, times) {
     size: { value: values.size },
     ...checkTexts(values, PET_RULES),
   });
-}
-
-const DAY_MS = 24 * 60 * 60_000;
-
-/** Whether a time is too late to be plainly a correction within the saved search. */
-export function mayBeNewSearch(missingAt, activeCase) {
-  if (!activeCase) return false;
-  const isDayAfter = (later, earlier) =>
-    Date.parse(later) - Date.parse(earlier) > DAY_MS;
-  const { createdAt, missingAt: saved } = activeCase;
-  // A time that was confirmed as a correction is not asked about again.
-  return isDayAfter(
-    missingAt,
-    isDayAfter(saved, createdAt) ? saved : createdAt,
-  );
-}
-
-export const mayBeAnotherPet = (saved, { name, species }) =>
-  nameKey(name) !== nameKey(saved.name) || species !== saved.species;
-
-/** The form for a new search: what was just entered, over what still holds. */
-export function forNewSearch(saved, clean, isSamePet) {
-  const { missingAt, species, ownerContact } = clean;
-  const kept = isSamePet
-    ? clean
-    : { ...EMPTY_PET, missingAt, species, ownerContact };
-  return { ...kept, lostPlace: "", ...changesFrom(saved, clean) };
 }

@@ -1,11 +1,6 @@
 import { ChoiceField } from "../../components/ChoiceField";
 import { DateField } from "../../components/DateField";
 import { TextField } from "../../components/TextField";
-import {
-  changesFrom,
-  checkTexts,
-  gatherChecks,
-} from "../../helpers/forms/checks";
 import { PET_RULES, SIZES, SPECIES } from "../../helpers/timeline/petForm";
 import { labelsOf, t } from "../../helpers/wording/translate";
 import { useMissingAgain } from "../shared/useMissingAgain";
@@ -53,21 +48,13 @@ export function PetFields({ form, names = Object.keys(FIELDS) }) {
 export function MissingSinceField({ form, footer }) {
   const missingAgain = useMissingAgain();
   const field = form.field("missingAt");
-  // What was typed goes along, except text that Setup could not show an error for.
-  function startAgain() {
-    const { missingAt, species, size } = form.values;
-    const { clean } = gatherChecks(checkTexts(form.values, PET_RULES));
-    missingAgain(
-      changesFrom(form.saved, { ...clean, missingAt, species, size }),
-    );
-  }
   return (
     <DateField
       mode="datetime"
       icon="schedule"
       label={t("pet.fields.missingAt")}
       startAt={form.saved.missingAt}
-      onOffer={(change) => (change ? form.change(change) : startAgain())}
+      onOffer={(change) => (change ? form.change(change) : missingAgain(form))}
       footer={footer}
       {...field}
     />

@@ -1,21 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { useStore } from "react-redux";
-import { useConfirm } from "../../components/Confirm";
+import { useAsk } from "../../components/Confirm";
 import { currentInstant, currentTime } from "../../device/clock";
-import { dayOf } from "../../helpers/timeline/days";
-import {
-  checkPetForm,
-  forNewSearch,
-  mayBeAnotherPet,
-  mayBeNewSearch,
-} from "../../helpers/timeline/petForm";
-import { formatDay } from "../../helpers/wording/format";
+import { decideSearch } from "../../helpers/timeline/newSearch";
+import { checkPetForm } from "../../helpers/timeline/petForm";
+import { selectPosterPhoto } from "../../redux/drafts";
 import { startNewSearch } from "../../redux/erase";
 import {
   saveSearch,
   selectCase,
   selectFoundAt,
-  selectIsFound,
   selectMissingAt,
   selectPet,
 } from "../../redux/search";
@@ -29,11 +23,9 @@ import { useFormRoute } from "./useFormRoute";
 export function usePetForm() {
   const navigation = useNavigation();
   const store = useStore();
-  const confirm = useConfirm();
+  const ask = useAsk();
   const route = useFormRoute();
-  const { next, isNewSearch, typed } = route.params;
-  const isRestarting = (state = store.getState()) =>
-    Boolean(isNewSearch) && selectIsFound(state);
+  const { next, isNewSearch = false, typed } = route.params;
 
   const form = useForm({
     route,
@@ -41,16 +33,13 @@ export function usePetForm() {
     readSaved: (state) => ({
       ...selectPet(state),
       missingAt: selectMissingAt(state) ?? currentInstant(),
-      ...(isRestarting(state) && {
-        missingAt: currentInstant(),
-        lostPlace: "",
-      }),
+      ...(isNewSearch && { missingAt: currentInstant(), lostPlace: "" }),
     }),
     check: (values, saved) =>
       checkPetForm(values, {
         now: currentTime(),
         savedMissingAt: saved.missingAt,
-        foundAt: !isRestarting() && selectFoundAt(store.getState()),
+        foundAt: !isNewSearch && selectFoundAt(store.getState()),
       }),
   });
 
@@ -58,27 +47,23 @@ export function usePetForm() {
   const leave = () =>
     next ? leaveSetupFor(navigation, next) : navigation.goBack();
 
-  function askIfNew({ missingAt }) {
-    const activeCase = selectCase(store.getState());
-    if (!mayBeNewSearch(missingAt, activeCase)) return false;
-    const day = formatDay(dayOf(activeCase.createdAt));
-    return confirm("found.later", { day, Extra: CopyLogButton });
-  }
-
   async function save() {
     const clean = form.validate();
     if (!clean) return;
-    const isNew = isRestarting() || (await askIfNew(clean));
-    if (isNew === false) await form.commit((key) => write(key, clean), leave);
-    if (!isNew) return;
-    const isSamePet =
-      !mayBeAnotherPet(form.saved, clean) || (await confirm("found.samePet"));
-    if (isSamePet === null) return;
+    const search = {
+      clean,
+      isNewSearch,
+      saved: form.saved,
+      activeCase: selectCase(store.getState()),
+      hasPhoto: Boolean(selectPosterPhoto(store.getState())),
+    };
+    const decided = await ask(decideSearch(search, CopyLogButton));
+    if (!decided) return;
+    const { isNew, pet, keepsPhoto } = decided;
     // A new search closes every screen by itself, this one included.
-    await form.commit(() =>
-      startNewSearch(forNewSearch(form.saved, clean, isSamePet), isSamePet),
-    );
+    if (isNew) await form.commit(() => startNewSearch(pet, keepsPhoto));
+    else await form.commit((formKey) => write(formKey, pet), leave);
   }
 
-  return { form, save, isRestarting: isRestarting() };
+  return { form, save, isNewSearch };
 }

@@ -2,9 +2,12 @@ import { use, useEffect, useRef, useState } from "react";
 import { useSelector } from "react-redux";
 import { Card } from "../../components/Card";
 import { RevealContext } from "../../components/Page";
+import { mayBeOver } from "../../helpers/timeline/newSearch";
 import { taskOrder } from "../../helpers/timeline/tasks";
 import { selectCallsToMake, selectMatches } from "../../redux/followUp";
+import { selectElapsedMinutes } from "../../redux/search";
 import { selectTasks } from "../../redux/tasks";
+import { NewSearchButton } from "../shared/NewSearchButton";
 import { useOnReturn } from "../shared/useOnReturn";
 import { CallsToMake } from "./CallsToMake";
 import { ContactedCard } from "./ContactedCard";
@@ -39,6 +42,7 @@ export function Timeline({ current }) {
   const hasRoom = useHasRoom();
   const hasMatch = useSelector((state) => selectMatches(state).length > 0);
   const hasCalls = useSelector((s) => selectCallsToMake(s).now.length > 0);
+  const isOld = useSelector((state) => mayBeOver(selectElapsedMinutes(state)));
   const { rows, open, sunk } = useTaskOrder(current);
   const [shown, setShown] = useState(current);
 
@@ -67,6 +71,7 @@ export function Timeline({ current }) {
           <CallsToMake />
         </Card>
       )}
+      {isOld && <NewSearchButton />}
       <StageStrip ref={strip} current={current} shown={shown} onShow={show} />
       {shown !== current && (
         <StagePreview

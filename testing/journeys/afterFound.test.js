@@ -22,6 +22,7 @@ async function foundMonthsAgo() {
     Notes: "OLD-NOTE",
   });
   await logCall(app, "Public health centre");
+  await logCall(app, "Anyone else", { "Office name": "OLD-NEIGHBOUR" });
   await openTool(app, "Post template");
   await app.type("Where", "OLD-DRAFT");
   await app.tap("Save draft");
@@ -43,7 +44,7 @@ test("Missing again keeps the pet and its offices, and erases the rest", async (
   expect(await app.clipboard()).toContain("OLD-NOTE");
   await app.tap("New search");
   await app.tap("1 h ago", "radio");
-  await app.tap("Save");
+  await tapAll(app, "Save", "Same pet");
   await expectStage(app, "1–3 hours");
   await app.expectText("Mochi has been missing for");
   await app.expectControl(
@@ -80,7 +81,7 @@ test("a missing time after the found time is refused, offering Missing again", a
   await app.type("Lost place", "Minami Station");
   await app.tap("Save");
   await app.expectText(/^This is later than when your pet was found/);
-  await tapAll(app, "Missing again", "New search", "Save");
+  await tapAll(app, "Missing again", "New search", "Save", "Same pet");
   await expectStage(app, "1–3 hours");
   await app.restart();
   await app.tap("Pet profile");
@@ -117,7 +118,7 @@ describe("an owner who never tapped Pet found", () => {
 
   test("is offered a new search, in which nobody has been told", async () => {
     const app = await loseAgainInMay();
-    await tapAll(app, "Save", "Cancel", "Save", "New search");
+    await tapAll(app, "Save", "Cancel", "Save", "New search", "Same pet");
     await app.expectControl(
       "button",
       "Contacted: 0/4 offices, 1 not reached yet",
@@ -125,6 +126,24 @@ describe("an owner who never tapped Pet found", () => {
     await expectTicked(app, /^File a lost-property report/, false);
     await app.tap("Pet profile");
     await expectValues(app, { "Lost place": "", Breed: "Siamese" });
+  });
+
+  test("can start a new search from Setup, with the time that was chosen", async () => {
+    const app = await loseAgainInMay();
+    await tapAll(app, "Start a new search", "New search", "Save", "Same pet");
+    await expectStage(app, "1–3 hours");
+    await app.expectText("Contacted: 0/4 offices");
+    await app.expectNoText("Start a new search");
+  });
+
+  test("who saved the new pet's name first is still asked, and told what would be cleared", async () => {
+    const app = await loseAgainInMay();
+    await tapAll(app, "Back", "Discard");
+    await saveProfile(app, { Name: "Pochi" });
+    await tapAll(app, "Start a new search", "New search", "Save");
+    await app.expectText(/this is cleared:\s+Breed: Siamese/);
+    await tapAll(app, "Another pet", "Pet profile");
+    await expectValues(app, { Name: "Pochi", Breed: "" });
   });
 
   test("can correct the time instead, and is not asked twice", async () => {

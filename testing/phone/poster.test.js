@@ -117,19 +117,30 @@ test("Reset to template keeps the saved photo, even one just removed", async () 
   expect(storedPhotos()).toEqual(["PHOTO-1"]);
 });
 
-test("Missing again keeps the photo and drops the wording", async () => {
-  const app = await openPoster();
-  await choosePhoto(app, "PHOTO-1");
-  await app.type("Headline", "Old words");
-  await app.tap("Save draft");
-  await openTab(app, "Now");
-  await tapAll(app, "Pet found", "Back", "Missing again", "New search", "Save");
-  await app.restart();
-  await openTool(app, "Poster template");
-  await app.expectValue("Headline", "Lost pet");
-  await app.expectControl("button", "Change photo");
-  expect(storedPhotos()).toEqual(["PHOTO-1"]);
-});
+test.each([[["Save draft"]], [[]]])(
+  "after %j, Missing again keeps the photo and drops the wording",
+  async (taps) => {
+    const app = await openPoster();
+    await choosePhoto(app, "PHOTO-1");
+    await app.type("Headline", "Old words");
+    await tapAll(app, ...taps);
+    await openTab(app, "Now");
+    await tapAll(
+      app,
+      "Pet found",
+      "Back",
+      "Missing again",
+      "New search",
+      "Save",
+      "Same pet",
+    );
+    await app.restart();
+    await openTool(app, "Poster template");
+    await app.expectValue("Headline", "Lost pet");
+    await app.expectControl("button", "Change photo");
+    expect(storedPhotos()).toEqual(["PHOTO-1"]);
+  },
+);
 
 test("a new search for another pet removes the photo", async () => {
   const app = await openPoster();

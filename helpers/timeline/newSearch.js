@@ -1,0 +1,74 @@
+// An old search never passes for a new one, nor one pet for another.
+import { pickEntries } from "../forms/checks";
+import { formatDay, joinLines } from "../wording/format";
+import { t } from "../wording/translate";
+import { dayOf } from "./days";
+import { EMPTY_PET } from "./petForm";
+
+const DAY_MS = 24 * 60 * 60_000;
+
+/** After a month, the owner may be back for another loss. */
+export const mayBeOver = (minutesMissing) => minutesMissing >= 30 * 24 * 60;
+
+/** Whether a time is too late to be plainly a correction within the saved search. */
+export function mayBeNewSearch(missingAt, activeCase) {
+  if (!activeCase) return false;
+  const isDayAfter = (later, earlier) =>
+    Date.parse(later) - Date.parse(earlier) > DAY_MS;
+  const { createdAt, missingAt: saved } = activeCase;
+  // A time that was confirmed as a correction is not asked about again.
+  return isDayAfter(
+    missingAt,
+    isDayAfter(saved, createdAt) ? saved : createdAt,
+  );
+}
+
+const DESCRIPTION = ["breed", "coatColour", "size", "marks", "idInfo"];
+
+const inheritedFields = (saved, clean) =>
+  DESCRIPTION.filter((name) => saved[name] && clean[name] === saved[name]);
+
+function quote(pet, name) {
+  const value = name === "size" ? t(`size.${pet.size}`) : pet[name];
+  return t(`pet.fields.${name}`) + t("grammar.colon") + value;
+}
+
+/**
+ * Save's questions, for `askInTurn`. Returns the `pet` form to store, whether it
+ * `isNew` as a search, and if so whether that `keepsPhoto`. `CopyLog` is offered
+ * before the log would go.
+ */
+export function* decideSearch(
+  { saved, clean, activeCase, isNewSearch, hasPhoto },
+  CopyLog,
+) {
+  const isNew =
+    isNewSearch ||
+    (mayBeNewSearch(clean.missingAt, activeCase) &&
+      (yield {
+        scope: "found.later",
+        values: { day: formatDay(dayOf(activeCase.createdAt)) },
+        Extra: CopyLog,
+      }));
+  if (!isNew) return { isNew, pet: clean };
+
+  const inherited = inheritedFields(saved, clean);
+  const description = joinLines([
+    ...inherited.map((name) => quote(clean, name)),
+    hasPhoto && t("photo.description"),
+  ]);
+  const isSamePet =
+    !description || (yield { scope: "found.samePet", values: { description } });
+  const cleared = [
+    ...(isSamePet ? [] : inherited),
+    clean.lostPlace === saved.lostPlace && "lostPlace",
+  ];
+  return {
+    isNew,
+    pet: {
+      ...clean,
+      ...pickEntries(EMPTY_PET, (name) => cleared.includes(name)),
+    },
+    keepsPhoto: isSamePet,
+  };
+}
