@@ -7,7 +7,6 @@ import { elapsedMinutes, stageAt } from "../helpers/timeline/stages";
 import { refreshClock, selectNow, selectToday } from "./clock";
 import { commit } from "./commit";
 import { everythingDeleted, searchResumed, storageOpened } from "./events";
-import { settleForm } from "./unsavedForms";
 
 const initialState = { activeCase: null, pet: null };
 
@@ -69,12 +68,6 @@ export async function writeSearch(db, state, form, isFresh) {
   // A clock up to a minute old would put "1 h ago" in the wrong stage.
   return [refreshClock(), actions.saved({ activeCase, pet })];
 }
-
-/** Saves Setup, starting the case if there is none. */
-export const saveSearch = (formKey, form) =>
-  settleForm(formKey, (db, state) =>
-    writeSearch(db, state, form, !selectHasCase(state)),
-  );
 
 async function writeStatus(db, state, status) {
   const activeCase = { ...selectCase(state), ...status };

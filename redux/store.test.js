@@ -11,9 +11,9 @@ import { saveDraft } from "./drafts";
 import { buyUnlock } from "./entitlement";
 import { deleteEverything, deleteRecords, startNewSearch } from "./erase";
 import { chooseScriptLanguage } from "./locale";
-import { markFound, resumeSearch, saveSearch, selectHasCase } from "./search";
+import { saveProfile } from "./profile";
+import { markFound, resumeSearch, selectHasCase } from "./search";
 import { createAppStore } from "./store";
-import { saveProfile } from "./tasks";
 import { checklistTicks, taskTicks } from "./ticks";
 import { keepForm, settleForm } from "./unsavedForms";
 
@@ -53,7 +53,7 @@ const openRecord = (state, n) =>
   openEditor(state.contacts, { id: recordAt(state, n).id });
 
 const startCase = (name) =>
-  saveSearch("form", { ...PET_FORM, name, lostPlace: name });
+  saveProfile("form", { ...PET_FORM, name, lostPlace: name });
 
 // Each gives a thunk from some text, a number and the state on screen.
 const EDITS = {

@@ -42,14 +42,6 @@ const isReached = ({ offices }, reachedKinds) =>
 
 const isFilled = ({ fills }, pet) => fills?.every((field) => pet[field]);
 
-/** The ids of the tasks that saving this profile does. */
-export const tasksFilledBy = (pet) =>
-  new Set(
-    stages.flatMap(({ tasks }) =>
-      tasks.filter((task) => isFilled(task, pet)).map(({ id }) => id),
-    ),
-  );
-
 /** Which wording asks for no more than the log and the profile leave to do. */
 function wordingOf(task, { pet, reachedKinds }, tick) {
   const { id, versions, offices } = task;
@@ -111,3 +103,7 @@ function ticksChanged(isDoneBy, before, after) {
 /** The ticks that follow a change in which kinds of office are reached. */
 export const ticksFollowingLog = (before, after) =>
   ticksChanged(isReached, before, after);
+
+/** The ticks that follow a change of the Pet profile. */
+export const ticksFollowingProfile = (before, after) =>
+  ticksChanged(isFilled, before, after);

@@ -6,14 +6,13 @@ import { decideSearch } from "../../helpers/timeline/newSearch";
 import { checkPetForm } from "../../helpers/timeline/petForm";
 import { selectPosterPhoto } from "../../redux/drafts";
 import { startNewSearch } from "../../redux/erase";
+import { saveProfile } from "../../redux/profile";
 import {
-  saveSearch,
   selectCase,
   selectFoundAt,
   selectMissingAt,
   selectPet,
 } from "../../redux/search";
-import { saveProfile } from "../../redux/tasks";
 import { CopyLogButton } from "../shared/CopyLogButton";
 import { leaveSetupFor } from "../shared/useOpenWithCase";
 import { useForm } from "./useForm";
@@ -43,7 +42,6 @@ export function usePetForm() {
       }),
   });
 
-  const write = route.screen === "Setup" ? saveSearch : saveProfile;
   const leave = () =>
     next ? leaveSetupFor(navigation, next) : navigation.goBack();
 
@@ -62,7 +60,7 @@ export function usePetForm() {
     const { isNew, pet, keepsPhoto } = decided;
     // A new search closes every screen by itself, this one included.
     if (isNew) await form.commit(() => startNewSearch(pet, keepsPhoto));
-    else await form.commit((formKey) => write(formKey, pet), leave);
+    else await form.commit((formKey) => saveProfile(formKey, pet), leave);
   }
 
   return { form, save, isNewSearch };

@@ -356,7 +356,18 @@ test("a start on day 3 asks for the description first, and the profile ticks it"
   await expectTicked(app, describe);
   await app.tap(describe, "checkbox");
   await tapAll(app, /Edit the missing time$/, "Save");
+  await saveProfile(app, { Breed: "Shiba" });
   await expectTicked(app, /^Check your pet’s description/, false);
+});
+
+test("clearing what ticked the description opens it again", async () => {
+  const app = await startSearch({ since: "2027-01-12T16:00" });
+  await saveProfile(app, {
+    "Coat colour": "grey",
+    "Your contact details": "090-0123-4567",
+  });
+  await saveProfile(app, { "Coat colour": "", "Your contact details": "" });
+  await expectTicked(app, /^Write down your pet’s description/, false);
 });
 
 test("a tick made by hand shows in another stage", async () => {

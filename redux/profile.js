@@ -1,0 +1,15 @@
+import { ticksFollowingProfile } from "../helpers/timeline/tasks";
+import { selectHasCase, selectPet, writeSearch } from "./search";
+import { taskTicks } from "./ticks";
+import { settleForm } from "./unsavedForms";
+
+/** Saves Setup or the Pet profile, starting the case if there is none. */
+export const saveProfile = (formKey, form) =>
+  settleForm(formKey, async (db, state) => [
+    ...(await writeSearch(db, state, form, !selectHasCase(state))),
+    ...(await taskTicks.write(
+      db,
+      state,
+      ticksFollowingProfile(selectPet(state), form),
+    )),
+  ]);
