@@ -4,18 +4,26 @@ import { closingLine } from "../helpers/timeline/taskWording";
 import { selectSearchDay, selectToday } from "./clock";
 import { selectReachedKinds } from "./contacts";
 import { selectCallsToMake, selectMatches, selectOpeningDay } from "./followUp";
-import { selectElapsedMinutes, selectPet } from "./search";
+import { selectElapsedMinutes, selectMissingAt, selectPet } from "./search";
 import { taskTicks } from "./ticks";
 
 export const selectTasks = createSelector(
   (_, stage) => stage,
   selectPet,
+  selectMissingAt,
   taskTicks.selectMarks,
   selectSearchDay,
   selectReachedKinds,
   selectOpeningDay,
-  (stage, pet, ticks, searchDay, reachedKinds, openingDay) =>
-    taskRows(stage, { pet, ticks, searchDay, reachedKinds, openingDay }),
+  (stage, pet, missingAt, ticks, searchDay, reachedKinds, openingDay) =>
+    taskRows(stage, {
+      pet,
+      missingAt,
+      ticks,
+      searchDay,
+      reachedKinds,
+      openingDay,
+    }),
 );
 
 export const selectClosingLine = (state) =>

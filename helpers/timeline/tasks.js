@@ -1,6 +1,7 @@
 // A task's `id` is its job, and has one tick across stages and species.
 import stages from "../../content/stages.json";
 import { dayOf, isFromWrongClock, shiftDay } from "./days";
+import { elapsedMinutes, stageAt } from "./stages";
 
 // A search that runs past midnight still belongs to the evening before.
 const DAILY_RESET_HOUR = 4;
@@ -52,13 +53,26 @@ function wordingOf(task, { pet, reachedKinds }, tick) {
   return left?.length < offices?.length ? `${id}-${left[0]}` : id;
 }
 
+/** An `untilTicked` task is left over from an earlier stage, unless it was ticked there. */
+function isLeftBehind(task, stage, { ticks, missingAt }) {
+  const tick = task.untilTicked && ticks[task.id];
+  return (
+    Boolean(tick) &&
+    stageAt(elapsedMinutes(missingAt, Date.parse(tick.doneAt))).index <
+      stage.index
+  );
+}
+
 /**
  * A stage's tasks as rows, each with its standing `tick`, its `wording`, and the
  * day that its office `opensOn` if that is closed.
  */
 export function taskRows(stage, state) {
   const { pet, ticks, searchDay, reachedKinds, openingDay } = state;
-  return tasksFor(stage, pet.species).map((task) => {
+  const tasks = tasksFor(stage, pet.species).filter(
+    (task) => !isLeftBehind(task, stage, state),
+  );
+  return tasks.map((task) => {
     const tick = isTicked(task, ticks[task.id], searchDay)
       ? ticks[task.id]
       : null;

@@ -41,7 +41,7 @@ test("a press begun before the stage turns ticks nothing", async () => {
   await expectStage(app, "1–3 hours");
   await app.page.mouse.up();
   await app.wait(500);
-  await app.expectText("0 of 5 done");
+  await app.expectText("0 of 6 done");
 });
 
 async function touchTwice(app, role, name) {

@@ -32,7 +32,7 @@ test("2. two and a half hours is the stage 1–3 hours", async () => {
   await app.expectText("2 h 30 min");
   await app.expectText("Next stage in 30 min");
   await expectTicked(app, /^Show your neighbours a photo/, false);
-  expect(await app.namesOf("checkbox")).toHaveLength(5);
+  expect(await app.namesOf("checkbox")).toHaveLength(6);
 });
 
 test("3. exactly 24 hours is the last stage, with the supportive note", async () => {

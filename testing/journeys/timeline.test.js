@@ -250,12 +250,12 @@ test("the centres ticked by hand at night stay open until calls get through", as
   await comeBack(app, "2027-01-13T08:30");
   expect((await taskNames(app))[1]).toMatch(CENTRES);
   await app.expectText("Still to do: a call that gets through");
-  await app.expectText("0 of 7 done");
+  await app.expectText("0 of 8 done");
   for (const kind of ["Public health centre", "Animal welfare centre"]) {
     await app.tap(`${kind}, log the call`);
     await saveAs(app);
   }
-  await app.expectText("1 of 7 done");
+  await app.expectText("1 of 8 done");
   expect((await taskNames(app)).at(-1)).toMatch(CENTRES);
 });
 
@@ -399,4 +399,14 @@ test("Just now is not chosen five hours later, and can be chosen afresh", async 
   await app.tap("Save");
   await app.expectText("Princess Mimosa has been missing for");
   await app.expectText("0 min");
+});
+
+test("a late start still checks indoors, until the stage in which that is ticked ends", async () => {
+  const app = await startSearch({ since: "2027-01-12T15:00", species: "Cat" });
+  await app.tap(/^Check indoors/, "checkbox");
+  await app.restart();
+  await expectTicked(app, /^Check indoors/);
+  await comeBack(app, "2027-01-12T21:30");
+  await app.expectText("0 of 7 done");
+  await app.expectNoText(/^Check indoors/);
 });
