@@ -91,16 +91,22 @@ export function taskRows(stage, state) {
   });
 }
 
-/** Ids of the `open` tasks, with those whose office is closed last, and of the `done`. */
+function rankOf({ task, opensOn }) {
+  if (task.leads) return 0;
+  if (!opensOn) return 1;
+  return task.needsCall ? 3 : 2;
+}
+
+/**
+ * Ids of the `open` tasks and of the `done`. One that `leads` is first, and those
+ * whose office is closed are last. Otherwise the order is that of stages.json.
+ */
 export function taskOrder(rows) {
-  const idsOf = (isKept) => rows.filter(isKept).map(({ task }) => task.id);
+  const idsOf = (some) => some.map(({ task }) => task.id);
+  const open = rows.filter((row) => !row.isDone);
   return {
-    open: [
-      ...idsOf((row) => !row.isDone && !row.opensOn),
-      ...idsOf((row) => row.opensOn && !row.task.needsCall),
-      ...idsOf((row) => row.opensOn && row.task.needsCall),
-    ],
-    done: idsOf((row) => row.isDone),
+    open: idsOf(open.sort((a, b) => rankOf(a) - rankOf(b))),
+    done: idsOf(rows.filter((row) => row.isDone)),
   };
 }
 

@@ -19,11 +19,11 @@ import { useHasRoom } from "./useHasRoom";
 /** The order changes only when Now is opened, so nothing moves under a finger. */
 function useTaskOrder(stage) {
   const rows = useSelector((state) => selectTasks(state, stage));
-  // As text, so that an unchanged order draws nothing again.
-  const orderNow = () => JSON.stringify(taskOrder(rows));
-  const [order, setOrder] = useState(orderNow);
-  useOnReturn(() => setOrder(orderNow()));
-  const { open, done } = JSON.parse(order);
+  const [order, setOrder] = useState(() => taskOrder(rows));
+  useOnReturn(() => setOrder(null));
+  // Taken while drawing, by when the clock has caught up with the return.
+  const { open, done } = order ?? taskOrder(rows);
+  if (!order) setOrder({ open, done });
   const place = ({ task }) => open.indexOf(task.id);
   const isSunk = ({ task }) => done.includes(task.id);
   return {

@@ -410,3 +410,15 @@ test("a late start still checks indoors, until the stage in which that is ticked
   await app.expectText("0 of 7 done");
   await app.expectNoText(/^Check indoors/);
 });
+
+test("the centres move up for an owner who comes back once they have opened", async () => {
+  const app = await startSearch({
+    now: "2027-01-12T07:00:00+09:00",
+    since: "2027-01-10T10:00",
+  });
+  await app.restart();
+  expect((await taskNames(app)).at(-1)).toMatch(CENTRES);
+  await comeBack(app, "2027-01-12T09:00");
+  await app.expectNoText(/^Usually closed now/);
+  expect((await taskNames(app))[1]).toMatch(CENTRES);
+});
