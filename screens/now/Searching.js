@@ -6,7 +6,10 @@ import { SafetyNotice } from "../../components/Notices";
 import { RevealContext } from "../../components/Page";
 import { Row } from "../../components/Row";
 import { showToast } from "../../components/Toasts";
+import { currentTime } from "../../device/clock";
+import { dayOf } from "../../helpers/timeline/days";
 import { stageTitle } from "../../helpers/timeline/stages";
+import { searchDayOf } from "../../helpers/timeline/tasks";
 import { t } from "../../helpers/wording/translate";
 import { selectSearchDay } from "../../redux/clock";
 import { selectMatches } from "../../redux/followUp";
@@ -31,15 +34,21 @@ function useStageChange(stage) {
   }, [stage, navigation, reveal]);
 }
 
-/** The owner comes back to the top of Now if it has a new card. */
+/** The date, the day that starts at 04:00, and each card. */
+const newsIn = (state) => [
+  `${dayOf(currentTime())} ${searchDayOf(currentTime())}`,
+  ...selectMatches(state).map(({ id, office }) => `${id} ${office.id}`),
+];
+
+/** On a new day, or with a new card, the owner comes back to the top of Now. */
 function useTopOnReturn() {
   const reveal = use(RevealContext);
   const store = useStore();
-  const onTop = () => selectMatches(store.getState()).map(({ id }) => id);
-  const seen = useRef(onTop());
+  const seen = useRef(newsIn(store.getState()));
   useOnReturn(() => {
-    if (onTop().some((key) => !seen.current.includes(key))) reveal();
-    seen.current = onTop();
+    const news = newsIn(store.getState());
+    if (news.some((item) => !seen.current.includes(item))) reveal();
+    seen.current = news;
   });
 }
 

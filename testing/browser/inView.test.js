@@ -1,4 +1,5 @@
 import {
+  comeBack,
   install,
   logCall,
   openTab,
@@ -94,3 +95,16 @@ test("Check first brings the flagged section into view, under a labelled languag
   await tapAll(app, "Copy all", "Check first");
   await expectInView(app.control("button", "Keep mine"));
 });
+
+test.each(["2027-01-12T23:00", "2027-01-13T01:00"])(
+  "scrolled down at %s, Now is at its top next morning",
+  async (now) => {
+    const app = await startSearch({
+      now: `${now}+09:00`,
+      since: "2027-01-09T10:00",
+    });
+    await app.control("button", "Pet profile").scrollIntoViewIfNeeded();
+    await comeBack(app, "2027-01-13T08:30");
+    await expectInView(app.control("heading", "After 24 hours"));
+  },
+);
