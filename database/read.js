@@ -32,6 +32,7 @@ const EVERYTHING = `SELECT json_object(
   'drafts', json((
     SELECT json_group_array(json_array(kind, CAST(sections AS TEXT)))
     FROM drafts)),
+  'factChanges', json((SELECT json_group_object(fact, count) FROM factChanges)),
   'unsavedForms', json((
     SELECT json_group_array(json_array(formKey, CAST(form AS TEXT))
       ORDER BY addedOrder)

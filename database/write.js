@@ -63,6 +63,9 @@ export const putDraft = (db, { draftType, ...draft }) =>
 
 export const removeDrafts = (db) => db.execAsync("DELETE FROM drafts");
 
+export const putFactChange = (db, fact, count) =>
+  upsert(db, "factChanges", { fact, count });
+
 export const putUnsavedForm = (db, formKey, form) =>
   upsert(db, "unsavedForms", { formKey, form });
 
@@ -94,6 +97,7 @@ export async function removeAllButEntitlement(db) {
   await removeRecords(db);
   await db.execAsync(`
     DELETE FROM drafts;
+    DELETE FROM factChanges;
     DELETE FROM preferences;
     DELETE FROM pets;
     DELETE FROM cases;

@@ -6,6 +6,7 @@ import { declareLanguage } from "../device/pageLanguage";
 import { LANGUAGES, setAppLanguage } from "../helpers/wording/translate";
 import { commit, whenStored } from "./commit";
 import { everythingDeleted, storageOpened } from "./events";
+import { countFactChanges } from "./factChanges";
 
 const { reducer, actions } = createSlice({
   name: "locale",
@@ -49,7 +50,11 @@ export const followPhone = () => async (dispatch, getState) => {
 };
 
 export const chooseScriptLanguage = (scriptLanguage) =>
-  commit(async (db) => {
+  commit(async (db, state) => {
     await putScriptLanguage(db, scriptLanguage);
-    return [actions.changed({ scriptLanguage })];
+    const before = { language: selectScriptLanguage(state) };
+    return [
+      actions.changed({ scriptLanguage }),
+      await countFactChanges(db, state, before, { language: scriptLanguage }),
+    ];
   });

@@ -1,5 +1,6 @@
 import { ticksFollowingProfile } from "../helpers/timeline/tasks";
-import { selectHasCase, selectPet, writeSearch } from "./search";
+import { countFactChanges } from "./factChanges";
+import { selectFacts, selectHasCase, selectPet, writeSearch } from "./search";
 import { taskTicks } from "./ticks";
 import { settleForm } from "./unsavedForms";
 
@@ -12,4 +13,5 @@ export const saveProfile = (formKey, form) =>
       state,
       ticksFollowingProfile(selectPet(state), form),
     )),
+    await countFactChanges(db, state, selectFacts(state), form),
   ]);

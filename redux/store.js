@@ -3,6 +3,7 @@ import { clockReducer } from "./clock";
 import { contactsReducer } from "./contacts";
 import { draftsReducer } from "./drafts";
 import { approvalReducer, entitlementReducer } from "./entitlement";
+import { factChangesReducer } from "./factChanges";
 import { localeReducer, refreshLocale } from "./locale";
 import { searchReducer } from "./search";
 import { loadStorage, storageReducer } from "./storage";
@@ -21,6 +22,7 @@ export function createAppStore(services) {
       checklistTicks: checklistTicks.reducer,
       contacts: contactsReducer,
       drafts: draftsReducer,
+      factChanges: factChangesReducer,
       entitlement: entitlementReducer,
       approval: approvalReducer,
       unsavedForms: unsavedFormsReducer,

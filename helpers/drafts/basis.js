@@ -1,6 +1,7 @@
 // Each edited section is stored beside its basis: the public facts and the
-// language that it was written under. The owner's text itself is never read.
-import { parseObject } from "../forms/checks";
+// language that it was written under, and how often each had then changed, so that
+// changing one back does not hide it. The owner's text itself is never read.
+import { parseObject, pickEntries } from "../forms/checks";
 
 const BASIS = [
   "name",
@@ -17,11 +18,23 @@ const BASIS = [
 
 export const basisKey = (name) => `${name}Basis`;
 
-export const basisOf = ({ facts }) => JSON.stringify(facts, BASIS);
+export const basisOf = ({ facts, changeCounts }) =>
+  JSON.stringify({
+    ...pickEntries(facts, (fact) => BASIS.includes(fact)),
+    changeCounts,
+  });
 
-/** The fields that have changed since the edit, or ["unknown"] without a basis. */
-export function changedSince({ facts }, edits, name) {
+/** The public facts among `after` that differ from `before`. */
+export const factsChanged = (before, after) =>
+  BASIS.filter((fact) => fact in after && after[fact] !== before[fact]);
+
+/** The facts that have changed since the edit, or ["unknown"] without a basis. */
+export function changedSince({ facts, changeCounts }, edits, name) {
   const basis = parseObject(edits[basisKey(name)]);
-  if (!BASIS.every((field) => field in basis)) return ["unknown"];
-  return BASIS.filter((field) => basis[field] !== facts[field]);
+  if (!BASIS.every((fact) => fact in basis)) return ["unknown"];
+  return BASIS.filter(
+    (fact) =>
+      basis[fact] !== facts[fact] ||
+      basis.changeCounts?.[fact] !== changeCounts[fact],
+  );
 }

@@ -9,9 +9,10 @@ import { HEADLINE_LIMIT, templateOf } from "./templates";
 
 const SECTION_LIMIT = 500;
 
-export const sourceOf = (draftType, facts, language) => ({
+export const sourceOf = (draftType, facts, language, changeCounts = {}) => ({
   template: templateOf(draftType, facts, wordsIn(language)),
   facts: { ...facts, language },
+  changeCounts,
 });
 
 /** The template with the owner's edits over it. */

@@ -12,6 +12,7 @@ import {
 import { joinParts } from "../../helpers/wording/format";
 import { t } from "../../helpers/wording/translate";
 import { saveDraft, selectDraft } from "../../redux/drafts";
+import { selectFactChanges } from "../../redux/factChanges";
 import { selectScriptLanguage } from "../../redux/locale";
 import { selectFacts } from "../../redux/search";
 import { useForm } from "../forms/useForm";
@@ -22,9 +23,10 @@ export function useDraft(draftType) {
   const confirm = useConfirm();
   const language = useSelector(selectScriptLanguage);
   const facts = useSelector(selectFacts);
+  const changeCounts = useSelector(selectFactChanges);
   const source = useMemo(
-    () => sourceOf(draftType, facts, language),
-    [draftType, facts, language],
+    () => sourceOf(draftType, facts, language, changeCounts),
+    [draftType, facts, language, changeCounts],
   );
 
   const form = useForm({

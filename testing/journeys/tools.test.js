@@ -115,7 +115,22 @@ describe("the post", () => {
     await app.expectText("Changed since you edited this: Language.");
     await app.expectValue("Contact", "Sarah Brown 090-0123-4567");
     await app.tap("English", "radio");
+    await app.tap("Keep mine");
     await app.expectNoText(/^Changed since/);
+  });
+
+  test("keeps its notice through typing, and through a fact changed back", async () => {
+    const notice = "Changed since you edited this: Your contact details.";
+    const app = await openPost();
+    await app.type("Contact", "Ring 090-0123-4567");
+    await changeProfile(app, { "Your contact details": "080-0000-1111" });
+    await app.type("Contact", "Ring 080-0000-1111");
+    await app.expectText(notice);
+    await changeProfile(app, { "Your contact details": "090-0123-4567" });
+    await app.restart();
+    await app.expectText(notice);
+    await app.tap("Copy all");
+    await app.expectControl("heading", "This may hold old details");
   });
 
   test("with every section empty, leaves the clipboard alone", async () => {
