@@ -82,7 +82,7 @@ export function DraftPage({ title, draft, afterHeadline, children }) {
       title={title}
       form={form}
       saveLabel={t("draft.save")}
-      onSave={draft.save}
+      onSave={async () => (await draft.save()) && showToast(t("draft.saved"))}
     >
       <Note icon="privacy-tip" tone="lead" text={t("notices.publishing")} />
       <ScriptLanguageChoice />

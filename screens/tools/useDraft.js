@@ -1,7 +1,6 @@
 import { useMemo } from "react";
 import { useSelector } from "react-redux";
 import { useConfirm } from "../../components/Confirm";
-import { showToast } from "../../components/Toasts";
 import {
   checkEdits,
   sectionRules,
@@ -39,12 +38,11 @@ export function useDraft(draftType) {
   const stale = staleSections(source, values);
   const write = (formKey, edits) => saveDraft(formKey, draftType, edits);
 
-  // Only wording is reset. The saved photo stays, and so does one just picked.
+  // Only wording is reset. The photo stays as it is shown.
   async function reset() {
     if (!(await confirm("draft.reset"))) return;
-    const photoOnly = saved.photo ? { photo: saved.photo } : {};
-    const isReset = await form.commit((formKey) => write(formKey, photoOnly));
-    if (isReset && values.photo) form.change({ photo: values.photo });
+    const photoOnly = values.photo ? { photo: values.photo } : {};
+    await form.commit((formKey) => write(formKey, photoOnly));
   }
 
   /** Old facts never go out unnoticed. */
@@ -67,6 +65,7 @@ export function useDraft(draftType) {
     reset,
     confirmFacts,
     rules: sectionRules(source, saved),
-    save: async () => (await form.save(write)) && showToast(t("draft.saved")),
+    /** Resolves to whether it was stored. */
+    save: () => form.save(write),
   };
 }

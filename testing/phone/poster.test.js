@@ -101,20 +101,44 @@ test("the export asks before old facts go out", async () => {
   expect(exportSheet().props.sections.description).toMatch(/Kita Park/);
 });
 
-test("Reset to template keeps the saved photo, even one just removed", async () => {
+test.each([
+  [[], ["PHOTO-1"]],
+  [["Save draft", "Remove photo"], []],
+])(
+  "after %j, Reset to template leaves the photo as shown",
+  async (taps, photos) => {
+    const app = await openPoster();
+    await choosePhoto(app, "PHOTO-1");
+    await tapAll(
+      app,
+      ...taps,
+      "Reset to template",
+      "Discard",
+      "Back",
+      "Poster template",
+    );
+    await app.expectControl(
+      "button",
+      photos.length ? "Change photo" : "Choose photo",
+    );
+    expect(storedPhotos()).toEqual(photos);
+  },
+);
+
+test("Export saves the draft", async () => {
   const app = await openPoster();
   await choosePhoto(app, "PHOTO-1");
-  await tapAll(
-    app,
-    "Save draft",
-    "Remove photo",
-    "Reset to template",
-    "Discard",
-    "Back",
-    "Poster template",
-  );
+  await tapAll(app, "Export as an image", "Back", "Poster template");
   await app.expectControl("button", "Change photo");
-  expect(storedPhotos()).toEqual(["PHOTO-1"]);
+});
+
+test("an empty poster is not exported", async () => {
+  const app = await openPoster();
+  await app.type("Headline", " ");
+  await app.type("Description", "");
+  await app.tap("Export as an image");
+  await app.expectText(/nothing to export/);
+  expect(exportSheet()).toBeUndefined();
 });
 
 test.each([[["Save draft"]], [[]]])(

@@ -6,6 +6,7 @@ import { showToast } from "../../../components/Toasts";
 import { openSystemSettings } from "../../../device/app";
 import { maySaveImages, saveViewAsImage } from "../../../device/photoLibrary";
 import { photoUri } from "../../../device/photos";
+import { draftText } from "../../../helpers/drafts/sections";
 import { checkText } from "../../../helpers/forms/typedText";
 import { t } from "../../../helpers/wording/translate";
 import { PosterSheet } from "./PosterSheet";
@@ -36,12 +37,16 @@ export function PosterExport({ draft, photo }) {
 
   async function start() {
     if (job || !draft.form.validate()) return;
+    if (!photo.name && !draftText(sections))
+      return showToast(t("poster.nothingToExport"));
     // Asked now, as the file may have gone since the screen opened.
     const isMissing =
       photo.name && !(await photoUri(photo.name).catch(() => null));
     if (isMissing || photo.isBroken) return stop("photo");
     if (!(await draft.confirmFacts())) return;
     stop();
+    // A failure shows under the header, and need not hold up the poster.
+    await draft.save();
     if (await maySaveImages().catch(() => false)) {
       setJob(poster);
     } else {
