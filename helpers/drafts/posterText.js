@@ -1,26 +1,15 @@
-// A poster shows the owner's text as typed, but for the width of a number's
-// digits. Word joiners and no-break spaces leave a line nowhere to break.
+// A poster shows the owner's text as typed, but for the width of a number's digits.
 import { narrow } from "../phone/pastedNumbers";
+import { JOINER, PHONE_NUMBERS, unbreakable } from "./unbreakable";
 
-const JOINER = "\u2060";
-const DIGIT = "[\\d０-９]";
-const LINK = "\\p{Dash}ーｰ.．・･()（）";
-// A number that is whole without spaces ends at one; any other reads on.
-const NUMBER = new RegExp(
-  `[+＋]?${DIGIT}(?:(?:[${LINK}]{0,2}${DIGIT}){9,}|(?:[${LINK} \u3000]{0,3}${DIGIT}){6,})`,
-  "gu",
-);
+// With its scheme or www, or a host and a path. An email address is no link.
+const LINK =
+  /((?:https?:\/\/|(?<![\w@.-])(?:www\.|[a-z][\w-]*(?:\.[\w-]+)*\.[a-z]{2,}\/))[!-~]+)/i;
 const LATIN_RUN = /[!-~！-～\u2060]+/g;
 const ADDRESS_SIGN = /\w[@./-]\w/;
 // No line starts with a long-vowel mark or a small kana, or inside a katakana word.
 const NEVER_FIRST =
   /(?<=\S)[ーｰぁぃぅぇぉっゃゅょゎｧ-ｯァィゥェォッャュョヮヵヶ]|(?<=[ァ-ヺー])[ァ-ヺ]/g;
-
-const unbreakable = (text) =>
-  text.replace(
-    /[^\w\u2060]/g,
-    (sign) => JOINER + sign.replace(" ", "\u00a0") + JOINER,
-  );
 
 // Brackets keep their width, so that they match any that stand around the number.
 const narrowNumber = (number) =>
@@ -28,11 +17,22 @@ const narrowNumber = (number) =>
 
 export const posterText = (text) =>
   text
-    .replace(NUMBER, (number) => unbreakable(narrowNumber(number)))
+    .replace(PHONE_NUMBERS, (number) => unbreakable(narrowNumber(number)))
     .replace(LATIN_RUN, (run) =>
       ADDRESS_SIGN.test(run.normalize("NFKC")) ? unbreakable(run) : run,
     )
     .replace(NEVER_FIRST, `${JOINER}$&`);
+
+/** A section as `{ text, isLink }` blocks. A link stands alone, and may break. */
+export const posterBlocks = (section) =>
+  section
+    .split(LINK)
+    .map((piece, index) => ({ text: piece.trim(), isLink: index % 2 === 1 }))
+    .filter(({ text }) => text)
+    .map(({ text, isLink }) => ({
+      text: isLink ? text : posterText(text),
+      isLink,
+    }));
 
 // On the wide side for bold type on either phone, as a word that outgrows its
 // line is broken whatever joins it.

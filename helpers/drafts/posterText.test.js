@@ -1,4 +1,4 @@
-import { longestWord, posterText } from "./posterText";
+import { longestWord, posterBlocks, posterText } from "./posterText";
 
 // Here ~ is a word joiner and _ a no-break space.
 const shown = (typed) =>
@@ -15,7 +15,7 @@ test.each([
   ["佐藤 ０８０・０１２３・４５６７", "佐藤 080~・~0123~・~4567"],
   ["北町２丁目", "北町２丁目"],
   ["山田 hanako-yamada@example.jp", "山田 hanako~-~yamada~@~example~.~jp"],
-  ["https://example.jp/a?b", "https~:~/~/~example~.~jp~/~a~?~b"],
+  ["090\u20090123\u200a4567", "090~_~0123~_~4567"],
   ["探してます ラッキー", "探してます ラ~ッ~キ~ー"],
   ["捜索中ですチョコ", "捜索中ですチ~ョ~コ"],
   ["a\n\n b\n".repeat(9), "a\n\n b\n".repeat(9)],
@@ -29,4 +29,22 @@ test("an address is measured whole, and prose by its longest word", () => {
     31 * 0.65,
   );
   expect(ems("Ring us at any time 迷子の猫を探しています")).toBeLessThan(4);
+});
+
+test.each([
+  [
+    "詳細https://example.jp/a?b=0901234567まで",
+    ["https://example.jp/a?b=0901234567"],
+  ],
+  [
+    "example.com/mochi or www.example.jp",
+    ["example.com/mochi", "www.example.jp"],
+  ],
+  ["a@example.jp/090-0123-4567", []],
+])("in %j the links are %j", (typed, links) => {
+  expect(
+    posterBlocks(typed)
+      .filter(({ isLink }) => isLink)
+      .map(({ text }) => text),
+  ).toEqual(links);
 });

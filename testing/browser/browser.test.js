@@ -178,6 +178,7 @@ test("a copy that the browser refuses is not reported as done", async () => {
 describe("the poster", () => {
   const PHOTO = path.join(__dirname, "../../assets/icon.png");
   const OUTPUT = path.join(__dirname, "../../build/posters");
+  const NUMBER_AND_LINK = `山田 花子\n090-0123-4567\nhttps://example.com/share/${"aB3xK9".repeat(20)}`;
   const longest = (words) => ({
     Headline: words.repeat(100).slice(0, 100),
     Description: words.repeat(100).slice(0, 500),
@@ -202,8 +203,9 @@ describe("the poster", () => {
       const texts = [...document.querySelectorAll('[style*="line-height"]')];
       const heightOf = (node) => node.getBoundingClientRect().height;
       const fits = (text) =>
-        heightOf(text) <= heightOf(text.parentElement.parentElement) + 1;
-      return texts.length === 3 && texts.every(fits);
+        heightOf(text.parentElement) <=
+        heightOf(text.parentElement.parentElement) + 1;
+      return texts.length >= 3 && texts.every(fits);
     });
 
   test.each([
@@ -234,6 +236,7 @@ describe("the poster", () => {
           "山田（０９０－０１２３－４５６７） mugi.sagashiteimasu@example.com",
       },
     ],
+    ["link-photo", true, { Contact: NUMBER_AND_LINK }],
     ["many-lines-photo", true, { Description: "a\n".repeat(250) }],
   ])("%s fits and downloads as A4, offline", async (name, hasPhoto, texts) => {
     const app = await openPoster({ hasPhoto });
@@ -249,6 +252,19 @@ describe("the poster", () => {
     const [width, height] = [png.readUInt32BE(16), png.readUInt32BE(20)];
     expect(width).toBeGreaterThanOrEqual(1654);
     expect(height / width).toBeCloseTo(297 / 210, 2);
+  });
+
+  test("a link beneath the number leaves it as large", async () => {
+    const app = await openPoster({});
+    async function numberSizeWith(Contact) {
+      await fillIn(app, { Contact });
+      await sectionsFit(app);
+      return app.page
+        .locator('[style*="line-height"]', { hasText: "4567" })
+        .evaluate((text) => text.style.fontSize);
+    }
+    const alone = await numberSizeWith("山田 花子\n090-0123-4567");
+    expect(await numberSizeWith(NUMBER_AND_LINK)).toBe(alone);
   });
 
   // Each line of the preview's sections, as the browser broke them.

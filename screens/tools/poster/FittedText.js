@@ -1,15 +1,16 @@
 import { useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { fontFor, spokenIn } from "../../../components/Text";
-import { longestWord, posterText } from "../../../helpers/drafts/posterText";
+import { longestWord, posterBlocks } from "../../../helpers/drafts/posterText";
 
 const LINE_HEIGHT = 1.25;
-// A link that needs more would leave the whole section too small to read.
+// An address that needs more would leave the whole section too small to read.
 const MOST_EMS = 64;
 
 /**
  * Text centred in a box, shrunk by measuring until all of it fits; `onFit` is
- * then called. Give it a new key when the text or the box changes.
+ * then called. A link gives way first, down to `smallestLink`. Give it a new key
+ * when the text or the box changes.
  */
 export function FittedText({
   text,
@@ -17,38 +18,59 @@ export function FittedText({
   width,
   height,
   largest,
+  smallestLink,
   style,
   onFit,
 }) {
-  const [shown] = useState(() => posterText(text));
-  const [{ fontSize, top }, setFit] = useState(() => ({
-    fontSize: Math.min(largest, width / Math.min(longestWord(shown), MOST_EMS)),
-  }));
+  const [blocks] = useState(() => posterBlocks(text));
+  const [size, setSize] = useState(() => {
+    const words = blocks.filter(({ isLink }) => !isLink);
+    const ems = longestWord(words.map((block) => block.text).join(" "));
+    return {
+      text: Math.min(largest, width / Math.min(ems, MOST_EMS)),
+      link: words.length < blocks.length ? 2 * smallestLink : 0,
+    };
+  });
+  const [top, setTop] = useState(0);
 
   function measure({ nativeEvent: { layout } }) {
-    if (layout.height > height) {
-      const step = Math.min(0.94, Math.sqrt(height / layout.height));
-      return setFit({ fontSize: fontSize * step });
+    if (layout.height <= height) {
+      setTop((height - layout.height) / 2);
+      return onFit();
     }
-    setFit({ fontSize, top: (height - layout.height) / 2 });
-    onFit();
+    const step = Math.min(0.94, Math.sqrt(height / layout.height));
+    setSize({
+      text: size.link > smallestLink ? size.text : size.text * step,
+      link: size.link * step,
+    });
   }
 
   return (
     <View style={{ height }}>
       {/* Out of the flow, so that the box does not clamp the measurement. */}
-      <View key={fontSize} onLayout={measure} style={[styles.loose, { top }]}>
-        <Text
-          allowFontScaling={false}
-          {...spokenIn(language)}
-          style={[
-            style,
-            fontFor(language),
-            { fontSize, lineHeight: fontSize * LINE_HEIGHT },
-          ]}
-        >
-          {shown || " "}
-        </Text>
+      <View
+        key={size.text + size.link}
+        onLayout={measure}
+        style={[styles.loose, { top }]}
+      >
+        {/* Even an empty section has a line, so that it is measured. */}
+        {(blocks.length > 0 ? blocks : [{ text: " " }]).map((block, index) => {
+          const fontSize = block.isLink ? size.link : size.text;
+          return (
+            <Text
+              key={index}
+              allowFontScaling={false}
+              {...spokenIn(language)}
+              style={[
+                style,
+                fontFor(language),
+                { fontSize, lineHeight: fontSize * LINE_HEIGHT },
+              ]}
+            >
+              {block.text}
+            </Text>
+          );
+        })}
       </View>
     </View>
   );

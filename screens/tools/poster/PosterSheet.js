@@ -1,12 +1,14 @@
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { Image, StyleSheet, View } from "react-native";
+import { posterBlocks } from "../../../helpers/drafts/posterText";
 import { posterPalette } from "../../../theme/palettes";
 import { FittedText } from "./FittedText";
 
 // Sizes are in millimetres of an A4 page.
 const PAGE = { width: 210, height: 297, margin: 10, gap: 5 };
-const HEIGHTS = { headline: 36, photo: 112, contact: 40 };
+const HEIGHTS = { headline: 36, photo: 112, contact: 40, link: 10 };
 const LARGEST_TYPE = { headline: 24, description: 10, contact: 15 };
+const SMALLEST_LINK = 3;
 
 /** The poster at any `width`. `onReady` fires once all of it is drawn. */
 export function PosterSheet({
@@ -33,9 +35,12 @@ export function PosterSheet({
     if (isReady) reportReady();
   }, [isReady]);
 
-  const taken = HEIGHTS.headline + HEIGHTS.contact + 6 * PAGE.gap;
+  const hasLink = posterBlocks(sections.contact).some(({ isLink }) => isLink);
+  const contact = HEIGHTS.contact + (hasLink ? HEIGHTS.link : 0);
+  const taken = HEIGHTS.headline + contact + 6 * PAGE.gap;
   const heights = {
     ...HEIGHTS,
+    contact,
     description: PAGE.height - taken - (photoUri ? HEIGHTS.photo : 0),
   };
   const padding = {
@@ -50,6 +55,7 @@ export function PosterSheet({
       width={(PAGE.width - 2 * PAGE.margin) * mm}
       height={heights[name] * mm}
       largest={LARGEST_TYPE[name] * mm}
+      smallestLink={SMALLEST_LINK * mm}
       style={style}
       onFit={() => markDrawn(name)}
     />
