@@ -30,7 +30,7 @@ export function looksSentences(words, pet, placeholder = "") {
   const size = pet.size ? words(`sizeWord.${pet.size}`) : placeholder;
   return [
     ...(coat && size && !ENDS_IN_MARK.test(coat)
-      ? [sentence(words, "facts.coatAndSize", { coat, size })]
+      ? [sentence(words, "facts.coatAndSize", { coat, size }), ""]
       : [factSentence(words, "coat", coat), factSentence(words, "size", size)]),
     factSentence(words, "marks", pet.marks, placeholder),
   ];

@@ -23,11 +23,11 @@ export function purposeOf(office, isFound) {
 }
 
 /**
- * The phone script's sentences in the language of `words`. `facts` is the pet
- * with `missingAt` and `today`, and during a call with its `purposeOf`. An empty field reads
- * as `placeholder`, or without one is left out.
+ * The phone script's parts in the language of `words`, each at the same index in
+ * every language. `facts` is the pet with `missingAt` and `today`, and may add a
+ * `purposeOf`. An empty field reads as `placeholder`, or without one is blank.
  */
-export function scriptSentences(facts, words, placeholder = "") {
+export function scriptParts(facts, words, placeholder = "") {
   const { purpose, species, breed } = facts;
   const fact = (name, typed) => factSentence(words, name, typed, placeholder);
   const place = placePhrase(facts.lostPlace || placeholder, words);
@@ -50,8 +50,11 @@ export function scriptSentences(facts, words, placeholder = "") {
     fact("name", facts.name),
     ...(isLost ? looksSentences(words, facts, placeholder) : []),
     fact("contact", facts.ownerContact),
-  ].filter(Boolean);
+  ];
 }
+
+export const scriptSentences = (facts, words) =>
+  scriptParts(facts, words).filter(Boolean);
 
 export const scriptText = (facts, words) =>
   scriptSentences(facts, words).join(words("grammar.between"));

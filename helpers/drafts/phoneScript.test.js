@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { EMPTY_PET } from "../timeline/petForm";
 import { wordsIn } from "../wording/translate";
-import { scriptSentences, scriptText } from "./phoneScript";
+import { scriptParts, scriptText } from "./phoneScript";
 
 const [en, ja] = ["en", "ja"].map(wordsIn);
 const missingAt = "2027-01-12T09:20:00Z";
@@ -46,7 +46,9 @@ test.each([
 
 test("on screen each empty field is marked", () => {
   expect(
-    scriptSentences({ ...EMPTY_PET, missingAt }, en, "(not entered)").join(" "),
+    scriptParts({ ...EMPTY_PET, missingAt }, en, "(not entered)")
+      .filter(Boolean)
+      .join(" "),
   ).toBe(
     `My pet ${opening} near (not entered). Name: (not entered). Coat: (not entered), size: (not entered). Marks: (not entered). Contact: (not entered).`,
   );

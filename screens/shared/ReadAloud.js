@@ -1,4 +1,5 @@
 import { Fragment } from "react";
+import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { Button } from "../../components/Button";
 import { Detail, Text } from "../../components/Text";
@@ -6,18 +7,20 @@ import { Touch } from "../../components/Touch";
 import { Wrap } from "../../components/Wrap";
 import {
   extraSentences,
-  scriptSentences,
+  scriptParts,
   scriptText,
 } from "../../helpers/drafts/phoneScript";
+import { withWholeNumbers } from "../../helpers/drafts/unbreakable";
+import { joinLines } from "../../helpers/wording/format";
 import { t } from "../../helpers/wording/translate";
 import { selectFacts } from "../../redux/search";
 import { copyWithToast } from "./copyWithToast";
 import { useScriptLanguage } from "./ScriptLanguage";
 
-/** What `write(words, gap)` gives, with each gap for an empty field in grey. */
-function Lines({ write, words, ...type }) {
+/** Text in the language of `words`, with each gap for an empty field in grey. */
+function Passage({ text, words, ...type }) {
   const gap = words("script.notEntered");
-  const pieces = write(words, gap).join("\n").split(gap);
+  const pieces = withWholeNumbers(text).split(gap);
   return (
     <Text {...type}>
       {pieces.map((piece, index) => (
@@ -34,30 +37,53 @@ function Lines({ write, words, ...type }) {
   );
 }
 
-/** The phone script, on its own screen and during a `call`. */
+/** The `parts` of the facts. In a foreign language, each has its meaning beneath. */
+function Lines({ parts, facts, variant }) {
+  const { language, words, isForeign } = useScriptLanguage();
+  const partsIn = (wording) =>
+    parts(facts, wording, wording("script.notEntered"));
+  const spoken = { words, language, variant };
+  if (!isForeign)
+    return <Passage text={joinLines(partsIn(words))} {...spoken} />;
+  const meanings = partsIn(t);
+  return partsIn(words).map(
+    (text, index) =>
+      Boolean(text) && (
+        <View key={index}>
+          <Passage text={text} {...spoken} />
+          <Passage
+            // Only Japanese has a line for the kind of animal.
+            text={meanings[index] || t("facts.breed", { value: facts.breed })}
+            words={t}
+            variant="detail"
+            ink="onSurfaceVariant"
+          />
+        </View>
+      ),
+  );
+}
+
+/** The phone script, opening with the purpose of any `call`. */
 export function ReadAloud({ call }) {
   const facts = { ...useSelector(selectFacts), ...call };
   const { language, words, isForeign } = useScriptLanguage();
-  const script = (...wording) => scriptSentences(facts, ...wording);
-  const extras = (...wording) => extraSentences(facts, ...wording);
   const copy = () => copyWithToast(scriptText(facts, words));
   const askForHelp = isForeign && t("script.askForInterpreter");
-  const meaning = { words: t, variant: "detail", ink: "onSurfaceVariant" };
   return (
     <>
       {Boolean(askForHelp) && <Text variant="strong">{askForHelp}</Text>}
       <Touch
         accessibilityHint={t("script.longPress")}
         accessibilityLanguage={language}
+        // One element has one voice, so two languages are read line by line.
+        accessible={!isForeign}
         onLongPress={copy}
+        style={styles.script}
       >
-        <Lines variant="title" write={script} {...{ language, words }} />
+        <Lines variant="title" parts={scriptParts} facts={facts} />
       </Touch>
-      {isForeign && <Detail>{t("script.meaning")}</Detail>}
-      {isForeign && <Lines write={script} {...meaning} />}
       <Detail>{t("script.mayAsk")}</Detail>
-      <Lines write={extras} {...{ language, words }} />
-      {isForeign && <Lines write={extras} {...meaning} />}
+      <Lines parts={extraSentences} facts={facts} />
       <Detail>
         {t(facts.species === "dog" ? "script.beReadyDog" : "script.beReady")}
       </Detail>
@@ -73,3 +99,5 @@ export function ReadAloud({ call }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ script: { gap: 8 } });

@@ -4,6 +4,7 @@ import {
   logCall,
   openTab,
   openTool,
+  saveProfile,
   startSearch,
   startUnlocked,
   tapAll,
@@ -108,3 +109,25 @@ test.each(["2027-01-12T23:00", "2027-01-13T01:00"])(
     await expectInView(app.control("heading", "After 24 hours"));
   },
 );
+
+test("the script's meaning follows each line, and its number stays on one", async () => {
+  const app = await startSearch({ name: "Mochi", ...onScreen(360, 640) });
+  await saveProfile(app, {
+    "Your contact details": "山田花子 ０９０－０１２３－４５６７",
+  });
+  await openTool(app, "Phone script");
+  await app.tap("日本語", "radio");
+  const script = app.control("button", /^うちのペット/);
+  expect(await script.innerText()).toContain("名前：Mochi\nName: Mochi.\n毛色");
+  const digitTops = await script
+    .getByText(/^連絡先/)
+    .evaluate(({ firstChild: text }) =>
+      [...text.data.matchAll(/[０-９]/g)].map(({ index }) => {
+        const range = new Range();
+        range.setStart(text, index);
+        range.setEnd(text, index + 1);
+        return range.getBoundingClientRect().top;
+      }),
+    );
+  expect([digitTops.length, new Set(digitTops).size]).toEqual([11, 1]);
+});

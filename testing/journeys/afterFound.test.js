@@ -88,6 +88,13 @@ test("a missing time after the found time is refused, offering Missing again", a
   await app.expectValue("Lost place", "Minami Station");
 });
 
+test("the script under Tools says that the pet is found", async () => {
+  const app = await foundMonthsAgo();
+  await openTool(app, "Phone script");
+  await app.expectText(/^My pet has been found/);
+  await app.expectNoText(/went missing/);
+});
+
 test("Still searching clears the checklist's ticks", async () => {
   const app = await foundMonthsAgo();
   await tapAll(app, "Still searching", "Resume");

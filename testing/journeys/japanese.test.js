@@ -89,6 +89,7 @@ test("on a French phone the app is English, and one choice turns what others rea
   await app.tap("日本語", "radio");
   await app.expectText(/^うちの犬が/);
   await app.expectText(/^My dog went missing/);
+  await app.expectText("Name: (not entered).");
   await app.expectText(/eigo o hanaseru kata/);
   await app.tap("Copy");
   expect(await app.clipboard()).not.toMatch(/[a-z]/);

@@ -155,11 +155,9 @@ test("a rendering error shows a way back, and what was typed survives", async ()
   await openNewCall(app, "Police");
   await app.type("Notes", "Keep me");
   console.error.mockImplementation(() => {});
-  const broken = jest
-    .spyOn(script, "scriptSentences")
-    .mockImplementation(() => {
-      throw new Error("Broken on purpose");
-    });
+  const broken = jest.spyOn(script, "scriptParts").mockImplementation(() => {
+    throw new Error("Broken on purpose");
+  });
   await app.tap("Phone script");
   broken.mockRestore();
   await app.expectControl("heading", "This screen ran into a problem");
