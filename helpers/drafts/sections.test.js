@@ -53,6 +53,12 @@ test("the Japanese poster says that the pet is sought, with a fact to a line", (
   });
 });
 
+test("the Japanese post labels its contact", () => {
+  expect(templateOf({ ownerContact: "山田" }, "post", "ja").contact).toBe(
+    "連絡先：山田",
+  );
+});
+
 test("only real edits and the photo are stored", () => {
   const source = sourceFor({ ownerContact: "110" });
   const edits = {

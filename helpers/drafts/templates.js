@@ -20,7 +20,7 @@ export const SECTIONS = {
     when: ["when"],
     where: ["where"],
     description: ["name", "looks", "noChasing"],
-    contact: ["contact"],
+    contact: ["labelledContact"],
   },
   poster: {
     headline: ["headline"],
@@ -51,6 +51,9 @@ export function templateOf(draftType, facts, words) {
     looks: joinParts(looks, words("grammar.between")),
     noChasing: words("template.noChasing"),
     contact: facts.ownerContact,
+    labelledContact:
+      facts.ownerContact &&
+      words("template.contact", { value: facts.ownerContact }),
   };
   return mapValues(SECTIONS[draftType], (names) =>
     joinLines(names.map((part) => parts[part])),

@@ -103,3 +103,17 @@ test("on a French phone the app is English, and one choice turns what others rea
   await app.tap("English", "radio");
   await app.expectNoText("受理番号を教えていただけますか？");
 });
+
+test("a call with no answer says that nobody was spoken to", async () => {
+  const app = await startInJapanese();
+  await openTab(app, "連絡");
+  await tapAll(app, "警察への連絡を記録する", "保存");
+  await app.tap("つながらない", "radio");
+  await openTab(app, "やること");
+  await app.expectControl(
+    "button",
+    "警察、まだ話せていません、1月12日(火)はつながりませんでした",
+  );
+  await app.tap(/いなくなった日時を直す$/);
+  await app.expectControl("heading", "日時を直す");
+});
