@@ -47,6 +47,16 @@ export function openDatabase(language) {
     return result;
   }
 
+  let closed;
+  function close() {
+    // A file that never opened has nothing to close.
+    closed ??= queue
+      .then(() => opened.catch(() => null))
+      .then((db) => db?.closeAsync());
+    queue = closed;
+    return closed;
+  }
+
   return {
     /** What was stored at launch. */
     contents: enqueue(readEverything),
@@ -60,12 +70,13 @@ export function openDatabase(language) {
         onWritten?.();
       }),
     whenIdle: () => queue,
+    /** Closes the connection once the queue has drained. Later writes fail. */
+    close,
     /** Rebuilds the file, leaving no copy of deleted text in its gaps. */
     compact: () => enqueue((db) => db.execAsync("VACUUM")),
     /** Deletes a file that cannot be read. The app must then start again. */
     async destroy() {
-      const db = await opened.catch(() => null);
-      await db?.closeAsync();
+      await close();
       await deleteDatabaseAsync(FILE_NAME);
     },
   };

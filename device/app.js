@@ -1,6 +1,6 @@
 import Constants from "expo-constants";
 
-export { reloadAppAsync as restartApp } from "expo";
+export { reloadAppAsync as reloadApp } from "expo";
 export {
   openSettings as openSystemSettings,
   openURL as openLink,

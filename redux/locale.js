@@ -1,12 +1,12 @@
 import { createSlice } from "@reduxjs/toolkit";
 import { putScriptLanguage } from "../database/write";
-import { restartApp } from "../device/app";
 import { appLanguage, phonePlace } from "../device/locale";
 import { declareLanguage } from "../device/pageLanguage";
 import { LANGUAGES, setAppLanguage } from "../helpers/wording/translate";
-import { commit, whenStored } from "./commit";
+import { commit } from "./commit";
 import { everythingDeleted, storageOpened } from "./events";
 import { countFactChanges } from "./factChanges";
+import { restartApp } from "./restart";
 
 const { reducer, actions } = createSlice({
   name: "locale",
@@ -33,20 +33,21 @@ export const selectInJapan = (state) => state.locale.inJapan;
 export const selectScriptLanguage = (state) =>
   state.locale.scriptLanguage ?? state.locale.language;
 
-export const refreshLocale = () => (dispatch) => {
+export const refreshLocale = () => (dispatch, getState) => {
   const language = appLanguage();
+  const place = phonePlace();
+  const zoneAtLaunch = getState().locale.zoneAtLaunch ?? place.zone;
   setAppLanguage(language);
   declareLanguage(language);
-  dispatch(actions.changed({ language, ...phonePlace() }));
+  dispatch(actions.changed({ language, zoneAtLaunch, ...place }));
 };
 
-/** Hermes keeps its first zone until it restarts, while the pickers move on. */
+/** Hermes keeps the zone that it started in, while the pickers follow the phone. */
 export const followPhone = () => async (dispatch, getState) => {
-  const { zone } = getState().locale;
   dispatch(refreshLocale());
-  if (getState().locale.zone === zone) return;
-  await dispatch(whenStored());
-  await restartApp();
+  const { zone, zoneAtLaunch } = getState().locale;
+  // The form that holds back a restart shows why, and the next minute tries again.
+  if (zone !== zoneAtLaunch) await dispatch(restartApp()).catch(() => {});
 };
 
 export const chooseScriptLanguage = (scriptLanguage) =>

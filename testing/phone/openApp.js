@@ -20,8 +20,6 @@ import { system } from "./system";
 
 const FRAME_MS = 20;
 
-const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
-
 function textOf(node) {
   return typeof node === "string" ? node : node.children.map(textOf).join("");
 }
@@ -60,6 +58,16 @@ export async function openApp({
   setZone(zone);
   jest.useFakeTimers({ now: Date.parse(now) });
   if (databaseFile) fs.copyFileSync(databaseFile, disk.file);
+
+  async function pass(ms) {
+    await act(() => jest.advanceTimersByTimeAsync(ms));
+    if (!system.isReloading) return;
+    system.isReloading = false;
+    system.restarts += 1;
+    // A reload ends the JavaScript, and not the process.
+    if (Platform.OS === "android") disk.leakConnections();
+    await app.kill();
+  }
 
   async function launch() {
     app.store = createAppStore({

@@ -236,7 +236,6 @@ describe("once Android has recreated the activity", () => {
     await app.expectText(/^Nothing is wrong with your photo/);
     await app.tap("Restart");
     expect(system.restarts).toBe(1);
-    await app.kill();
     await app.expectValue("Headline", "Typed");
   }
 

@@ -20,7 +20,7 @@ jest.mock("expo-font", () => ({
 jest.mock("expo", () => ({
   ...jest.requireActual("expo"),
   reloadAppAsync: async () => {
-    require("./system").system.restarts += 1;
+    require("./system").system.isReloading = true;
   },
 }));
 jest.mock(

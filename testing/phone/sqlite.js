@@ -11,6 +11,7 @@ export const disk = {
   failing: null,
   /** While set, statements wait for this promise. */
   held: null,
+  isLocked: false,
 
   get file() {
     return path.join(this.folder, "lost-pet-search.db");
@@ -20,11 +21,17 @@ export const disk = {
     this.folder = fs.mkdtempSync(path.join(os.tmpdir(), "lost-pet-search-"));
     this.failing = null;
     this.held = null;
+    this.isLocked = false;
   },
 
   /** As when the process ends: an open transaction is lost. */
   disconnect() {
     this.connections.splice(0).forEach((connection) => connection.close());
+  },
+
+  /** At its worst (expo/expo#46813), a leaked connection keeps the file locked. */
+  leakConnections() {
+    this.isLocked = this.connections.length > 0;
   },
 
   eject() {
@@ -65,6 +72,7 @@ export async function openDatabaseAsync(name) {
   disk.connections.push(connection);
   const call = (method) => async (sql, values) => {
     await disk.held;
+    if (disk.isLocked) throw new Error("database is locked");
     if (disk.failing?.test(sql)) throw new Error("disk I/O error");
     return connection[method](sql, values);
   };
@@ -75,6 +83,7 @@ export async function openDatabaseAsync(name) {
     getAllAsync: call("all"),
     isInTransactionAsync: async () => connection.inTransaction,
     async closeAsync() {
+      if (!connection.isOpen) throw new Error("Access to closed resource");
       disk.connections.splice(disk.connections.indexOf(connection), 1);
       connection.close();
     },

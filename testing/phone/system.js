@@ -58,6 +58,7 @@ export function resetSystem() {
     picker: { isOpen: false, isRegistered: true, answer: null },
     permissionRequests: 0,
     refusesToCopy: false,
+    isReloading: false,
     restarts: 0,
     locales: ["en-US"],
     zone: "Asia/Tokyo",

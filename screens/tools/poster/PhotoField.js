@@ -5,17 +5,19 @@ import { useConfirm } from "../../../components/Confirm";
 import { Field } from "../../../components/Field";
 import { showToast } from "../../../components/Toasts";
 import { Wrap } from "../../../components/Wrap";
-import { restartApp } from "../../../device/app";
 import { needsRestart, pickPhoto } from "../../../device/photos";
 import { t } from "../../../helpers/wording/translate";
+import { restartApp } from "../../../redux/restart";
+import { useWrite } from "../../shared/useWrite";
 
 export function PhotoField({ form, photo }) {
   const confirm = useConfirm();
+  const write = useWrite();
   const isChoosing = useRef(false);
 
   async function explain(error) {
     if (!needsRestart(error)) return showToast(t("photo.notAdded"));
-    if (await confirm("photo.restart")) await restartApp();
+    if (await confirm("photo.restart")) await write(restartApp());
   }
 
   async function choose() {
