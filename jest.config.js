@@ -1,4 +1,4 @@
-const smaller = require("./scripts/smaller");
+const iconSubset = require("./scripts/iconSubset");
 
 const ES_MODULE_PACKAGES = [
   "react-native",
@@ -9,7 +9,6 @@ const ES_MODULE_PACKAGES = [
   "standard-navigation",
   "@reduxjs",
   "immer",
-  "libphonenumber-js",
   "react-redux",
 ];
 
@@ -18,7 +17,7 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testEnvironment: "<rootDir>/testing/phone/environment.js",
   setupFilesAfterEnv: ["<rootDir>/testing/phone/setup.js"],
-  moduleNameMapper: smaller,
+  moduleNameMapper: iconSubset,
   testMatch: ["<rootDir>/**/*.test.js"],
   testPathIgnorePatterns: [
     "/node_modules/",
