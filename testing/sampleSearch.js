@@ -53,7 +53,7 @@ const TEXTS = {
 const OFFICE_TYPES = ["health", "police", "health", "welfare"];
 
 function logOf(
-  { callCount, hoursMissing, now, hasMatch },
+  { callCount, hoursMissing, now, hasMatch, oldPhones = [] },
   { offices, notes, pet },
 ) {
   // A long log reaches more offices as well as ringing each more often.
@@ -64,6 +64,7 @@ function logOf(
     officeType: OFFICE_TYPES[index % 4],
     name: index < 4 ? offices[index] : `${offices[index % 4]} ${index}`,
     phone: `03-0123-${4567 + index}`,
+    oldPhones,
   }));
   const calls = Array.from({ length: callCount }, (_, index) => {
     const { id: officeId, officeType, phone } = known[index % length];
@@ -94,7 +95,7 @@ function logOf(
 
 /**
  * `search` is `{ now, hoursMissing, callCount }`, and may add `language`,
- * `species`, `name`, `hasMatch` and the `tickedIds` of tasks.
+ * `species`, `name`, `hasMatch`, each office's `oldPhones` and the `tickedIds` of tasks.
  */
 async function writeSampleSearch(file, search) {
   const { now, language = "en", species = "cat", tickedIds = [] } = search;
