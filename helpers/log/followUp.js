@@ -31,7 +31,7 @@ function ownersDayIn(entries) {
  * `waitsForOpening` outside the usual hours.
  */
 export function followUpOf({ officeType, calls, entries }, { today, inJapan }) {
-  const deciding = calls.length > 0 ? calls : entries;
+  const deciding = calls.length > 0 ? calls : [entries[0]];
   const [latest] = deciding;
   const { contactDate } = latest;
   const { due } = meaningOf(latest);

@@ -25,28 +25,32 @@ function logOf(offices, entries) {
   return { offices: offices.filter(({ id }) => inUse.has(id)), entries };
 }
 
-/** Where `entry`, one of `entries`, stands among them: by day, then as added. */
+/** In place of a position: by its day, after all of that day's other entries. */
+export const LAST_OF_ITS_DAY = "last";
+
+/** In place of a position: by its day, and within that as it was added. */
+export const AS_ADDED = "asAdded";
+
 function positionOf(entry, entries, today) {
   const addedBefore = new Set(entries.slice(0, entries.indexOf(entry)));
   const isEarlier = (other) =>
     other.contactDate === entry.contactDate
-      ? addedBefore.has(other)
+      ? entry.position === LAST_OF_ITS_DAY || addedBefore.has(other)
       : other.contactDate < entry.contactDate;
-  const isRival = (other) =>
+  const isRelated = (other) =>
     other.officeType === entry.officeType ||
     (entry.animalId && other.animalId === entry.animalId);
   const others = entries
     .filter((other) => other !== entry)
     .sort((a, b) => a.position - b.position);
-  // A rival that travel or a wrong clock dated after today must not outrank it.
-  const lastBeneath = others.findLastIndex(
+  // It also follows any call of its kind, or about its animal, that travel or a
+  // wrong clock has dated after today.
+  const lastBefore = others.findLastIndex(
     (other) =>
-      isRival(other) && (isEarlier(other) || other.contactDate > today),
+      isRelated(other) && (isEarlier(other) || other.contactDate > today),
   );
-  const above = others
-    .slice(lastBeneath + 1)
-    .find((other) => !isEarlier(other));
-  return above?.position ?? (others.at(-1)?.position ?? 0) + 1;
+  const next = others.slice(lastBefore + 1).find((other) => !isEarlier(other));
+  return next?.position ?? (others.at(-1)?.position ?? 0) + 1;
 }
 
 function withPosition(entry, entries, today) {
@@ -59,12 +63,14 @@ function withPosition(entry, entries, today) {
   });
 }
 
-/** Adds or replaces an entry. One with no `position` is given its place. */
+/** Adds or replaces an entry. If its `position` is not yet a number, it is given one. */
 export function withEntry(log, entry, today) {
   const entries = put(log.entries, entry);
   return logOf(
     log.offices,
-    entry.position === null ? withPosition(entry, entries, today) : entries,
+    Number.isInteger(entry.position)
+      ? entries
+      : withPosition(entry, entries, today),
   );
 }
 

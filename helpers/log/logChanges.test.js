@@ -124,6 +124,13 @@ describe("a plan", () => {
     ).toBeLessThan(500);
   });
 
+  test("with no day, after one with a day, is due at once", async () => {
+    const log = await logOf({ ...PLAN, callOn: "2027-01-29" }, PLAN);
+    expect(followUpOf(officesWithEntries(log)[0], { today: TODAY }).isDue).toBe(
+      true,
+    );
+  });
+
   test("can be made of an office's only call, and not of one of two", async () => {
     const toPlan = (log) =>
       save(fill(openEditor(log, fromEntry(log)), { outcome: "notCalled" }));

@@ -246,3 +246,17 @@ test("a sighting is offered to the offices only once it is sent elsewhere", asyn
     "Shelter,By the river,,there",
   ]);
 });
+
+test("a plan edited into a call comes after that day's other calls", async () => {
+  const log = await logOf(
+    { ...CENTRE, outcome: "notCalled" },
+    match(POLICE, "Brown", FRI),
+  );
+  const called = await enter(
+    log,
+    { from: fromEntry(log, 0), outcome: "match", goBy: WED },
+    "Same",
+    "Shelter",
+  );
+  expect(cards(called)).toEqual([`Shelter,Brown,${WED},there`]);
+});

@@ -42,7 +42,7 @@ export function createTruth() {
     const own = entriesAt(real);
     const calls = own.filter(({ outcome }) => outcome !== "notCalled");
     let promised = null;
-    for (const entry of calls.length > 0 ? calls : own) {
+    for (const entry of calls.length > 0 ? calls : own.slice(-1)) {
       if (entry.outcome === "finished" || entry.day >= promised)
         promised = null;
       promised = entry.promised ?? promised;
