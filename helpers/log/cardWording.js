@@ -65,21 +65,28 @@ export const cardText = (card, today) =>
   ]);
 
 export const cardSummary = (card, today) =>
-  joinParts([cardTitle(card), ...standingLines(card, today)]);
+  t("match.summary", {
+    name: officeOrKindTitle(card.office),
+    standing: joinParts(standingLines(card, today)),
+  });
 
 /**
- * What the owner may not expect of an animal's card when the log goes from
- * `before` to `after`, by a change to a call that then gives `ownGoBy`.
+ * A warning if going from the log `before` to the one `after` takes an animal's
+ * card away, or changes it to anything but what is `typed` in the open call.
  */
-export function cardWarning(animalId, { before, after, ownGoBy, today }) {
+export function cardWarning(animalId, { before, after, typed = {}, today }) {
   const [was, card] = [before, after].map((log) => findCard(log, animalId));
   if (!was) return null;
-  if (!card) return t("match.cardGoes", { animal: animalLabel(was, today) });
-  const isAsExpected =
+  const animal = animalLabel(was, today);
+  if (!card) return t("match.cardGoes", { animal });
+  const isExpected = (name) => [was[name], typed[name]].includes(card[name]);
+  const isAsItWas =
     card.office.id === was.office.id &&
     card.matchStatus === was.matchStatus &&
-    [was.goBy, ownGoBy].includes(card.goBy);
-  return isAsExpected
+    isExpected("goBy");
+  if (!isAsItWas)
+    return t("match.cardChanges", { animal, card: cardSummary(card, today) });
+  return isExpected("description") || !was.description
     ? null
-    : t("match.cardChanges", { card: cardSummary(card, today) });
+    : t("match.descriptionGoes", { animal });
 }

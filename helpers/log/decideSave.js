@@ -2,13 +2,14 @@
 // `askInTurn`, and returns what to store.
 import { gatherChecks, isEmpty, refusal } from "../forms/checks";
 import { t } from "../wording/translate";
+import { settleNews } from "./animalNews";
 import { cardWarning } from "./cardWording";
 import { checkContactForm, entryOf, storedEntry } from "./contactForm";
 import { entriesAt, isIdentified, NEW } from "./entries";
 import { withEntry, withOffice, withoutEntry } from "./logChanges";
 import { settleNumberLeft, settleNumbers } from "./officeNumbers";
-import { isCall, isPlan, OUTCOMES } from "./outcomes";
-import { settleAnimals } from "./whichAnimal";
+import { isCall, isMatch, isPlan, OUTCOMES } from "./outcomes";
+import { settleMatch } from "./whichAnimal";
 import { knownOffice, settleOffice } from "./whichOffice";
 
 /** "Not called yet" is for an office with no other call. A saved plan stays one. */
@@ -56,17 +57,25 @@ export function* decideSave(typed, newId) {
   if (!isEmpty(refusals)) return { errors: gatherChecks(refusals).errors };
 
   const officeId = office.id === NEW ? newId() : office.id;
-  // The form may already hold a date for the outcome that was answered.
-  const values = { ...typed.values, outcome };
-  const answered = checkContactForm({ ...typed, values }).clean;
-  const entry = entryOf(editing, { ...answered, officeId, phone });
+  // An answer can set the outcome, whose fields the form may already hold.
+  function entryAs(anOutcome) {
+    const values = { ...typed.values, outcome: anOutcome };
+    return entryOf(editing, {
+      ...checkContactForm({ ...typed, values }).clean,
+      officeId,
+      phone,
+    });
+  }
+  const entry = entryAs(outcome);
   const placed = withEntry(
     withOffice(editing.log, { ...office, id: officeId, officeType }),
     entry,
     today,
   );
   const numbered = yield* settleNumbers(editing, placed, entry);
-  return yield* settleAnimals(editing, numbered, entry, newId);
+  return isMatch(entry)
+    ? yield* settleMatch(editing, numbered, entry, newId)
+    : yield* settleNews(editing, numbered, entry, entryAs("match"));
 }
 
 /** Returns the new `log`. */

@@ -47,7 +47,7 @@ export function cardWarningsIfSaved(editing, office) {
   const change = {
     before: log,
     after: logIfSaved(editing, office),
-    ownGoBy: isMatch(values) ? values.goBy || null : undefined,
+    typed: isMatch(values) ? { ...values, goBy: values.goBy || null } : {},
     today,
   };
   return [...new Set([saved.animalId, values.animalId])]

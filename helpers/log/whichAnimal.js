@@ -1,9 +1,6 @@
-// What Save asks about possible matches. Each step takes the `log` with `entry`
-// saved in it, and returns what `decideSave` does.
-import officeKinds from "../../content/offices.json";
+// What Save asks about a Possible match: which animal, where it is, and by when.
 import { formatDay, joinLines } from "../wording/format";
 import { t } from "../wording/translate";
-import { withCardValues } from "./cardForm";
 import { cardsIn, findCard, isOpen, isSent, isStillThere } from "./cards";
 import {
   animalLabel,
@@ -11,10 +8,10 @@ import {
   cardText,
   standingLines,
 } from "./cardWording";
-import { findById, isAside, NEW } from "./entries";
-import { withEntry, withoutEntry } from "./logChanges";
-import { officeOrKindTitle } from "./logWording";
-import { gotThrough, isCall, isMatch } from "./outcomes";
+import { findById, isAside, isIdentified, NEW } from "./entries";
+import { withEntriesChanged, withEntry, withoutEntry } from "./logChanges";
+import { kindTitle, officeOrKindTitle } from "./logWording";
+import { isMatch } from "./outcomes";
 
 /** The cards of other calls that a match could be about. */
 export function cardsOffered({ log, today }, { id, officeId, animalId }) {
@@ -35,18 +32,17 @@ export const animalAnswer = (card, today) => ({
 });
 
 /** The log with `entry` as a Possible match about `card`'s animal. */
-function withMatch(log, entry, card, today) {
+export function withMatch(log, entry, card, today) {
   const isStillSent = isSent(card) && card.office.id === entry.officeId;
   const matchStatus = isStillSent ? "sent" : "there";
-  return withEntry(
-    log,
-    { ...entry, outcome: "match", animalId: card.id, matchStatus },
-    today,
-  );
+  return withEntry(log, { ...entry, animalId: card.id, matchStatus }, today);
 }
 
-const hasMoved = (card, log) =>
+export const hasMoved = (card, log) =>
   findCard(log, card.id).office.id !== card.office.id;
+
+const dateGiven = (goBy) =>
+  goBy && t("match.dateGiven", { day: formatDay(goBy) });
 
 /** A call that only spoke of an animal elsewhere keeps what was typed about it. */
 function asSpokenOf(entry) {
@@ -54,11 +50,7 @@ function asSpokenOf(entry) {
   return {
     ...entry,
     outcome: "spoke",
-    notes: joinLines([
-      notes,
-      description,
-      goBy && t("match.goBy", { day: formatDay(goBy) }),
-    ]),
+    notes: joinLines([notes, description, dateGiven(goBy)]),
     description: "",
     goBy: null,
     animalId: null,
@@ -67,14 +59,20 @@ function asSpokenOf(entry) {
 }
 
 function whereIsIt(card, log, entry, today) {
-  const here = officeOrKindTitle(findById(log.offices, entry.officeId));
-  const there = officeOrKindTitle(card.office);
+  const answer = (id, office) => ({
+    id,
+    label: officeOrKindTitle(office),
+    detail: joinLines([
+      isIdentified(office) && kindTitle(office.officeType),
+      t(`asks.where.${id}`),
+    ]),
+  });
   return {
     scope: "asks.where",
     values: { card: cardText(card, today) },
     answers: [
-      { id: "here", label: here, detail: t("asks.where.here") },
-      { id: "there", label: there, detail: t("asks.where.there") },
+      answer("here", findById(log.offices, entry.officeId)),
+      answer("there", card.office),
     ],
   };
 }
@@ -93,7 +91,35 @@ function* chooseAnimal(editing, entry) {
   };
 }
 
-function* settleMatch(editing, log, entry, newId) {
+/** A call that is logged late may hold older news than a date set on the card since. */
+function* settleDate({ today }, log, card, entry) {
+  const { office, goBy } = findCard(log, card.id);
+  const isInDoubt =
+    entry.contactDate < today &&
+    office.id === card.office.id &&
+    card.goBy &&
+    goBy &&
+    goBy !== card.goBy;
+  if (!isInDoubt) return log;
+  const answer = (day, source) => ({
+    id: day,
+    label: formatDay(day),
+    detail: t(`asks.date.${source}`),
+  });
+  const chosen = yield {
+    scope: "asks.date",
+    values: { animal: animalLabel(card, today) },
+    answers: [answer(card.goBy, "onCard"), answer(goBy, "inCall")],
+  };
+  if (chosen === goBy) return log;
+  return withEntriesChanged(log, ({ id }) => id === entry.id, {
+    goBy: null,
+    notes: joinLines([entry.notes, dateGiven(goBy)]),
+  });
+}
+
+/** `log` holds `entry`. Returns as `decideSave` does. */
+export function* settleMatch(editing, log, entry, newId) {
   const { today } = editing;
   const animalId = yield* chooseAnimal(editing, entry);
   if (animalId === editing.saved.animalId) return { log };
@@ -118,89 +144,10 @@ function* settleMatch(editing, log, entry, newId) {
   }
   const now = findCard(joined, card.id);
   return {
-    log: joined,
+    log: yield* settleDate(editing, joined, card, entry),
     cardsToOpen: toOpen(card.id),
     notice:
       now.calls[0].id !== entry.id &&
       t("match.laterDecides", { card: cardSummary(now, today) }),
   };
-}
-
-const anyNews = (card, today) => ({
-  scope: "asks.news",
-  values: { card: cardText(card, today) },
-  answers: [
-    { id: "none", label: t("asks.news.none") },
-    { id: "date", label: t("asks.news.date") },
-    { id: "sent", label: t("matchStatus.sent") },
-    { id: "notMine", label: t("matchStatus.notMine") },
-  ],
-});
-
-const isItHere = (card, office, today) => ({
-  scope: "asks.here",
-  values: { card: cardText(card, today) },
-  answers: [
-    {
-      id: "yes",
-      label: t("asks.here.isHere", { name: officeOrKindTitle(office) }),
-    },
-    { id: "no", label: t("asks.here.isNot") },
-  ],
-});
-
-function mayHaveComeTo(office, card) {
-  const isOnItsWay =
-    isSent(card) ||
-    (isOpen(card) && officeKinds[card.office.officeType].handsOn);
-  return (
-    officeKinds[office.officeType].takesIn &&
-    card.office.id !== office.id &&
-    isOnItsWay
-  );
-}
-
-function* settleNews({ today }, log, entry) {
-  const office = findById(log.offices, entry.officeId);
-  const cards = cardsIn(log, today);
-  const needingDate = [];
-  let settled = log;
-  let notice;
-
-  for (const card of cards) {
-    if (!isStillThere(card) || card.office.id !== office.id) continue;
-    const news = yield anyNews(card, today);
-    if (news === "date") needingDate.push(card);
-    if (news === "sent" || news === "notMine") {
-      settled = withCardValues(settled, card.id, { matchStatus: news });
-    }
-    if (news === "notMine")
-      notice = t("match.takenOff", { name: officeOrKindTitle(office) });
-  }
-
-  for (const card of cards.filter((each) => mayHaveComeTo(office, each))) {
-    const joined = withMatch(settled, entry, card, today);
-    // A call from before the card's latest cannot say where it is now.
-    if (!hasMoved(card, joined)) continue;
-    if ((yield isItHere(card, office, today)) === "yes") {
-      settled = joined;
-      needingDate.push(card);
-      break;
-    }
-  }
-
-  const cardsToOpen = cards
-    .filter((card) => needingDate.includes(card))
-    .map(({ id }) => id);
-  return { log: settled, cardsToOpen, notice };
-}
-
-export function* settleAnimals(editing, log, entry, newId) {
-  if (isMatch(entry)) return yield* settleMatch(editing, log, entry, newId);
-  const mayBringNews =
-    !isCall(editing.saved) &&
-    gotThrough(entry) &&
-    !isAside(entry) &&
-    !editing.isFound;
-  return mayBringNews ? yield* settleNews(editing, log, entry) : { log };
 }

@@ -113,7 +113,7 @@ describe("a dog at the police", () => {
     expect(cards(log)).toEqual([`Koban,Brown,${FRI},there`]);
     expect(log.entries[1]).toMatchObject({
       outcome: "spoke",
-      notes: "Heard of it\nRed collar\nGo by Wed 20 Jan 2027",
+      notes: "Heard of it\nRed collar\nDate mentioned: Wed 20 Jan 2027",
     });
     expect(notice).toMatch(/^Saved as “Spoke to them”/);
   });
@@ -155,17 +155,19 @@ describe("a dog at the police", () => {
     const typed = { ...match(CENTRE, "", WED), contactDate: "2027-01-18" };
     const { notice } = await ring(await atPolice(), typed, "Same animal");
     expect(notice).toBe(
-      "A later call decides the card. Possible match at Koban, Go by Fri 22 Jan",
+      "A later call decides the card: Koban, Go by Fri 22 Jan",
     );
   });
 
   test.each([
     [0, { notes: "x", goBy: THU }, []],
     [1, { goBy: THU }, []],
+    [0, { description: "Tan" }, []],
+    [0, { outcome: "spoke" }, ["The card will lose its description, “Brown”."]],
     [
       1,
       { outcome: "spoke" },
-      ["The card will then read: Possible match at Koban, Go by Fri 22 Jan"],
+      ["The card for “Brown” will then read: Koban, Go by Fri 22 Jan"],
     ],
     [1, { animalId: NEW }, [expect.stringContaining("Koban")]],
     [1, { contactDate: "2027-01-18" }, [expect.stringContaining("Koban")]],
@@ -259,4 +261,39 @@ test("a plan edited into a call comes after that day's other calls", async () =>
     "Shelter",
   );
   expect(cards(called)).toEqual([`Shelter,Brown,${WED},there`]);
+});
+
+test.each([
+  ["Wed", WED],
+  ["Fri", FRI],
+])(
+  "a forgotten call replaces the card's date only if the owner says: %s",
+  async (reply, goBy) => {
+    const log = editCard(
+      await logOf({ ...match(CENTRE, "Brown"), contactDate: "2027-01-15" }),
+      { goBy: WED },
+    );
+    const late = { ...match(CENTRE, "", FRI), contactDate: "2027-01-18" };
+    expect(cards(await enter(log, late, "Same", reply))).toEqual([
+      `Shelter,Brown,${goBy},there`,
+    ]);
+  },
+);
+
+test("a date typed before a change of outcome is kept by Yes", async () => {
+  const log = await logOf(match(POLICE, "Brown", FRI), [
+    { ...CENTRE, goBy: WED },
+    "Yes",
+  ]);
+  expect(cards(log)).toEqual([`Shelter,Brown,${WED},there`]);
+});
+
+test("No answer, put right to Spoke to them, asks for news", async () => {
+  const log = await logOf(match(CENTRE, "Brown", FRI), {
+    ...CENTRE,
+    outcome: "noAnswer",
+  });
+  expect(
+    descriptionsToOpen(await ring(log, { from: fromEntry(log) }, "New date")),
+  ).toEqual(["Brown"]);
 });

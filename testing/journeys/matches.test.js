@@ -148,8 +148,7 @@ describe("a dog that the police hand to a centre", () => {
   });
 
   test("goes back when a wrong Yes is edited or deleted, as the editor warns", async () => {
-    const warning =
-      /The card will then read: Possible match at Koban, Go by Fri 22 Jan/;
+    const warning = /“Brown” will then read: Koban, Go by Fri 22 Jan/;
     const app = await withDogAt("Police", KOBAN);
     await logCall(app, HEALTH, { ...KITA, answers: [/^Yes/] });
     await app.tap("Back");
