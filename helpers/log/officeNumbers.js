@@ -26,7 +26,7 @@ export const numbersOf = ({ phone, oldPhones, entries }, region) =>
 const holdersOf = (phone, { entries }, region) =>
   entries.filter((entry) => isSameLine(entry.phone, phone, region));
 
-/** The log once the office is to be rung on `phone`. It also takes in `more`. */
+/** The log once the office is to be rung on `phone`. `more` join its old numbers. */
 export function withNumber(log, officeId, phone, more = []) {
   const office = findById(log.offices, officeId);
   const had = new Set([office.phone, ...office.oldPhones, ...more]);
@@ -105,18 +105,22 @@ function* settleMerger(editing, log, entry, merged) {
   return withNumber(joined, id, toRing);
 }
 
-/** Asks again if the entry that has `left` an office was the last on its number. */
+/** Asks which number to ring, if the entry that has `left` was the last to hold it. */
 export function* settleNumberLeft(editing, log, left) {
   const { region } = editing;
   const office = officeWithEntries(log, left.officeId);
-  const isInDoubt =
+  const wasLastHolder =
     office.entries.length > 0 &&
     isSameLine(left.phone, office.phone, region) &&
-    holdersOf(office.phone, office, region).length === 0 &&
-    numbersOf(office, region).length > 1;
-  return isInDoubt
-    ? withNumber(log, office.id, yield whichToRing(office, editing))
-    : log;
+    holdersOf(office.phone, office, region).length === 0;
+  if (!wasLastHolder) return log;
+  const question = whichToRing(office, editing);
+  if (question.answers.length === 1) {
+    if (!findById(log.entries, left.id)) return log;
+    // The entry was misfiled, so the only number here may be another office's.
+    question.answers.push({ id: "", label: t("asks.ring.none") });
+  }
+  return withNumber(log, office.id, yield question);
 }
 
 function* settleOwnOffice(editing, log, entry) {

@@ -118,3 +118,13 @@ test.each([
     ]);
   },
 );
+
+test("a misfiled call need not leave its number behind", async () => {
+  const log = await logOf({ officeName: "Kita" }, KITA);
+  const moved = await enter(
+    log,
+    { from: fromEntry(log), chip: NEW, officeName: "Minami", phone: A },
+    "No number",
+  );
+  expect(numbers(moved)).toEqual(["", A, "", A]);
+});
