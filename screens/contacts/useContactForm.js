@@ -81,6 +81,7 @@ export function useContactForm() {
             ...cardIds.map(cardRoute),
           ].filter(Boolean),
         ),
+      editing.values,
     );
     if (!isWritten) return;
     cardsToOpen.current = cardIds;

@@ -29,6 +29,7 @@ export function FormPage({
 }) {
   const [isSaving, setSaving] = useState(false);
   function onPress() {
+    if (isSaving) return;
     setSaving(true);
     onSave().finally(() => setSaving(false));
   }

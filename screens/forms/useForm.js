@@ -102,14 +102,13 @@ export function useForm({
 
   /**
    * Runs the thunk from `write(formKey)` once, however often it is tapped, then
-   * calls `leave` if given. Whatever was typed meanwhile keeps the form open.
-   * Resolves to whether it was written.
+   * calls `leave` if given. Whatever was typed after the `written` values keeps
+   * the form open. Resolves to whether it was written.
    */
-  async function commit(write, leave) {
+  async function commit(write, leave, written = latest.current.values) {
     if (phase.current !== "editing") return false;
     phase.current = "writing";
     setWriteFailure(null);
-    const written = latest.current.values;
     let isWritten = false;
     try {
       await dispatch(write(route.formKey));

@@ -48,10 +48,11 @@ export function usePetForm() {
   async function save() {
     const clean = form.validate();
     if (!clean) return;
+    const { saved, values } = form.readLatest();
     const search = {
       clean,
       isNewSearch,
-      saved: form.saved,
+      saved,
       activeCase: selectCase(store.getState()),
       hasPhoto: Boolean(selectPosterPhoto(store.getState())),
     };
@@ -60,7 +61,8 @@ export function usePetForm() {
     const { isNew, pet, keepsPhoto } = decided;
     // A new search closes every screen by itself, this one included.
     if (isNew) await form.commit(() => startNewSearch(pet, keepsPhoto));
-    else await form.commit((formKey) => saveProfile(formKey, pet), leave);
+    else
+      await form.commit((formKey) => saveProfile(formKey, pet), leave, values);
   }
 
   return { form, save, isNewSearch };

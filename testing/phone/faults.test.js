@@ -1,3 +1,4 @@
+import { fireEvent, screen } from "@testing-library/react-native";
 import fs from "node:fs";
 import { MIGRATIONS } from "../../database/migrations";
 import * as script from "../../helpers/drafts/phoneScript";
@@ -230,6 +231,16 @@ describe("during a slow Save", () => {
     ]);
   });
 
+  test("a second Save asks nothing", async () => {
+    const app = await startSearch();
+    await openNewCall(app, "Police");
+    disk.held = new Promise(() => {});
+    await app.tap("Save");
+    await app.tap("No answer", "radio");
+    await app.tap("Save");
+    await app.expectNoText("How did it go?");
+  });
+
   test("typing in the profile is kept", async () => {
     const app = await startSearch();
     await app.tap("Pet profile");
@@ -280,4 +291,17 @@ test("of two quick taps on a tick, the later shows while the earlier is written"
     await expectTicked(app, /^Check indoors/, false);
   }
   expect(disk.query("SELECT done FROM taskTicks")).toEqual([{ done: 0 }]);
+});
+
+test("text that the keyboard commits once Save's dialog is open is not dropped", async () => {
+  const app = await startSearch();
+  await openNewCall(app, "Police");
+  const notes = screen.getByLabelText("Notes");
+  await app.tap("Save");
+  fireEvent.changeText(notes, "保健所へ");
+  await app.tap("No answer", "radio");
+  await app.tap("Save");
+  expect(disk.query("SELECT notes FROM contactRecords")).toEqual([
+    { notes: "保健所へ" },
+  ]);
 });
