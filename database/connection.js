@@ -32,6 +32,8 @@ async function prepare(db, language) {
       await migrate(db, language);
     await db.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
   });
+  // Gives back the space of dropped columns. A full disk may skip it.
+  if (version > 0) await db.execAsync("VACUUM").catch(() => {});
   return db;
 }
 
@@ -49,10 +51,11 @@ export function openDatabase(language) {
 
   let closed;
   function close() {
-    // A file that never opened has nothing to close.
+    // A file that will not open or close must not stop the restart that may mend it.
     closed ??= queue
-      .then(() => opened.catch(() => null))
-      .then((db) => db?.closeAsync());
+      .then(() => opened)
+      .then((db) => db.closeAsync())
+      .catch(() => {});
     queue = closed;
     return closed;
   }
