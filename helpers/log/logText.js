@@ -10,6 +10,7 @@ import { t } from "../wording/translate";
 import { isOpen } from "./cards";
 import { animalLabel, cardText, standingLines } from "./cardWording";
 import { referencesOf } from "./entries";
+import { ENTRY_FIELDS } from "./entryFields";
 import {
   kindTitle,
   ownNumber,
@@ -22,24 +23,41 @@ const indented = (text) => text && text.replace(/^/gm, "  ");
 
 const labelled = (label, text) => text && label + t("grammar.colon") + text;
 
-const dayLine = (entry, name) =>
-  entry[name] && labelled(t(`editor.fields.${name}`), formatDay(entry[name]));
+// These have their own places, a match's date on its card. Any other is labelled.
+const PLACED_FIELDS = [
+  "contactDate",
+  "outcome",
+  "phone",
+  "referenceNo",
+  "notes",
+  "goBy",
+  "animalId",
+];
+
+const otherLines = (entry) =>
+  Object.entries(ENTRY_FIELDS)
+    .filter(([name]) => entry[name] && !PLACED_FIELDS.includes(name))
+    .map(([name, { kind }]) =>
+      labelled(
+        t(`editor.fields.${name}`),
+        kind === "laterDay" ? formatDay(entry[name]) : entry[name],
+      ),
+    );
 
 function entryTexts(office, { region }) {
   const hasOneReference = referencesOf(office).length === 1;
-  return office.entries.map((entry) => {
+  return office.entries.map((entry, index) => {
+    const day = formatDay(entry.contactDate);
+    const isOldPlan = !isCall(entry) && index > 0;
     const line = joinParts([
-      isCall(entry) && formatDay(entry.contactDate),
-      t(`outcome.${entry.outcome}`),
+      isCall(entry) && day,
+      isOldPlan ? t("call.planned", { day }) : t(`outcome.${entry.outcome}`),
       ownNumber(entry, office, region),
       !hasOneReference && referenceLine(entry.referenceNo),
-      dayLine(entry, "callAgainOn"),
-      dayLine(entry, "callOn"),
     ]);
     return joinLines([
       `- ${line}`,
-      indented(entry.description),
-      indented(entry.notes),
+      indented(joinLines([...otherLines(entry), entry.notes])),
     ]);
   });
 }
