@@ -40,7 +40,7 @@ export function ConfirmProvider({ drawingKey, onTitleShown, children }) {
     return askInTurn(questions, show).finally(() => setAsked(null));
   }, []);
 
-  // A new key draws the screens afresh, so nothing is waiting for the answer.
+  // A change of language or text size remounts the screen that asked.
   useEffect(() => () => setAsked(null), [drawingKey]);
 
   return (

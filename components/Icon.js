@@ -6,7 +6,7 @@ import { Text } from "react-native";
 
 export const loadIconFont = () => MaterialIcons.loadFont().catch(() => {});
 
-/** True once icons can be drawn. Without the font, the words still do. */
+/** True once icons can be drawn. Also if the font fails, as every icon has words beside it. */
 export function useIconFont() {
   const [isLoaded, error] = useFonts(MaterialIcons.font);
   return isLoaded || error !== null;

@@ -60,7 +60,7 @@ export function Words({ lines, style, ...props }) {
   const inks = useInks();
   const shown = lines.filter(({ text }) => text);
   return (
-    // No line height here: on Android the breaks' own would overrule the lines'.
+    // No line height here: Android would apply it to every line, whatever its variant.
     <NativeText style={[styles.base, style]} {...props}>
       {shown.map(
         ({ text, variant = "detail", ink = "onSurfaceVariant" }, index) => (

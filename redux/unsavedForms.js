@@ -25,7 +25,7 @@ export const unsavedFormsReducer = reducer;
 
 export const selectUnsavedForms = (state) => state.unsavedForms;
 
-/** Typing that outruns the disk skips the copies that are already out of date. */
+/** Queues a copy of a form. It is skipped if a newer one is queued before its turn. */
 export const keepForm = (formKey, form) => (dispatch) => {
   dispatch(actions.kept({ formKey, form }));
   return dispatch(

@@ -8,7 +8,7 @@ const NOTES_ON_CARD = 80;
 /** Format 3 showed one animal at two offices as two cards, and so they stay. */
 export const animalIdAt = (officeId, animalId) => `${officeId} ${animalId}`;
 
-/** One order for all kinds, by day and then as added, that keeps each kind's own. */
+/** Merges the kinds into one order, by day and then as added, reordering none of them. */
 function positionsOf(entries) {
   const ranked = [];
   for (const ofKind of groupBy(entries, (e) => e.officeType).values()) {
@@ -16,7 +16,7 @@ function positionsOf(entries) {
     for (const entry of ofKind.sort((a, b) => b.position - a.position)) {
       const added = String(entry.addedOrder).padStart(12, "0");
       const own = `${entry.contactDate} ${added}`;
-      // One that lay beneath an earlier entry, as after a wrong clock, stays there.
+      // A wrong clock can date an entry after the next one. It then takes that one's rank.
       above = above !== null && above < own ? above : own;
       ranked.push({ id: entry.id, rank: above });
     }

@@ -34,8 +34,7 @@ export const posterBlocks = (section) =>
       isLink,
     }));
 
-// On the wide side for bold type on either phone, as a word that outgrows its
-// line is broken whatever joins it.
+// Generous widths for bold type: a word wider than its line breaks despite joiners.
 function emsOf(sign) {
   if (sign === JOINER) return 0;
   if (/[./:ijl\u00a0]/.test(sign)) return 0.45;

@@ -52,7 +52,7 @@ export const keepSection = (source, name) => ({
 /** The change for "Use the template". */
 export const dropSection = (name) => ({ [name]: null, [basisKey(name)]: null });
 
-/** The change for typing `text`. It does not vouch for a section that is stale. */
+/** The change for typing `text`. A flagged section keeps its notice. */
 export function editSection(source, edits, name, text) {
   if (text === source.template[name]) return dropSection(name);
   const isStale = name in staleSections(source, edits);

@@ -7,7 +7,7 @@ const MARKS = "\\p{Dash}ーｰ.．・･()（）";
 const SPACES = "\\p{Zs}\\t\\u200b";
 const SPACE = new RegExp(`[${SPACES}]`, "u");
 
-// A number that is whole without spaces ends at one; any other reads on.
+// Ten or more digits with no space among them, or else seven or more with spaces.
 export const PHONE_NUMBERS = new RegExp(
   `[+＋]?${DIGIT}(?:(?:[${MARKS}]{0,2}${DIGIT}){9,}|(?:[${MARKS}${SPACES}]{0,3}${DIGIT}){6,})`,
   "gu",

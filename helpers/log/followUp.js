@@ -17,7 +17,7 @@ export function usualNextDay({ officeType, contactDate }, inJapan) {
   return openDayFrom(shiftDay(contactDate, followUpDays), inJapan);
 }
 
-/** The latest day that the owner set for a call, until a call meets or ends it. */
+/** The day that the owner last set, until a call on or after it, or "No need to call again". */
 function ownersDayIn(entries) {
   const dayIn = (entry) => entry?.callAgainOn ?? entry?.callOn;
   const index = entries.findIndex((e) => dayIn(e) || !meaningOf(e).due);
@@ -55,7 +55,7 @@ export function followUpOf({ officeType, calls, entries }, { today, inJapan }) {
     return on(isPolice && isNotReached ? day : openDayFrom(day, inJapan), true);
   }
   const day = usualNextDay({ officeType, contactDate }, inJapan);
-  // A call whose real day is unknown is not waited on.
+  // A call dated by a wrong clock may really be old, so the office is due today.
   return on(day && isFromWrongClock(contactDate, today) ? today : day);
 }
 

@@ -20,7 +20,7 @@ function logIfSaved(editing, office, change) {
   return withEntry(withOffice(log, { ...office, officeType }), entry, today);
 }
 
-/** The office's follow-up if the owner sets no day, and if this entry `isLatest`. */
+/** The office's follow-up if the owner sets no day. `isLatest` says whether this entry decides it. */
 export function followUpIfSaved(editing, office) {
   const log = logIfSaved(editing, office, { callAgainOn: null, callOn: null });
   const saved = officeWithEntries(log, office.id);

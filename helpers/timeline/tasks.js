@@ -43,7 +43,7 @@ const isReached = ({ offices }, reachedKinds) =>
 
 const isFilled = ({ fills }, pet) => fills?.every((field) => pet[field]);
 
-/** Which wording asks for no more than the log and the profile leave to do. */
+/** The key of the task's wording, which leaves out what the log or profile shows is done. */
 function wordingOf(task, { pet, reachedKinds }, tick) {
   const { id, versions, offices } = task;
   if (versions) return `${id}.${pet.species ?? "other"}`;

@@ -21,7 +21,7 @@ import { PhoneField } from "./PhoneField";
 export function ContactFields({ editor, office }) {
   const { form, editing, isSaved } = editor;
   const { officeType, today, log, values, saved, isFound } = editing;
-  // A new call that came from an office needs none, unless another name is typed.
+  // A new call that came from an office shows chips only once another name is typed.
   const hasChips = isSaved || !saved.officeId || office?.id !== saved.officeId;
   const field = (name) => labelledField(form, name);
   const textField = (name) => ({

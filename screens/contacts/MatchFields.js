@@ -66,7 +66,7 @@ function AnimalField({ editor: { form, editing }, office }) {
   const { saved, today } = editing;
   const cards = cardsOffered(editing, { ...saved, officeId: office?.id });
   if (cards.length === 0) return null;
-  // A call that is alone with its animal is "another animal" already.
+  // If no other call is about its animal, "Another animal" is what is saved already.
   const anotherId = findById(cards, saved.animalId) ? NEW : saved.animalId;
   const options = cards
     .map((card) => animalAnswer(card, today))

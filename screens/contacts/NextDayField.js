@@ -9,7 +9,7 @@ import { t } from "../../helpers/wording/translate";
 import { labelledField } from "./labelledField";
 import { OptionalDayField } from "./OptionalDayField";
 
-/** The owner's own day for the next call, over what happens without one. */
+/** The owner's own day for the next call. While empty, it says when the office is due. */
 export function NextDayField({ form, editing, office = NEW_OFFICE }) {
   const { values, officeType, today } = editing;
   const name = ["callAgainOn", "callOn"].find((each) => hasField(values, each));

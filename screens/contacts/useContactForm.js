@@ -29,7 +29,7 @@ function leaveFor(navigation, routes) {
   for (const { name, params } of above) navigation.push(name, params);
 }
 
-/** The editor's `form`, the `editing` that the log's rules take, and its two ends. */
+/** The editor's `form`, the `editing` that the log's rules take, and its Save and Delete. */
 export function useContactForm() {
   const navigation = useNavigation();
   const store = useStore();
@@ -38,7 +38,7 @@ export function useContactForm() {
   const { officeType, officeId, dials, phone } = route.params;
   const context = { officeType, ...useSelector(selectCircumstances) };
   const log = useSelector(selectLog);
-  // They wait here if typing during a slow Save keeps the editor open.
+  // Kept for the next Save, if typing during a slow one keeps the editor open.
   const cardsToOpen = useRef([]);
 
   const form = useForm({
