@@ -2,7 +2,7 @@
 // is a call or a plan, and every office has at least one.
 import officeKinds from "../../content/offices.json";
 import { nameKey } from "../forms/typedText";
-import { isCall } from "./outcomes";
+import { isCall, isPlan } from "./outcomes";
 
 export const KINDS = Object.keys(officeKinds);
 
@@ -45,8 +45,10 @@ const distinctTexts = (texts, keyOf) =>
   groupsOf(new Set(texts.filter(Boolean)), keyOf).map(([first]) => first);
 
 /** The calls, latest first, and then the plans likewise. */
-export const latestFirst = (entries) =>
-  [...entries].sort((a, b) => isCall(b) - isCall(a) || b.position - a.position);
+export function latestFirst(entries) {
+  const sorted = [...entries].sort((a, b) => b.position - a.position);
+  return [...sorted.filter(isCall), ...sorted.filter(isPlan)];
+}
 
 export const entriesAt = ({ entries }, officeId) =>
   latestFirst(entries.filter((entry) => entry.officeId === officeId));

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { useSelector, useStore } from "react-redux";
 import { useAsk } from "../../components/Confirm";
 import { showToast } from "../../components/Toasts";
@@ -37,7 +37,9 @@ export function useContactForm() {
   const route = useFormRoute();
   const { officeType, officeId, dials, phone } = route.params;
   const context = { officeType, ...useSelector(selectCircumstances) };
-  const log = useSelector(selectLog);
+  // Only this editor can change the log while it is open. Not following the store
+  // keeps it as it was while it slides away.
+  const [log, setLog] = useState(() => selectLog(store.getState()));
   // Kept for the next Save, if typing during a slow one keeps the editor open.
   const cardsToOpen = useRef([]);
 
@@ -85,6 +87,7 @@ export function useContactForm() {
     );
     if (!isWritten) return;
     cardsToOpen.current = cardIds;
+    if (!form.isClosed()) setLog(selectLog(store.getState()));
     if (decided.notice) showToast(decided.notice);
   }
 

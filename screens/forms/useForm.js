@@ -152,6 +152,7 @@ export function useForm({
     /** `{ saved, values }` with any change that is not drawn yet. */
     readLatest: () => latest.current,
     isEdited: isEdited(drawn),
+    isClosed: () => phase.current === "closed",
     isReopened: copy.atOpening !== undefined,
     failure: writeFailure ?? copy.failure,
     askBeforeLeaving,
