@@ -1,6 +1,7 @@
 import { useSelector } from "react-redux";
 import { Card } from "../components/Card";
 import { ChoiceField } from "../components/ChoiceField";
+import { Note } from "../components/Note";
 import { Detail, Text } from "../components/Text";
 import { showToast } from "../components/Toasts";
 import { currentDay } from "../device/clock";
@@ -56,12 +57,13 @@ export function CardEditor({ navigation }) {
           {cardTitle(card)}
         </Text>
         {Boolean(firstNotes) && <Text ink={INK}>{firstNotes}</Text>}
-        <Text variant="detail" ink={INK}>
-          {t(isAside(office) ? "match.goCarefully" : "match.bring")}
-        </Text>
       </Card>
       <DescriptionField {...{ form, officeType }} />
       <GoByField {...{ form, officeType }} />
+      <Note
+        tone="lead"
+        text={t(isAside(office) ? "match.goCarefully" : "match.bring")}
+      />
       <ChoiceField
         icon="flag"
         options={labelsOf("matchStatus", MATCH_STATUSES)}

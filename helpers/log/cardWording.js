@@ -13,6 +13,7 @@ import { officeOrKindTitle } from "./logWording";
 import { isClosedDay } from "./officeHours";
 
 const NOTES_SHOWN = 80;
+const ENOUGH_TO_NAME = 24;
 
 export const cardTitle = ({ office }) =>
   t(isAside(office) ? "match.from" : "match.at", {
@@ -77,7 +78,7 @@ export const cardSummary = (card, today) =>
 export function cardWarning(animalId, { before, after, typed = {}, today }) {
   const [was, card] = [before, after].map((log) => findCard(log, animalId));
   if (!was) return null;
-  const animal = animalLabel(was, today);
+  const animal = excerpt(animalLabel(was, today), ENOUGH_TO_NAME);
   if (!card) return t("match.cardGoes", { animal });
   const isExpected = (name) => [was[name], typed[name]].includes(card[name]);
   const isAsItWas =

@@ -84,11 +84,18 @@ async function tourMatches({ app, t, show, typed }) {
   const save = t("common.save");
   const spoke = answer(t("outcome.spoke"));
   const welfare = t("kinds.welfare.title");
+  const sameAnimal = answer(
+    startingWith(t("asks.animal.same", { animal: "" })),
+  );
   const card = new RegExp(`^${t("match.at", { name: ".+" })}`);
   await show("match", ["NowTab"]);
   await app.tap(t("office.callName", { name: typed.office }));
   await app.wait(10_000);
-  await show("editor-with-match", spoke);
+  await app.tap(t("outcome.match"), "radio");
+  await app.pick(t("editor.fields.goBy"), "2027-01-19");
+  await app.returnAt("2027-01-15T10:00:00+09:00");
+  await show("ask-date", save, sameAnimal);
+  await show("editor-with-match", t("asks.date.cancel"), spoke);
   await show("ask-news", save);
   await show("sent-elsewhere", answer(t("matchStatus.sent")));
   await show("card-sent", card);
@@ -103,10 +110,7 @@ async function tourMatches({ app, t, show, typed }) {
   await app.pick(t("editor.fields.goBy"), "2027-01-15");
   await show("editor-outcome");
   await show("ask-animal", save);
-  await show(
-    "ask-where",
-    answer(startingWith(t("asks.animal.same", { animal: "" }))),
-  );
+  await show("ask-where", sameAnimal);
   await show(
     "saved-match",
     answer(startingWith(welfare)),
@@ -153,6 +157,8 @@ async function tourTools({ app, t, show }) {
   await show("still-searching", t("found.resume.label"));
   await show("missing-again", t("common.cancel"), t("found.again.label"));
   await show("new-search", t("found.again.yes"));
+  await show("same-pet", t("common.save"));
+  await app.tap(t("common.cancel"));
   await show("post", back, ["ToolsTab"], back, t("tools.post"));
   await app.type(t("draft.sections.contact"), "090-0123-4567 ☎");
   await app.tap(t("draft.save"));
@@ -189,13 +195,13 @@ async function tourStart({ app, t, show }) {
   await show("now", ["ContactsTab"], ["NowTab"]);
   await app.returnAt("2027-05-17T10:00:00+09:00");
   await app.wait(10_000);
+  await show("months-later");
   await app.tap(
     new RegExp(`${t("now.editTime", { lead: "", duration: "" }).trim()}$`),
   );
   await app.tap(t("setup.ago.0"), "radio");
   await app.tap(t("species.dog"), "radio");
   await show("later-time", t("common.save"));
-  await show("same-pet", t("found.again.yes"));
 }
 
 /**
