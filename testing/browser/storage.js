@@ -26,7 +26,7 @@ function visitPool(page, replacement) {
 // A page of the same origin where the app does not hold its files open.
 async function leaveApp(page, origin) {
   await page.goto(`${origin}/metadata.json`);
-  while (page.workers().length > 0) await page.waitForTimeout(20);
+  await Promise.all(page.workers().map((each) => each.waitForEvent("close")));
 }
 
 async function readStoredBytes(page, origin) {
