@@ -41,8 +41,7 @@ export function withMatch(log, entry, card, today) {
 export const hasMoved = (card, log) =>
   findCard(log, card.id).office.id !== card.office.id;
 
-const dateGiven = (goBy) =>
-  goBy && t("match.dateGiven", { day: formatDay(goBy) });
+const dateNote = (key, goBy) => goBy && t(key, { day: formatDay(goBy) });
 
 /** A call that only spoke of an animal elsewhere keeps what was typed about it. */
 function asSpokenOf(entry) {
@@ -50,7 +49,7 @@ function asSpokenOf(entry) {
   return {
     ...entry,
     outcome: "spoke",
-    notes: joinLines([notes, description, dateGiven(goBy)]),
+    notes: joinLines([notes, description, dateNote("match.dateGiven", goBy)]),
     description: "",
     goBy: null,
     animalId: null,
@@ -114,7 +113,7 @@ function* settleDate({ today }, log, card, entry) {
   if (chosen === goBy) return log;
   return withEntriesChanged(log, ({ id }) => id === entry.id, {
     goBy: null,
-    notes: joinLines([entry.notes, dateGiven(goBy)]),
+    notes: joinLines([entry.notes, dateNote("match.oldDate", goBy)]),
   });
 }
 

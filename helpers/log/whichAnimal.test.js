@@ -280,6 +280,18 @@ test.each([
   },
 );
 
+test("a card that shows its notes calls the date that did not stand an old one", async () => {
+  const late = {
+    ...match(CENTRE, "", FRI),
+    from: { officeType: "welfare", today: WED },
+    contactDate: TODAY,
+  };
+  const log = await logOf(match(CENTRE, "", THU), [late, "Same animal", "Thu"]);
+  expect(cards(log)).toEqual([
+    `Shelter,Old date (since changed): Fri 22 Jan 2027,${THU},there`,
+  ]);
+});
+
 test("a date typed before a change of outcome is kept by Yes", async () => {
   const log = await logOf(match(POLICE, "Brown", FRI), [
     { ...CENTRE, goBy: WED },
