@@ -36,7 +36,9 @@ export function createOwner(hear) {
     truth.diary.find(({ description, notes }) =>
       values.card
         .split("\n")
-        .some((line) => line === description || line === notes),
+        .some(
+          (line) => line === description || `${line} `.startsWith(`${notes} `),
+        ),
     ).animal;
   const inDays = (days) => (days === null ? null : shiftDay(today, days));
 
@@ -314,6 +316,37 @@ export function createOwner(hear) {
       if (values.goBy !== animal.goBy) animal.lastHeard.goBy = values.goBy;
       animal.lastHeard.status = values.matchStatus;
       log = withCardValues(log, rowOf(animal.lastHeard).animalId, values);
+    },
+    // A match that is logged next day, by when the card's date may be the newer.
+    async logLate(step) {
+      const dated = [...truth.animals().values()].filter(
+        ({ at, status, goBy }) =>
+          at.kind !== "other" && status === "there" && goBy,
+      );
+      const animal = pickFrom(dated, step.pick);
+      if (!animal) return;
+      const real = animal.at;
+      const typed = { outcome: "match", contactDate: today, goBy: inDays(7) };
+      actions.nextDay();
+      const editing = open(real, { officeId: officeIdOf(real) });
+      const [entry, texts] = newEntry(
+        editing,
+        { ...step, real, outcome: "match" },
+        truth.offices.get(real).phone,
+      );
+      truth.diary.push({
+        ...entry,
+        day: typed.contactDate,
+        animal: animal.name,
+        status: "there",
+        ...(step.isCardNewer
+          ? { alsoNoted: "Old date" }
+          : { goBy: typed.goBy }),
+      });
+      await save(fill(editing, { ...texts, ...typed }), {
+        animal: rowOf(animal.lastHeard).animalId,
+        date: step.isCardNewer ? animal.goBy : typed.goBy,
+      });
     },
     // A call filed under another office, or a twin of its own, and then moved.
     async misfile(step, { real }) {

@@ -88,7 +88,7 @@ function asKnown({ truth }) {
 const oneOf = (words) => fc.constantFrom(...words.split(" "));
 const step = fc.record({
   action: oneOf(
-    "call call call call call call nextDay correct remove otherNumber editCard misfile",
+    "call call call call call call nextDay correct remove otherNumber editCard logLate misfile",
   ),
   route: oneOf("plus office chip typedOver"),
   real: fc.constantFrom(...REAL_OFFICES),
@@ -103,6 +103,7 @@ const step = fc.record({
   goBy: fc.constantFrom(null, 0, 2, 6),
   isHurried: fc.constantFrom(false, false, true),
   isHere: fc.boolean(),
+  isCardNewer: fc.boolean(),
   pick: fc.nat(999),
 });
 
@@ -140,6 +141,8 @@ test.each([
   ["animal", /^Another animal/, "the first"],
   ["where", /This office/, "there"],
   ["where", /Still there/, "here"],
+  ["date", /From this call/, "the first"],
+  ["date", /On the card/, "the last"],
   ["news", /^No change/, "sent"],
   ["news", /^New date/, "none"],
   ["news", /^Sent elsewhere/, "none"],
@@ -153,7 +156,8 @@ test.each([
       const { label, detail } = answers.find((answer) => answer.id === id);
       if (scope !== `asks.${name}` || !pattern.test(`${label} ${detail}`))
         return id;
-      return effect === "the first" ? answers[0].id : effect;
+      const byPlace = { "the first": answers[0], "the last": answers.at(-1) };
+      return byPlace[effect]?.id ?? effect;
     }
     const { failed } = await fc.check(agreesWithTruth(hear), {
       numRuns: 1000,
