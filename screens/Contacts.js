@@ -12,7 +12,12 @@ import officeKinds from "../content/offices.json";
 import { isAside, KINDS } from "../helpers/log/entries";
 import { kindTitle, waitingLine } from "../helpers/log/logWording";
 import { daysSince } from "../helpers/timeline/days";
-import { formatDay, formatDaysAgo, joinParts } from "../helpers/wording/format";
+import {
+  formatDay,
+  formatDaysAgo,
+  joinParts,
+  labelled,
+} from "../helpers/wording/format";
 import { t } from "../helpers/wording/translate";
 import { selectToday } from "../redux/clock";
 import { selectContactedCount } from "../redux/contacts";
@@ -54,7 +59,7 @@ const KindRow = memo(function KindRow({ officeType }) {
         style={styles.words}
       >
         {isQuiet ? (
-          <Detail>{joinParts([title, records], t("grammar.colon"))}</Detail>
+          <Detail>{labelled(title, records)}</Detail>
         ) : (
           <>
             <Text variant="title">{title}</Text>

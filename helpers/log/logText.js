@@ -5,6 +5,7 @@ import {
   formatMoment,
   joinLines,
   joinParts,
+  labelled,
 } from "../wording/format";
 import { t } from "../wording/translate";
 import { isOpen } from "./cards";
@@ -20,8 +21,6 @@ import {
 import { isCall } from "./outcomes";
 
 const indented = (text) => text && text.replace(/^/gm, "  ");
-
-const labelled = (label, text) => text && label + t("grammar.colon") + text;
 
 // These have their own places, a match's date on its card. Any other is labelled.
 const PLACED_FIELDS = [
@@ -71,7 +70,7 @@ function officeText(office, cards, circumstances) {
       joinParts([animalLabel(card, today), ...standingLines(card, today)]),
     );
   return joinLines([
-    joinParts([kindTitle(officeType), name], t("grammar.colon")),
+    labelled(kindTitle(officeType), name),
     phone,
     referencesLine(office),
     dueDay && t("office.nextCall", { day: formatDay(isDue ? today : dueDay) }),

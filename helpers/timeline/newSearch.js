@@ -1,6 +1,6 @@
 // An old search never passes for a new one, nor one pet for another.
 import { pickEntries } from "../forms/checks";
-import { formatDay, joinLines } from "../wording/format";
+import { formatDay, joinLines, labelled } from "../wording/format";
 import { t } from "../wording/translate";
 import { dayOf } from "./days";
 import { EMPTY_PET } from "./petForm";
@@ -30,7 +30,7 @@ const inheritedFields = (saved, clean) =>
 
 function quote(pet, name) {
   const value = name === "size" ? t(`size.${pet.size}`) : pet[name];
-  return t(`pet.fields.${name}`) + t("grammar.colon") + value;
+  return labelled(t(`pet.fields.${name}`), value);
 }
 
 /**

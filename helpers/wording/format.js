@@ -8,6 +8,9 @@ export function joinParts(parts, separator = t("grammar.comma")) {
 
 export const joinLines = (parts) => joinParts(parts, "\n");
 
+export const labelled = (label, text) =>
+  joinParts([label, text], t("grammar.colon"));
+
 const twoDigits = (number) => String(number).padStart(2, "0");
 
 // Not Intl, whose output follows the phone's calendar and may count by era.
