@@ -25,11 +25,12 @@ export function mayBeNewSearch(missingAt, activeCase) {
 
 const DESCRIPTION = ["breed", "coatColour", "size", "marks", "idInfo"];
 
-const inheritedFields = (saved, clean) =>
-  DESCRIPTION.filter((name) => saved[name] && clean[name] === saved[name]);
+const unchanged = (names, saved, clean) =>
+  names.filter((name) => saved[name] && clean[name] === saved[name]);
 
 function quote(pet, name) {
-  const value = name === "size" ? t(`size.${pet.size}`) : pet[name];
+  const isChoice = name === "size" || name === "species";
+  const value = isChoice ? t(`${name}.${pet[name]}`) : pet[name];
   return labelled(t(`pet.fields.${name}`), value);
 }
 
@@ -52,13 +53,17 @@ export function* decideSearch(
       }));
   if (!isNew) return { isNew, pet: clean };
 
-  const inherited = inheritedFields(saved, clean);
+  const looks = unchanged(DESCRIPTION, saved, clean);
+  // A new name shows that the owner has read the form, and so its species too.
+  const identity = clean.name === saved.name ? ["name", "species"] : [];
+  const inherited = [...unchanged(identity, saved, clean), ...looks];
   const description = joinLines([
     ...inherited.map((name) => quote(clean, name)),
     hasPhoto && t("photo.description"),
   ]);
   const isSamePet =
-    !description || (yield { scope: "found.samePet", values: { description } });
+    (looks.length === 0 && !hasPhoto) ||
+    (yield { scope: "found.samePet", values: { description } });
   const cleared = [
     ...(isSamePet ? [] : inherited),
     clean.lostPlace === saved.lostPlace && "lostPlace",

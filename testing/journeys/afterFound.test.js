@@ -148,10 +148,27 @@ describe("an owner who never tapped Pet found", () => {
     await tapAll(app, "Back", "Discard");
     await saveProfile(app, { Name: "Pochi" });
     await tapAll(app, "Start a new search", "New search", "Save");
-    await app.expectText(/this is cleared:\s+Breed: Siamese/);
+    await app.expectText(
+      /this is cleared:\s+Name: Pochi\s+Species: Cat\s+Breed: Siamese/,
+    );
     await tapAll(app, "Another pet", "Pet profile");
-    await expectValues(app, { Name: "Pochi", Breed: "" });
+    await expectValues(app, { Name: "", Breed: "" });
   });
+
+  test.each([
+    ["left alone", [], "Your pet"],
+    ["changed", ["Dog"], "Your dog"],
+  ])(
+    "who leaves the name gives it to no other pet, with the species %s",
+    async (_, choices, lead) => {
+      const app = await loseAgainInMay();
+      for (const choice of choices) await app.tap(choice, "radio");
+      await tapAll(app, "Save", "New search");
+      await app.expectText(/this is cleared:\s+Name: Mochi/);
+      await app.tap("Another pet");
+      await app.expectText(`${lead} has been missing for`);
+    },
+  );
 
   test("can correct the time instead, and is not asked twice", async () => {
     const app = await loseAgainInMay();
