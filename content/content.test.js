@@ -1,6 +1,7 @@
 import { Linter } from "eslint";
 import fs from "node:fs";
 import path from "node:path";
+import { SPECIES } from "../helpers/timeline/petForm";
 import { chooseLanguage, LANGUAGES } from "../helpers/wording/translate";
 import { WORDING_RULES } from "../scripts/wordingRules";
 import { FILE, privacyMarkdown } from "../scripts/writePrivacy";
@@ -9,7 +10,7 @@ import checklist from "./checklist.json";
 import guide from "./guide.json";
 import offices from "./offices.json";
 import outcomes from "./outcomes.json";
-import stages from "./stages.json";
+import tasks from "./tasks.json";
 
 const english = phrasesIn("en");
 const namesIn = (phrase) => [...new Set(phrase.match(/%\{\w+\}/g))].sort();
@@ -50,13 +51,18 @@ test("every key that the code or the structure names has wording", () => {
     .filter(([, , scope]) => scopes.has(scope))
     .map(([, key]) => key);
   const items = [
-    ...stages.flatMap(({ tasks }) =>
-      tasks.flatMap(({ id, versions, offices: kinds, fills }) => [
-        ...(versions?.map((v) => `tasks.${id}.${v}`) ?? [`tasks.${id}`]),
+    ...tasks.flatMap(({ id, offices: kinds, fills, ...task }) => {
+      const versionsOf = (job) =>
+        (task.species ?? SPECIES).map((species) => `tasks.${job}.${species}`);
+      return [
+        ...(task.hasVersions ? versionsOf(id) : [`tasks.${id}`]),
+        ...(task.isSearch
+          ? ["search-fresh", "search-old"].flatMap(versionsOf)
+          : []),
         ...(kinds || fills ? [`tasks.${id}-done`] : []),
         ...(kinds?.length > 1 ? kinds.map((k) => `tasks.${id}-${k}`) : []),
-      ]),
-    ),
+      ];
+    }),
     ...guide.map((id) => `guide.${id}`),
     ...Object.values(checklist)
       .flat()

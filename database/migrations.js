@@ -5,4 +5,5 @@ export const MIGRATIONS = [
   (db) => require("./formats/format2").toFormat2(db),
   (db, language) => require("./formats/format3").toFormat3(db, language),
   (db, language) => require("./formats/format4").toFormat4(db, language),
+  (db) => require("./formats/format5").toFormat5(db),
 ];

@@ -61,7 +61,7 @@ test.each(SEEDS)(
   },
 );
 
-test.each([1, 2, 3])(
+test.each([1, 2, 3, 4])(
   "a failure at any statement leaves a format %i file as it was",
   async (format) => {
     const original = fs.readFileSync(
@@ -110,3 +110,62 @@ test("a plan that was postponed 18 times comes out in a small file", async () =>
   expect(readPlan().notes).toBe("Ext. 12");
   expect(fs.statSync(disk.file).size).toBeLessThan(200_000);
 });
+
+test.each([
+  ["only the first", [[0, "09"]], "09"],
+  ["only the second", [[1, "11"]], "11"],
+  [
+    "both",
+    [
+      [0, "09"],
+      [1, "11"],
+    ],
+    "11",
+  ],
+  [
+    "both, the first last",
+    [
+      [0, "12"],
+      [1, "11"],
+    ],
+    "12",
+  ],
+  [
+    "one, and the other unticked",
+    [
+      [0, "09"],
+      [1, null],
+    ],
+    "09",
+  ],
+])(
+  "two tasks that become one job keep a tick on %s",
+  async (_, ticks, date) => {
+    fs.copyFileSync(path.join(FIXTURES, "format-4.db"), disk.file);
+    disk.query("DELETE FROM taskTicks");
+    const JOINED = {
+      "2-post": ["2-word", "5-word"],
+      "4-posters": ["4-word", "5-posters"],
+      "1-neighbours": ["1-neighbours", "5-neighbours"],
+      "0-way-in-cat": ["0-way-in-cat", "5-feeding-cat"],
+    };
+    for (const pair of Object.values(JOINED)) {
+      for (const [index, on] of ticks) {
+        const day = on && `2027-01-${on}`;
+        disk.query("INSERT INTO taskTicks SELECT id, ?, ?, ?, ? FROM cases", [
+          pair[index],
+          on !== null,
+          day && `${day}T03:00:00.000Z`,
+          day,
+        ]);
+      }
+    }
+    const tick = {
+      doneAt: `2027-01-${date}T03:00:00.000Z`,
+      doneDay: `2027-01-${date}`,
+    };
+    expect((await openDatabase("en").contents).taskTicks).toEqual(
+      Object.fromEntries(Object.keys(JOINED).map((id) => [id, tick])),
+    );
+  },
+);

@@ -1,7 +1,7 @@
-import { createAction, createReducer, createSelector } from "@reduxjs/toolkit";
+import { createAction, createReducer, createSelectorCreator, lruMemoize } from "@reduxjs/toolkit";
 import { currentTime } from "../device/clock";
 import { dayOf } from "../helpers/timeline/days";
-import { searchDayOf } from "../helpers/timeline/tasks";
+import { hourOf, searchDayOf } from "../helpers/timeline/hours";
 
 export const refreshClock = createAction("clock/read", () => ({
   payload: currentTime(),
@@ -13,6 +13,10 @@ export const clockReducer = createReducer(currentTime, (builder) =>
 
 export const selectNow = (state) => state.clock;
 
+/** `createSelector` for `selectNow`. The default would keep every minute's result. */
+export const createClockSelector = createSelectorCreator(lruMemoize);
+
 // Readers of a day are redrawn when it turns, not every minute.
-export const selectToday = createSelector(selectNow, dayOf);
-export const selectSearchDay = createSelector(selectNow, searchDayOf);
+export const selectToday = createClockSelector(selectNow, dayOf);
+export const selectSearchDay = createClockSelector(selectNow, searchDayOf);
+export const selectHour = createClockSelector(selectNow, hourOf);

@@ -6,7 +6,7 @@ import { withCardValues } from "../helpers/log/cardForm";
 import { EMPTY_LOG, forEachKind, OFFICE_TYPES } from "../helpers/log/entries";
 import { withNumber } from "../helpers/log/officeNumbers";
 import { gotThrough, isCall } from "../helpers/log/outcomes";
-import { ticksFollowingLog } from "../helpers/timeline/tasks";
+import { ticksFollowingLog } from "../helpers/timeline/taskTicks";
 import { commit } from "./commit";
 import {
   everythingDeleted,

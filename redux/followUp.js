@@ -9,7 +9,7 @@ import {
 } from "../helpers/log/entries";
 import { byUrgency, countWaiting, withFollowUp } from "../helpers/log/followUp";
 import { nextOpeningDay } from "../helpers/log/officeHours";
-import { selectNow, selectToday } from "./clock";
+import { createClockSelector, selectNow, selectToday } from "./clock";
 import { selectLog } from "./contacts";
 import { selectInJapan, selectRegion } from "./locale";
 import { selectIsFound } from "./search";
@@ -67,7 +67,7 @@ export const selectWaiting = createSelector(selectOffices, (offices) =>
   countWaiting(offices.filter((office) => !isAside(office))),
 );
 
-export const selectOpeningDay = createSelector(
+export const selectOpeningDay = createClockSelector(
   selectNow,
   selectInJapan,
   nextOpeningDay,

@@ -1,4 +1,4 @@
-import { ticksFollowingProfile } from "../helpers/timeline/tasks";
+import { ticksFollowingProfile } from "../helpers/timeline/taskTicks";
 import { countFactChanges } from "./factChanges";
 import { selectFacts, selectHasCase, selectPet, writeSearch } from "./search";
 import { taskTicks } from "./ticks";

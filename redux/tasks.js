@@ -1,29 +1,63 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { taskRows } from "../helpers/timeline/tasks";
+import { inOrder } from "../helpers/timeline/taskOrder";
+import { previewRows, taskRows } from "../helpers/timeline/tasks";
 import { closingLine } from "../helpers/timeline/taskWording";
-import { selectSearchDay, selectToday } from "./clock";
+import { selectHour, selectSearchDay, selectToday } from "./clock";
 import { selectReachedKinds } from "./contacts";
 import { selectCallsToMake, selectMatches, selectOpeningDay } from "./followUp";
-import { selectElapsedMinutes, selectMissingAt, selectPet } from "./search";
+import {
+  selectElapsedMinutes,
+  selectMissingAt,
+  selectPet,
+  selectStage,
+} from "./search";
 import { taskTicks } from "./ticks";
 
-export const selectTasks = createSelector(
-  (_, stage) => stage,
+const selectDaysMissing = (state) =>
+  Math.floor(selectElapsedMinutes(state) / (24 * 60));
+
+// None of these changes by the minute, and so the tasks are not redrawn by it.
+const selectTaskState = createSelector(
   selectPet,
   selectMissingAt,
+  selectDaysMissing,
   taskTicks.selectMarks,
-  selectSearchDay,
   selectReachedKinds,
+  selectSearchDay,
+  selectHour,
   selectOpeningDay,
-  (stage, pet, missingAt, ticks, searchDay, reachedKinds, openingDay) =>
-    taskRows(stage, {
-      pet,
-      missingAt,
-      ticks,
-      searchDay,
-      reachedKinds,
-      openingDay,
-    }),
+  (
+    pet,
+    missingAt,
+    daysMissing,
+    ticks,
+    reachedKinds,
+    searchDay,
+    hour,
+    openingDay,
+  ) => ({
+    pet,
+    missingAt,
+    daysMissing,
+    ticks,
+    reachedKinds,
+    searchDay,
+    hour,
+    openingDay,
+  }),
+);
+
+/** Now's tasks in order, the done ones among them. */
+export const selectTasks = createSelector(
+  selectStage,
+  selectTaskState,
+  (stage, state) => inOrder(taskRows(stage, state), stage, state),
+);
+
+export const selectPreview = createSelector(
+  (_, stage) => stage,
+  selectTaskState,
+  (stage, state) => inOrder(previewRows(stage, state), stage, state),
 );
 
 export const selectClosingLine = (state) =>
@@ -32,4 +66,5 @@ export const selectClosingLine = (state) =>
     calls: selectCallsToMake(state),
     minutes: selectElapsedMinutes(state),
     today: selectToday(state),
+    hour: selectHour(state),
   });

@@ -1,7 +1,7 @@
 import { createSelector, createSlice, isAnyOf, nanoid } from "@reduxjs/toolkit";
 import { putChecklistTick, putTaskTick } from "../database/write";
 import { currentTime } from "../device/clock";
-import { tickAt } from "../helpers/timeline/tasks";
+import { tickAt } from "../helpers/timeline/taskTicks";
 import {
   everythingDeleted,
   recordsDeleted,
@@ -12,38 +12,38 @@ import {
 import { selectCaseId } from "./search";
 
 /**
- * Ticks by id. One shows at once, as `pending` over `saved`, so a failed write
+ * Ticks by id. One shows at once, as `pending` over `stored`, so a failed write
  * falls back to what the database holds however the taps overlapped.
  */
 function createTicks({ name, markDone, put, clearedBy }) {
   const { reducer, actions } = createSlice({
     name,
-    initialState: { saved: {}, pending: {} },
+    initialState: { stored: {}, pending: {} },
     reducers: {
       started(state, { payload: tick }) {
         state.pending[tick.id] = tick;
       },
-      settled(state, { payload: { id, mark, token, isSaved } }) {
+      finished(state, { payload: { id, mark, token, isStored } }) {
         if (state.pending[id]?.token === token) delete state.pending[id];
-        if (!isSaved) return;
-        if (mark) state.saved[id] = mark;
-        else delete state.saved[id];
+        if (!isStored) return;
+        if (mark) state.stored[id] = mark;
+        else delete state.stored[id];
       },
     },
     extraReducers: (builder) =>
       builder
         .addCase(storageOpened, (state, { payload }) => {
-          state.saved = payload[name];
+          state.stored = payload[name];
         })
         .addMatcher(isAnyOf(...clearedBy), (state) => {
-          state.saved = {};
+          state.stored = {};
         }),
   });
 
   const selectMarks = createSelector(
     (state) => state[name],
-    ({ saved, pending }) => ({
-      ...saved,
+    ({ stored, pending }) => ({
+      ...stored,
       ...Object.fromEntries(
         Object.values(pending).map(({ id, mark }) => [id, mark]),
       ),
@@ -56,12 +56,12 @@ function createTicks({ name, markDone, put, clearedBy }) {
       const caseId = selectCaseId(getState());
       const tick = { id, mark: isDone ? markDone() : null, token: nanoid() };
       dispatch(actions.started(tick));
-      let isSaved = false;
+      let isStored = false;
       try {
         await database.write((db) => put(db, caseId, id, tick.mark));
-        isSaved = true;
+        isStored = true;
       } finally {
-        dispatch(actions.settled({ ...tick, isSaved }));
+        dispatch(actions.finished({ ...tick, isStored }));
       }
     };
 
@@ -71,7 +71,7 @@ function createTicks({ name, markDone, put, clearedBy }) {
     for (const { id, isDone } of changes) {
       const mark = isDone ? markDone() : null;
       await put(db, selectCaseId(state), id, mark);
-      written.push(actions.settled({ id, mark, token: null, isSaved: true }));
+      written.push(actions.finished({ id, mark, token: null, isStored: true }));
     }
     return written;
   }

@@ -5,7 +5,7 @@ const path = require("node:path");
 const write = require("../database/write");
 
 // Emptied first. It brings the tables, as the app itself made them.
-const TEMPLATE = path.join(__dirname, "fixtures/format-4.db");
+const TEMPLATE = path.join(__dirname, "fixtures/format-5.db");
 const HOUR_MS = 3_600_000;
 const caseId = "sample";
 

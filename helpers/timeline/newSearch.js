@@ -4,8 +4,7 @@ import { formatDay, joinLines, labelled } from "../wording/format";
 import { t } from "../wording/translate";
 import { dayOf } from "./days";
 import { EMPTY_PET } from "./petForm";
-
-const DAY_MS = 24 * 60 * 60_000;
+import { DAY_MS } from "./stages";
 
 /** After a month, the owner may be back for another loss. */
 export const mayBeOver = (minutesMissing) => minutesMissing >= 30 * 24 * 60;

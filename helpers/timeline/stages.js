@@ -2,6 +2,7 @@ import stages from "../../content/stages.json";
 import { t } from "../wording/translate";
 
 export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** Whole minutes from `missingAt` to `now`; 0 if the clock was set back. */
 export function elapsedMinutes(missingAt, now) {
@@ -13,6 +14,11 @@ export function stageAt(minutes) {
     ({ endHour }) => endHour === null || minutes < endHour * 60,
   );
 }
+
+export const isLastStage = ({ endHour }) => endHour === null;
+
+export const lastStageStart = (missingAt) =>
+  Date.parse(missingAt) + stages.at(-1).startHour * 60 * MINUTE_MS;
 
 /** Null in the last stage, which has no end. */
 export function minutesToNextStage(minutes) {

@@ -6,38 +6,48 @@ import {
   joinParts,
 } from "../wording/format";
 import { itemWording, t } from "../wording/translate";
+import { isDayOver } from "./hours";
 import { minutesToNextStage } from "./stages";
-import { reopeningDay } from "./tasks";
 
-function repeatNote({ task, tick }, today) {
-  if (!tick) return t(`now.repeats.${task.repeats}`);
-  const day = reopeningDay(task, tick);
-  return day === today
+function repeatNote({ task, reopensOn }, today) {
+  if (!reopensOn) return t(`now.repeats.${task.repeats}`);
+  return reopensOn === today
     ? t("now.opensAgainToday")
-    : t("now.opensAgain", { day: formatNearDay(day, today) });
+    : t("now.opensAgain", { day: formatNearDay(reopensOn, today) });
 }
 
-/** The `text`, `how` and `note` of one of `taskRows`. */
+function waitNote({ opensOn, offersPolice }, today) {
+  if (!opensOn) return t("now.untilMorning");
+  const closed = t(opensOn === today ? "now.closedToday" : "now.closedUntil", {
+    day: formatNearDay(opensOn, today),
+  });
+  return joinParts(
+    [closed, offersPolice && t("now.policeOpen")],
+    t("grammar.space"),
+  );
+}
+
+/** The `text`, `how` and `note` of one of tasks.js's rows. */
 export function taskWording(row, today) {
-  const { task, tick, isDone, opensOn, offersPolice } = row;
-  const closed = opensOn && [
-    t("now.closed"),
-    openingLine(opensOn, today),
-    offersPolice && t("now.policeOpen"),
-  ];
-  const notes = [
-    task.repeats && repeatNote(row, today),
-    tick && !isDone && t("now.awaitingCall"),
-    closed && joinParts(closed, t("grammar.space")),
+  const { task, isTicked, isDone, repeats, mustWait } = row;
+  const { text, how } = itemWording(`tasks.${row.wording}`);
+  const rhythm = [
+    task.afterDays && !isDone && t("now.afterDays", { count: task.afterDays }),
+    repeats && repeatNote(row, today),
   ];
   return {
-    ...itemWording(`tasks.${row.wording}`),
-    note: joinLines(notes),
+    text,
+    how: mustWait ? "" : how,
+    note: joinLines([
+      joinParts(rhythm, " · "),
+      isTicked && !isDone && t("now.awaitingCall"),
+      mustWait && !isDone && waitNote(row, today),
+    ]),
   };
 }
 
 /** Once every task is done: what is left, or only if nothing is, that all is done. */
-export function closingLine({ matches, calls, minutes, today }) {
+export function closingLine({ matches, calls, minutes, today, hour }) {
   const { now, waiting, openingDay } = calls;
   if (matches.length > 0) return t("now.left.match");
   if (now.length > 0)
@@ -49,7 +59,7 @@ export function closingLine({ matches, calls, minutes, today }) {
     });
   }
   const left = minutesToNextStage(minutes);
-  return left === null
-    ? t("now.allDoneToday")
-    : t("now.allDone", { duration: formatDuration(left) });
+  if (left !== null)
+    return t("now.allDone", { duration: formatDuration(left) });
+  return t(isDayOver(hour) ? "now.allDoneToday" : "now.duskToCome");
 }

@@ -17,7 +17,7 @@ export function Matches() {
           <Button
             look="filled"
             icon="call"
-            label={t("match.findNewPlace")}
+            label={t("common.openContacts")}
             to="ContactsTab"
           />
         ) : (

@@ -8,8 +8,8 @@ import { Row } from "../../components/Row";
 import { showToast } from "../../components/Toasts";
 import { currentTime } from "../../device/clock";
 import { dayOf } from "../../helpers/timeline/days";
-import { stageTitle } from "../../helpers/timeline/stages";
-import { searchDayOf } from "../../helpers/timeline/tasks";
+import { searchDayOf } from "../../helpers/timeline/hours";
+import { isLastStage, stageTitle } from "../../helpers/timeline/stages";
 import { t } from "../../helpers/wording/translate";
 import { selectSearchDay } from "../../redux/clock";
 import { selectMatches } from "../../redux/followUp";
@@ -66,9 +66,7 @@ export function Searching() {
       <Timeline key={`${stage.index} ${searchDay}`} current={stage} />
       <Row icon="pets" label={t("pet.title")} to="PetProfile" />
       <SafetyNotice />
-      <Note
-        text={t(stage.endHour === null ? "notices.rest" : "notices.stages")}
-      />
+      <Note text={t(isLastStage(stage) ? "notices.rest" : "notices.stages")} />
     </>
   );
 }

@@ -6,12 +6,12 @@ import { stageLabel } from "../../helpers/timeline/stages";
 import { taskWording } from "../../helpers/timeline/taskWording";
 import { t } from "../../helpers/wording/translate";
 import { selectToday } from "../../redux/clock";
-import { selectTasks } from "../../redux/tasks";
+import { selectPreview } from "../../redux/tasks";
 
 /** Another stage's tasks, to read and not to tick. */
 export function StagePreview({ stage, current, onClose }) {
   const today = useSelector(selectToday);
-  const rows = useSelector((state) => selectTasks(state, stage));
+  const rows = useSelector((state) => selectPreview(state, stage));
   return (
     <>
       <Text variant="section" aria-live="polite">
@@ -22,7 +22,7 @@ export function StagePreview({ stage, current, onClose }) {
         <CheckRow
           key={row.task.id}
           {...taskWording(row, today)}
-          isDone={row.tick !== null}
+          isDone={row.isTicked}
         />
       ))}
     </>

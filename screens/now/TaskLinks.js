@@ -56,6 +56,8 @@ export const TaskLinks = memo(function TaskLinks({ task, offersToLog }) {
       <OfficeLink key={type} officeType={type} offersToLog={offersToLog} />
     ));
   }
+  if (leadsTo === "contacts")
+    return <TaskLink title={t("common.openContacts")} to="ContactsTab" />;
   return leadsTo ? (
     <TaskLink
       title={t("now.logUnder", { kind: kindTitle(leadsTo) })}

@@ -6,9 +6,10 @@ import { CheckRow } from "../../components/CheckRow";
 import { Note } from "../../components/Note";
 import { Detail, Text } from "../../components/Text";
 import { Wrap } from "../../components/Wrap";
+import { isNight } from "../../helpers/timeline/hours";
 import { taskWording } from "../../helpers/timeline/taskWording";
 import { t } from "../../helpers/wording/translate";
-import { selectToday } from "../../redux/clock";
+import { selectHour, selectToday } from "../../redux/clock";
 import { selectClosingLine } from "../../redux/tasks";
 import { taskTicks } from "../../redux/ticks";
 import { themedStyles } from "../../theme/themes";
@@ -18,20 +19,20 @@ import { TaskLinks } from "./TaskLinks";
 /** One of `selectTasks`' rows, with the places that it leads to unless it `isSunk`. */
 export const Task = memo(function Task({ isSunk, ...row }) {
   const write = useWrite();
-  const { task, tick, isDone } = row;
+  const { task, isTicked, isDone } = row;
   const checkbox = (
     <CheckRow
       {...taskWording(row, useSelector(selectToday))}
-      isDone={tick !== null}
+      isDone={isTicked}
       isBrief={isSunk && isDone}
-      onChange={(isTicked) => write(taskTicks.set(task.id, isTicked))}
+      onChange={(isSet) => write(taskTicks.set(task.id, isSet))}
     />
   );
   if (isSunk || !(task.offices ?? task.leadsTo ?? task.fills)) return checkbox;
   return (
     <Card isFlush>
       {checkbox}
-      <TaskLinks task={task} offersToLog={tick !== null && !isDone} />
+      <TaskLinks task={task} offersToLog={isTicked && !isDone} />
     </Card>
   );
 });
@@ -44,9 +45,15 @@ export function ClosingLine() {
   );
 }
 
+/** Nothing by day. */
+export function NightLine() {
+  const isShown = useSelector((state) => isNight(selectHour(state)));
+  return isShown && <Note icon="bedtime" tone="lead" text={t("now.night")} />;
+}
+
 export function Progress({ rows }) {
   const styles = useStyles();
-  const done = rows.filter((row) => row.isDone).length;
+  const done = rows.filter((row) => row.isTicked).length;
   return (
     <Wrap isSpread style={styles.titles}>
       <Text variant="section">{t("now.whatToDo")}</Text>

@@ -3,37 +3,17 @@ import { useSelector } from "react-redux";
 import { Card } from "../../components/Card";
 import { RevealContext } from "../../components/Page";
 import { mayBeOver } from "../../helpers/timeline/newSearch";
-import { taskOrder } from "../../helpers/timeline/tasks";
 import { selectCallsToMake, selectMatches } from "../../redux/followUp";
 import { selectElapsedMinutes } from "../../redux/search";
-import { selectTasks } from "../../redux/tasks";
 import { NewSearchButton } from "../shared/NewSearchButton";
 import { useOnReturn } from "../shared/useOnReturn";
 import { CallsToMake } from "./CallsToMake";
 import { ContactedCard } from "./ContactedCard";
 import { StagePreview } from "./StagePreview";
 import { StageStrip } from "./StageStrip";
-import { ClosingLine, Progress, Task } from "./TaskList";
+import { ClosingLine, NightLine, Progress, Task } from "./TaskList";
 import { useHasRoom } from "./useHasRoom";
-
-/** The order changes only when Now is opened, so nothing moves under a finger. */
-function useTaskOrder(stage) {
-  const rows = useSelector((state) => selectTasks(state, stage));
-  const [order, setOrder] = useState(() => taskOrder(rows));
-  useOnReturn(() => setOrder(null));
-  // Taken while drawing, by when the clock has caught up with the return.
-  const { open, done } = order ?? taskOrder(rows);
-  if (!order) setOrder({ open, done });
-  const place = ({ task }) => open.indexOf(task.id);
-  const isSunk = ({ task }) => done.includes(task.id);
-  return {
-    rows,
-    open: rows
-      .filter((row) => !isSunk(row))
-      .sort((a, b) => place(a) - place(b)),
-    sunk: rows.filter(isSunk),
-  };
-}
+import { useTaskOrder } from "./useTaskOrder";
 
 /** The strip, the calls to make and the tasks of the `current` stage. */
 export function Timeline({ current }) {
@@ -43,7 +23,7 @@ export function Timeline({ current }) {
   const hasMatch = useSelector((state) => selectMatches(state).length > 0);
   const hasCalls = useSelector((s) => selectCallsToMake(s).now.length > 0);
   const isOld = useSelector((state) => mayBeOver(selectElapsedMinutes(state)));
-  const { rows, open, sunk } = useTaskOrder(current);
+  const { rows, open, sunk } = useTaskOrder();
   const [shown, setShown] = useState(current);
 
   function show(stage) {
@@ -84,6 +64,7 @@ export function Timeline({ current }) {
       {shown === current && (
         <>
           <Progress rows={rows} />
+          <NightLine />
           {toDo.slice(leadCount)}
           {sunk.length > 0 && (
             <Card isFlush>

@@ -1,4 +1,4 @@
-const stages = require("../../content/stages.json");
+const tasks = require("../../content/tasks.json");
 const { withLargeText } = require("./largeText");
 const { openSample } = require("./tour");
 
@@ -11,9 +11,7 @@ const SCREENS = [
   { width: 390, height: 844, bars: 47 + 34, scale: 1 },
   { width: 360, height: 640, bars: 24, scale: 1.5 },
 ];
-const ONE_OFF_IDS = stages.flatMap(({ tasks }) =>
-  tasks.filter((task) => !task.repeats).map((task) => task.id),
-);
+const ONE_OFF_IDS = tasks.filter((task) => !task.repeats).map(({ id }) => id);
 
 /** The bottom of the highest match, call, open task's title or all-done line. */
 function firstThingToDo() {

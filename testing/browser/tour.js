@@ -126,7 +126,7 @@ async function tourMatches({ app, t, show, typed }) {
     card,
     answer(t("matchStatus.sent")),
     save,
-    t("match.findNewPlace"),
+    t("common.openContacts"),
     t("contacts.add", { kind: welfare }),
     spoke,
     save,

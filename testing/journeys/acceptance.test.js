@@ -31,7 +31,7 @@ test("2. two and a half hours is the stage 1–3 hours", async () => {
   await expectStage(app, "1–3 hours");
   await app.expectText("2 h 30 min");
   await app.expectText("Next stage in 30 min");
-  await expectTicked(app, /^Show your neighbours a photo/, false);
+  await expectTicked(app, /^Ask the neighbours/, false);
   expect(await app.namesOf("checkbox")).toHaveLength(6);
 });
 

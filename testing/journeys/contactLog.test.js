@@ -24,7 +24,7 @@ test("the case, ticks and every contact field survive a restart", async () => {
     Notes: "<b>None today</b> 🐈\nAsk for the duty vet",
   };
   const app = await startSearch({ since: "2027-01-12T15:30", name: "Mochi" });
-  await app.tap(/^Show your neighbours/, "checkbox");
+  await app.tap(/^Ask the neighbours/, "checkbox");
   await logCall(app, HEALTH, {
     date: "2027-01-11",
     outcome: "No answer",
@@ -32,7 +32,7 @@ test("the case, ticks and every contact field survive a restart", async () => {
   });
   await app.restart();
   await app.expectText("Mochi has been missing for");
-  await expectTicked(app, /^Show your neighbours/);
+  await expectTicked(app, /^Ask the neighbours/);
   await app.tap("Public health centre, not reached yet");
   await app.tap(/^Edit call.*Mon 11 Jan 2027/);
   await expectValues(app, texts);

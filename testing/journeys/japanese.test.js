@@ -25,9 +25,9 @@ test("the timeline runs in Japanese, from the start to found and back", async ()
   const app = await startInJapanese();
   await expectStage(app, "1〜3時間");
   await app.expectText("2時間30分");
-  await app.tap(/^近所の人に写真を見せる/, "checkbox");
+  await app.tap(/^近所の人に一軒ずつ/, "checkbox");
   await app.restart();
-  await expectTicked(app, /^近所の人に写真を見せる/);
+  await expectTicked(app, /^近所の人に一軒ずつ/);
   await comeBack(app, "2027-01-28T16:30");
   await expectStage(app, "24時間以降");
   await app.expectText(/捕獲器/);

@@ -108,14 +108,14 @@ test("other stages are read-only, with one tap back", async () => {
 
 test("a cat missing 50 hours: daily tasks reopen, one-off ticks stay", async () => {
   const app = await startSearch({ since: "2027-01-10T16:00", species: "Cat" });
-  const search = /^Search close to home at a quiet hour/;
+  const search = /^Search at a quiet hour/;
   await app.expectText("2 days 2 h");
   for (const task of [POLICE, CENTRES, CHIP, search]) {
     await app.tap(task, "checkbox");
   }
   await app.leave();
   await app.returnAt("2027-01-13T03:58:00+09:00");
-  await app.expectText("2 of 13 done");
+  await app.expectText("4 of 14 done");
   await app.wait(2 * MINUTE);
   await expectTicked(app, search, false);
   await app.restart();
@@ -200,7 +200,7 @@ test("a ticked task stays put, and sinks to one line when Now is next opened", a
   await expectTicked(app, /^Search on foot/, false);
 });
 
-test("the vets and the town hall stay ticked past 24 hours, and vets reopen weekly", async () => {
+test("the town hall's tick stays in its stage, and the vets' lasts a week", async () => {
   const app = await startSearch({ since: "2027-01-12T14:00" });
   await app.tap(/^Ring nearby vets/, "checkbox");
   await comeBack(app, "2027-01-12T21:00");
@@ -210,10 +210,10 @@ test("the vets and the town hall stay ticked past 24 hours, and vets reopen week
     app,
     /^Ring nearby vets.*Opens again at 04:00 on Tue 19 Jan$/,
   );
-  await expectTicked(app, /^Tell the town hall/);
+  await app.expectNoText(/^Tell the town hall/);
   await comeBack(app, "2027-01-19T04:00");
   await expectTicked(app, /^Ring nearby vets.*Every week/, false);
-  await expectTicked(app, /^Tell the town hall/);
+  await app.expectNoText(/^Tell the town hall/);
 });
 
 test("choosing a species keeps the ticks, and a choice can be cleared", async () => {
@@ -250,12 +250,12 @@ test("the centres ticked by hand at night stay open until calls get through", as
   await comeBack(app, "2027-01-13T08:30");
   expect((await taskNames(app))[1]).toMatch(CENTRES);
   await app.expectText("Still to do: a call that gets through");
-  await app.expectText("0 of 8 done");
+  await app.expectText("1 of 11 done");
   for (const kind of ["Public health centre", "Animal welfare centre"]) {
     await app.tap(`${kind}, log the call`);
     await saveAs(app);
   }
-  await app.expectText("1 of 8 done");
+  await app.expectText("1 of 11 done");
   expect((await taskNames(app)).at(-1)).toMatch(CENTRES);
 });
 
@@ -323,7 +323,7 @@ test("over Golden Week, searching comes before the closed centres", async () => 
     species: "Cat",
   });
   await app.expectText(
-    /open at 08:30 on Thu 6 May. The police take reports at any hour/,
+    /closed until 08:30 on Thu 6 May. The police take reports at any hour/,
   );
   await saveProfile(app, {
     "Coat colour": "grey",
@@ -332,8 +332,8 @@ test("over Golden Week, searching comes before the closed centres", async () => 
   await logCall(app, "Police");
   await openTab(app, "Now");
   await comeBack(app, "2027-05-03T10:00");
-  expect((await taskNames(app))[0]).toMatch(/^Search close to home/);
-  expect((await taskNames(app)).at(-3)).toMatch(CENTRES);
+  expect((await taskNames(app))[0]).toMatch(/^Search at a quiet hour/);
+  expect((await taskNames(app)).at(-4)).toMatch(CENTRES);
   await app.expectNoText(/The police take reports/);
   await comeBack(app, "2027-05-06T08:30");
   expect((await taskNames(app))[0]).toMatch(CENTRES);
@@ -373,7 +373,7 @@ test("clearing what ticked the description opens it again", async () => {
 test("a tick made by hand shows in another stage", async () => {
   const app = await startSearch({ since: "2027-01-12T14:00" });
   await app.tap(POLICE, "checkbox");
-  await app.tap("6–12 hours, upcoming");
+  await app.tap("1–3 hours, earlier");
   await app.expectText("Ticked");
   await app.expectText("Still to do: a call that gets through");
 });
@@ -407,7 +407,7 @@ test("a late start still checks indoors, until the stage in which that is ticked
   await app.restart();
   await expectTicked(app, /^Check indoors/);
   await comeBack(app, "2027-01-12T21:30");
-  await app.expectText("0 of 7 done");
+  await app.expectText("0 of 11 done");
   await app.expectNoText(/^Check indoors/);
 });
 
@@ -417,8 +417,34 @@ test("the centres move up for an owner who comes back once they have opened", as
     since: "2027-01-10T10:00",
   });
   await app.restart();
-  expect((await taskNames(app)).at(-1)).toMatch(CENTRES);
+  expect((await taskNames(app)).at(-3)).toMatch(CENTRES);
   await comeBack(app, "2027-01-12T09:00");
-  await app.expectNoText(/^Usually closed now/);
+  await app.expectNoText(/^Usually closed until/);
   expect((await taskNames(app))[1]).toMatch(CENTRES);
+});
+
+test("the night has its own line", async () => {
+  const app = await startSearch({ now: "2027-01-12T22:58:00+09:00" });
+  const night = "Go out at night only with company, and get some sleep.";
+  await app.expectNoText(night);
+  await app.wait(2 * MINUTE);
+  await app.expectText(night);
+  await comeBack(app, "2027-01-13T04:59");
+  await app.expectText(night);
+  await comeBack(app, "2027-01-13T05:00");
+  await app.expectNoText(night);
+});
+
+test("a week's task that joins on screen goes last, until Now is next opened", async () => {
+  const app = await startSearch({
+    now: "2027-01-12T10:00:00+09:00",
+    since: "2027-01-09T10:01",
+    species: "Dog",
+  });
+  const before = await taskNames(app);
+  const ring = "Report to the next ring of centres and police";
+  await app.wait(2 * MINUTE);
+  expect(await taskNames(app)).toEqual([...before, ring]);
+  await reopenNow(app);
+  expect((await taskNames(app))[4]).toBe(ring);
 });

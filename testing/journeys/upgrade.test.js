@@ -22,7 +22,7 @@ test("what release 1.0 stored is all on screen", async () => {
     "Contacted: 3/4 offices, 1 not reached yet",
   );
   await expectTicked(app, /^File a lost-property report/);
-  await expectTicked(app, /^Search close to home/);
+  await expectTicked(app, /^Search at a quiet hour/);
   await expectTicked(app, /^Finish anything the registry/, false);
 
   await openTab(app, "Contacts");

@@ -20,10 +20,11 @@ test("on a Japanese iPhone no control has a role or state that is spoken in Engl
   await app.expectControl("radio", "猫", { checked: true });
   expect(inEnglish().length > 0).toBe(!isIos);
   await app.tap("保存");
-  await app.tap(/^50メートル/, "checkbox");
+  await app.tap(/^いなくなった場所から50メートル/, "checkbox");
   expect(inEnglish().length > 0).toBe(!isIos);
   expect(
-    screen.getByLabelText(/^50メートル/).props.accessibilityValue.text,
+    screen.getByLabelText(/^いなくなった場所から50メートル/).props
+      .accessibilityValue.text,
   ).toBe(isIos ? "チェック済み" : undefined);
 });
 
