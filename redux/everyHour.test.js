@@ -29,7 +29,8 @@ const JOBS = [
   ["1-describe", 1, NEVER],
   ["1-neighbours", 1, NEVER, 7, "neighbour"],
   ["2-post", 3, NEVER, 1],
-  ["vets", 3, NEVER, 7],
+  ["vets", 3, 24, 7],
+  ["vets", 24, NEVER, 7, "neighbour"],
   ["chip", 3, NEVER],
   ["3-flyers", 6, NEVER, null, "neighbour"],
   ["town-hall", 6, NEVER, null, "office"],
@@ -42,7 +43,7 @@ const JOBS = [
   ["day7-camera", 168, NEVER, null, "neighbour"],
   ["day14-on-file", 336, NEVER, null, "office"],
   ["day28-flyers", 672, NEVER, null, "neighbour"],
-  ["day28-quotes", 672, NEVER],
+  ["day28-quotes", 672, NEVER, null, "neighbour"],
 ].map(([id, from, until, days, needs, species]) => ({
   id,
   from,
