@@ -50,7 +50,10 @@ async function removeMissing(db, table, before, after) {
   }
 }
 
-/** Stores the difference between two logs. A call's office must outlast it. */
+/**
+ * Stores the difference between two logs. Rows are compared by identity, so one
+ * that was changed in place is not stored. A call's office must outlast it.
+ */
 export async function putLog(db, before, after) {
   await putChanged(db, "offices", before.offices, after.offices);
   await putChanged(db, "contactRecords", before.entries, after.entries);

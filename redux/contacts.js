@@ -16,7 +16,7 @@ import {
 } from "./events";
 import { selectCaseId } from "./search";
 import { taskTicks } from "./ticks";
-import { settleForm } from "./unsavedForms";
+import { commitForm } from "./unsavedForms";
 
 // Frozen here, so that Immer does not walk every call to do it.
 const logIn = (_, { payload: { offices, entries } }) =>
@@ -51,6 +51,7 @@ export const selectContactedCount = createSelector(
       .length,
 );
 
+// `putLog` compares rows by identity, so an untouched one must stay the same object.
 function stampChanged(before, after, stamp) {
   const untouched = new Set(before);
   return after.map((row) => (untouched.has(row) ? row : { ...row, ...stamp }));
@@ -75,7 +76,7 @@ const logChange = (change) => async (db, state) => {
 
 /** Stores the log that `decideSave` or `decideDelete` made from `before`. */
 export const saveLog = (formKey, before, after) =>
-  settleForm(
+  commitForm(
     formKey,
     logChange((log) => {
       // Storing it would undo a slow write that has landed since.
@@ -85,7 +86,7 @@ export const saveLog = (formKey, before, after) =>
   );
 
 export const saveCard = (formKey, animalId, values) =>
-  settleForm(
+  commitForm(
     formKey,
     logChange((log) => withCardValues(log, animalId, values)),
   );

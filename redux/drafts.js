@@ -4,14 +4,14 @@ import { currentInstant } from "../device/clock";
 import { removePhotosExcept } from "../device/photos";
 import { everythingDeleted, searchRestarted, storageOpened } from "./events";
 import { selectCaseId } from "./search";
-import { selectUnsavedForms, settleForm } from "./unsavedForms";
+import { selectUnsavedForms, commitForm } from "./unsavedForms";
 
 // The post and the poster: what the owner edited, and the poster's photo.
 const { reducer, actions } = createSlice({
   name: "drafts",
   initialState: {},
   reducers: {
-    saved(state, { payload: { draftType, sections } }) {
+    changed(state, { payload: { draftType, sections } }) {
       state[draftType] = sections;
     },
   },
@@ -41,11 +41,11 @@ export async function writeDraft(db, state, draftType, sections) {
   const caseId = selectCaseId(state);
   const draft = { caseId, draftType, sections, updatedAt: currentInstant() };
   await putDraft(db, draft);
-  return [actions.saved(draft)];
+  return [actions.changed(draft)];
 }
 
 export const saveDraft = (formKey, draftType, sections) =>
-  settleForm(formKey, (db, state) =>
+  commitForm(formKey, (db, state) =>
     writeDraft(db, state, draftType, sections),
   );
 

@@ -83,8 +83,8 @@ const checkLegacy =
   async (dispatch, getState, { billing, freeSince }) => {
     // Asking can bring up a sign-in prompt, so ask only when it could matter.
     const { unlocked, source } = selectEntitlement(getState());
-    const isSettled = isFromTap ? source === "legacy" : unlocked;
-    if (isSettled || !freeSince) return "none";
+    const isKnown = isFromTap ? source === "legacy" : unlocked;
+    if (isKnown || !freeSince) return "none";
     const original = await orUnavailable(
       billing.getOriginalPurchase({ isFromTap: isFromTap && !unlocked }),
     );

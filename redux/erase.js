@@ -14,7 +14,7 @@ import { selectLog } from "./contacts";
 import { removeUnusedPhotos, selectPosterPhoto, writeDraft } from "./drafts";
 import { everythingDeleted, recordsDeleted, searchRestarted } from "./events";
 import { writeSearch } from "./search";
-import { selectUnsavedForms, settleForms } from "./unsavedForms";
+import { selectUnsavedForms, commitForms } from "./unsavedForms";
 
 /** Commits `change` and drops the unsaved forms, leaving no readable text. */
 const erase =
@@ -24,7 +24,7 @@ const erase =
     const kept = Object.keys(forms).filter((key) => isFormKept(forms[key]));
     const erased = Object.keys(forms).filter((key) => !kept.includes(key));
     await dispatch(
-      settleForms(erased, async (db, state) => {
+      commitForms(erased, async (db, state) => {
         await removeUnsavedFormsExcept(db, kept);
         return change(db, state);
       }),

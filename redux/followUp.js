@@ -3,7 +3,7 @@ import { createSelector } from "@reduxjs/toolkit";
 import { cardsIn, isOpen } from "../helpers/log/cards";
 import {
   forEachKind,
-  isAside,
+  isAnyoneElse,
   officesWithEntries,
   ofKind,
 } from "../helpers/log/entries";
@@ -64,7 +64,7 @@ export const selectOffices = createSelector(selectKinds, (kinds) =>
 
 /** The Contacted card's figures, which leave out Anyone else. */
 export const selectWaiting = createSelector(selectOffices, (offices) =>
-  countWaiting(offices.filter((office) => !isAside(office))),
+  countWaiting(offices.filter((office) => !isAnyoneElse(office))),
 );
 
 export const selectOpeningDay = createClockSelector(

@@ -2,11 +2,11 @@ import { ticksFollowingProfile } from "../helpers/timeline/taskTicks";
 import { countFactChanges } from "./factChanges";
 import { selectFacts, selectHasCase, selectPet, writeSearch } from "./search";
 import { taskTicks } from "./ticks";
-import { settleForm } from "./unsavedForms";
+import { commitForm } from "./unsavedForms";
 
 /** Saves Setup or the Pet profile, starting the case if there is none. */
 export const saveProfile = (formKey, form) =>
-  settleForm(formKey, async (db, state) => [
+  commitForm(formKey, async (db, state) => [
     ...(await writeSearch(db, state, form, !selectHasCase(state))),
     ...(await taskTicks.write(
       db,

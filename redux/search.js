@@ -13,7 +13,7 @@ const initialState = { activeCase: null, pet: null };
 const { reducer, actions } = createSlice({
   name: "search",
   initialState,
-  reducers: { saved: (state, { payload }) => ({ ...state, ...payload }) },
+  reducers: { changed: (state, { payload }) => ({ ...state, ...payload }) },
   extraReducers: (builder) =>
     builder
       .addCase(storageOpened, (_, { payload: { activeCase, pet } }) => ({
@@ -66,13 +66,13 @@ export async function writeSearch(db, state, form, isFresh) {
   await putCase(db, activeCase);
   await putPet(db, pet);
   // A clock up to a minute old would put "1 h ago" in the wrong stage.
-  return [refreshClock(), actions.saved({ activeCase, pet })];
+  return [refreshClock(), actions.changed({ activeCase, pet })];
 }
 
 async function writeStatus(db, state, status) {
   const activeCase = { ...selectCase(state), ...status };
   await putCase(db, activeCase);
-  return actions.saved({ activeCase });
+  return actions.changed({ activeCase });
 }
 
 export const markFound = () =>

@@ -15,7 +15,7 @@ import { saveProfile } from "./profile";
 import { markFound, resumeSearch, selectHasCase } from "./search";
 import { createAppStore } from "./store";
 import { checklistTicks, taskTicks } from "./ticks";
-import { keepForm, settleForm } from "./unsavedForms";
+import { keepForm, commitForm } from "./unsavedForms";
 
 async function launch() {
   const database = openDatabase();
@@ -102,7 +102,7 @@ const EDITS = {
   language: (_, n) => chooseScriptLanguage(pickFrom(["en", "ja"], n)),
   draft: (headline) => saveDraft("form", "post", { headline }),
   type: (text) => keepForm("form", form(text)),
-  discard: () => settleForm("form"),
+  discard: () => commitForm("form"),
   buy: buyUnlock,
   deleteRecords,
   deleteEverything,

@@ -13,7 +13,7 @@ const { reducer, actions } = createSlice({
     kept(state, { payload: { formKey, form } }) {
       state[formKey] = form;
     },
-    settled(state, { payload: formKeys }) {
+    forgotten(state, { payload: formKeys }) {
       for (const formKey of formKeys) delete state[formKey];
     },
   },
@@ -38,26 +38,26 @@ export const keepForm = (formKey, form) => (dispatch) => {
 };
 
 /** Clears forms in the same `commit` as `change`, which replaces them. */
-export const settleForms = (formKeys, change) => (dispatch, getState) => {
+export const commitForms = (formKeys, change) => (dispatch, getState) => {
   const before = selectUnsavedForms(getState());
   // A form typed in again meanwhile has a newer write on its way.
   const isUntouched = (formKey) =>
     selectUnsavedForms(getState())[formKey] === before[formKey];
-  const settleUntouched = () =>
-    dispatch(actions.settled(formKeys.filter(isUntouched)));
+  const forgetUntouched = () =>
+    dispatch(actions.forgotten(formKeys.filter(isUntouched)));
   return dispatch(
     commit(async (db, state) => {
       const changes = (await change?.(db, state)) ?? [];
       for (const formKey of formKeys) await removeUnsavedForm(db, formKey);
-      return [settleUntouched, ...changes];
+      return [forgetUntouched, ...changes];
     }),
   );
 };
 
-export const settleForm = (formKey, change) => settleForms([formKey], change);
+export const commitForm = (formKey, change) => commitForms([formKey], change);
 
 /** Forgets a form even if its row cannot be removed, so it does not come back. */
 export const discardForm = (formKey) => (dispatch) =>
-  dispatch(settleForm(formKey)).finally(() =>
-    dispatch(actions.settled([formKey])),
+  dispatch(commitForm(formKey)).finally(() =>
+    dispatch(actions.forgotten([formKey])),
   );

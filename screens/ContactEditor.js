@@ -14,20 +14,20 @@ import { FormPage } from "./forms/FormPage";
  */
 export function ContactEditor() {
   const editor = useContactForm();
-  const { form, editing, isSaved } = editor;
+  const { form, editing, isInLog } = editor;
   const office = knownOffice(editing);
   // Pinned, as a change to any of several fields can have this effect on a card.
   const warning = office && joinLines(cardWarningsIfSaved(editing, office));
-  const savedAs = isPlan(form.saved) ? "plan" : "saved";
+  const savedAs = isPlan(form.baseline) ? "plan" : "saved";
   return (
     <FormPage
-      title={t(`editor.titles.${isSaved ? savedAs : "new"}`)}
+      title={t(`editor.titles.${isInLog ? savedAs : "new"}`)}
       form={form}
       onSave={() => editor.save()}
       warning={warning}
       endLabel={t("common.done")}
       foot={
-        isSaved && (
+        isInLog && (
           <Button
             look="plain"
             icon="delete"

@@ -9,7 +9,7 @@ import { Page } from "../components/Page";
 import { Detail, Heading, Text } from "../components/Text";
 import { Touch } from "../components/Touch";
 import officeKinds from "../content/offices.json";
-import { isAside, KINDS } from "../helpers/log/entries";
+import { isAnyoneElse, KINDS } from "../helpers/log/entries";
 import { kindTitle, waitingLine } from "../helpers/log/logWording";
 import { daysSince } from "../helpers/timeline/days";
 import {
@@ -39,7 +39,7 @@ const KindRow = memo(function KindRow({ officeType }) {
     };
   }, shallowEqual);
   const title = kindTitle(officeType);
-  const isQuiet = isAside({ officeType });
+  const isQuiet = isAnyoneElse({ officeType });
   const none = isQuiet ? "contacts.others" : "contacts.none";
   const records = t(count ? "contacts.records" : none, { count });
   const latest =

@@ -16,13 +16,13 @@ export function openEditor(
   log = EMPTY_LOG,
   { id = newId(), officeId, ...context } = {},
 ) {
-  const saved = contactValues(log, { id, officeId });
+  const baseline = contactValues(log, { id, officeId });
   const { officeType = "health" } =
-    log.offices.find((o) => o.id === saved.officeId) ?? {};
+    log.offices.find((o) => o.id === baseline.officeId) ?? {};
   return {
     log,
-    saved,
-    values: saved,
+    baseline,
+    values: baseline,
     officeType,
     today: TODAY,
     inJapan: true,

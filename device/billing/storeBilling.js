@@ -13,7 +13,7 @@ export function createStoreBilling(bridge, platform) {
   const store = platform === "ios" ? appStore : playStore;
 
   /** Finishes what needs it, and gives the purchases that are paid for. */
-  function settle(purchases) {
+  function takePaid(purchases) {
     const ours = purchases.filter(({ productId }) => productId === PRODUCT_ID);
     for (const { token } of ours.filter(store.needsFinishing)) {
       // The owner has paid either way; the next check tries again.
@@ -29,7 +29,7 @@ export function createStoreBilling(bridge, platform) {
 
   async function buy() {
     const { purchases, otherwise } = await store.purchase(bridge, PRODUCT_ID);
-    if (settle(purchases).length > 0) return "purchased";
+    if (takePaid(purchases).length > 0) return "purchased";
     return otherwise ?? unavailable();
   }
 
@@ -41,7 +41,7 @@ export function createStoreBilling(bridge, platform) {
     const pending = purchases.filter(
       (p) => p.productId === PRODUCT_ID && p.isPending,
     );
-    const held = [...settle(purchases), ...pending];
+    const held = [...takePaid(purchases), ...pending];
     return held.length === 0 && sync.status === "rejected"
       ? unavailable()
       : held;
@@ -58,7 +58,7 @@ export function createStoreBilling(bridge, platform) {
     onPurchase(listener) {
       const subscription = bridge?.addListener(
         "onPurchasesUpdated",
-        ({ purchases }) => settle(purchases).length > 0 && listener(),
+        ({ purchases }) => takePaid(purchases).length > 0 && listener(),
       );
       return () => subscription?.remove();
     },

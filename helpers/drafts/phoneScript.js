@@ -1,4 +1,4 @@
-import { isAside, referencesOf } from "../log/entries";
+import { isAnyoneElse, referencesOf } from "../log/entries";
 import { gotThrough, isMatch } from "../log/outcomes";
 import { formatMoment } from "../wording/format";
 import {
@@ -11,7 +11,7 @@ import {
 
 /** Why the owner is ringing an office that has these other `entries`. */
 export function purposeOf(office, isFound) {
-  if (isAside(office)) return { purpose: isFound ? "thanks" : "enquiry" };
+  if (isAnyoneElse(office)) return { purpose: isFound ? "thanks" : "enquiry" };
   const { entries } = office;
   // A reference that came with a match is that animal's, and not the report's.
   const [referenceNo] = referencesOf({

@@ -37,10 +37,10 @@ export const staleSections = (source, edits) =>
   );
 
 /** Text that the app filled in or accepted before is never too long. */
-export const sectionRules = ({ template }, saved) =>
+export const sectionRules = ({ template }, baseline) =>
   mapValues(template, (text, name) => {
     if (name === "headline") return { limit: HEADLINE_LIMIT, multiline: true };
-    const lengths = [text, saved[name] ?? ""].map(countCharacters);
+    const lengths = [text, baseline[name] ?? ""].map(countCharacters);
     return { limit: Math.max(SECTION_LIMIT, ...lengths), multiline: true };
   });
 
@@ -59,8 +59,8 @@ export function editSection(source, edits, name, text) {
   return { [name]: text, ...(!isStale && keepSection(source, name)) };
 }
 
-export function checkEdits(source, edits, saved) {
-  const rules = sectionRules(source, saved);
+export function checkEdits(source, edits, baseline) {
+  const rules = sectionRules(source, baseline);
   const checks = edits.photo ? { photo: { value: edits.photo } } : {};
   const edited = editedIn(source, edits);
   for (const name of Object.keys(rules)) {

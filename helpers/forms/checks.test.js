@@ -6,14 +6,14 @@ import { checkMissingAt } from "../timeline/petForm";
 import { checkText, cleanText, isOversized } from "./typedText";
 
 const today = "2027-01-12";
-function checked(change, saved) {
+function checked(change, baseline) {
   const editing = fill(openEditor(undefined, { today }), {
     outcome: "match",
     ...change,
   });
   return checkContactForm({
     ...editing,
-    saved: { ...editing.saved, ...saved },
+    baseline: { ...editing.baseline, ...baseline },
   });
 }
 const contactErrors = (change, contactDate) =>
@@ -112,8 +112,8 @@ test("yesterday is not offered if it is after the pet was found", () => {
 
 test("small moves of the time do not creep past the question of a new search", () => {
   const at = (hours) => new Date(hours * 3_600_000).toISOString();
-  const asks = (saved, hours) =>
-    mayBeNewSearch(at(hours), { createdAt: at(0), missingAt: at(saved) });
+  const asks = (stored, hours) =>
+    mayBeNewSearch(at(hours), { createdAt: at(0), missingAt: at(stored) });
   expect([asks(0, 24), asks(23, 46), asks(46, 47), asks(46, 71)]).toEqual([
     false,
     true,

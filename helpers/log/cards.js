@@ -1,5 +1,5 @@
 // A card is one animal, worked out from the Possible match calls about it.
-import { findById, groupsOf, isAside, latestFirst } from "./entries";
+import { findById, groupsOf, isAnyoneElse, latestFirst } from "./entries";
 import { isMatch } from "./outcomes";
 
 export const MATCH_STATUSES = ["there", "sent", "notMine", "done"];
@@ -38,10 +38,10 @@ function cardOf(calls, offices) {
 function inOrder(cards, today) {
   const timeOf = (card) =>
     Date.parse(isSent(card) ? today : (card.goBy ?? today));
-  const held = cards.filter(({ office }) => !isAside(office));
+  const held = cards.filter(({ office }) => !isAnyoneElse(office));
   const ordered = [
     ...held.sort((a, b) => timeOf(a) - timeOf(b)),
-    ...cards.filter(({ office }) => isAside(office)),
+    ...cards.filter(({ office }) => isAnyoneElse(office)),
   ];
   return ordered.sort((a, b) => isOpen(b) - isOpen(a));
 }

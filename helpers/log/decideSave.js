@@ -2,21 +2,21 @@
 // `askInTurn`, and returns what to store.
 import { gatherChecks, isEmpty, refusal } from "../forms/checks";
 import { t } from "../wording/translate";
-import { settleNews } from "./animalNews";
+import { decideNews } from "./animalNews";
 import { cardWarning } from "./cardWording";
 import { checkContactForm, entryOf, storedEntry } from "./contactForm";
 import { entriesAt, isIdentified, NEW } from "./entries";
 import { withEntry, withOffice, withoutEntry } from "./logChanges";
-import { settleNumberLeft, settleNumbers } from "./officeNumbers";
+import { decideNumberLeft, decideNumbers } from "./officeNumbers";
 import { isCall, isMatch, isPlan, OUTCOMES } from "./outcomes";
-import { settleMatch } from "./whichAnimal";
-import { knownOffice, settleOffice } from "./whichOffice";
+import { decideMatch } from "./whichAnimal";
+import { knownOffice, decideOffice } from "./whichOffice";
 
 /** "Not called yet" is for an office with no other call. A saved plan stays one. */
-const mayPlanAt = ({ log, saved }, office) =>
-  isPlan(saved) ||
+const mayPlanAt = ({ log, baseline }, office) =>
+  isPlan(baseline) ||
   !entriesAt(log, office?.id).some(
-    (entry) => isCall(entry) && entry.id !== saved.id,
+    (entry) => isCall(entry) && entry.id !== baseline.id,
   );
 
 export const outcomesOffered = (editing, office) =>
@@ -51,7 +51,7 @@ export function* decideSave(typed, newId) {
   const { officeType, today } = editing;
 
   const outcome = clean.outcome ?? (yield howDidItGo(editing));
-  const { office, phone: given } = yield* settleOffice(editing);
+  const { office, phone: given } = yield* decideOffice(editing);
   const phone = storedEntry(editing) ? given : given || office.phone;
   const refusals = isPlan({ outcome }) ? checkPlan(editing, office, phone) : {};
   if (!isEmpty(refusals)) return { errors: gatherChecks(refusals).errors };
@@ -72,10 +72,10 @@ export function* decideSave(typed, newId) {
     entry,
     today,
   );
-  const numbered = yield* settleNumbers(editing, placed, entry);
+  const numbered = yield* decideNumbers(editing, placed, entry);
   return isMatch(entry)
-    ? yield* settleMatch(editing, numbered, entry, newId)
-    : yield* settleNews(editing, numbered, entry, entryAs("match"));
+    ? yield* decideMatch(editing, numbered, entry, newId)
+    : yield* decideNews(editing, numbered, entry, entryAs("match"));
 }
 
 /** Returns the new `log`. */
@@ -90,5 +90,5 @@ export function* decideDelete(editing) {
       warning: cardWarning(entry.animalId, { before, after, today }) ?? "",
     },
   };
-  return { log: yield* settleNumberLeft(editing, after, entry) };
+  return { log: yield* decideNumberLeft(editing, after, entry) };
 }

@@ -7,11 +7,11 @@ import { isCall, isPlan } from "./outcomes";
 export const KINDS = Object.keys(officeKinds);
 
 /** "Anyone else" is logged like the four kinds of office, and counted in none. */
-export const isAside = ({ officeType }) =>
-  Boolean(officeKinds[officeType].isAside);
+export const isAnyoneElse = ({ officeType }) =>
+  Boolean(officeKinds[officeType].isAnyoneElse);
 
 export const OFFICE_TYPES = KINDS.filter(
-  (officeType) => !isAside({ officeType }),
+  (officeType) => !isAnyoneElse({ officeType }),
 );
 
 export const EMPTY_LOG = { offices: [], entries: [] };

@@ -1,6 +1,6 @@
 import officeKinds from "../../content/offices.json";
 import { earlierDay, isFromWrongClock, shiftDay } from "../timeline/days";
-import { isAside } from "./entries";
+import { isAnyoneElse } from "./entries";
 import { isClosedDay, openDayFrom } from "./officeHours";
 import { gotThrough, isUnanswered, meaningOf } from "./outcomes";
 
@@ -35,7 +35,7 @@ export function followUpOf({ officeType, calls, entries }, { today, inJapan }) {
   const [latest] = deciding;
   const { contactDate } = latest;
   const { due } = meaningOf(latest);
-  const isOffice = !isAside({ officeType });
+  const isOffice = !isAnyoneElse({ officeType });
   const isNotReached = isOffice && !calls.some(gotThrough);
   const ownersDay = ownersDayIn(deciding);
   // The police take a first report at any hour, and are worth trying again at any.
@@ -61,7 +61,8 @@ export function followUpOf({ officeType, calls, entries }, { today, inJapan }) {
 
 /** Longest waiting first. Offices that need no call keep their order, last. */
 export function byUrgency(a, b) {
-  if (isAside(a) !== isAside(b)) return isAside(a) - isAside(b);
+  if (isAnyoneElse(a) !== isAnyoneElse(b))
+    return isAnyoneElse(a) - isAnyoneElse(b);
   if (a.isDue !== b.isDue) return b.isDue - a.isDue;
   if (a.dueDay === b.dueDay) return b.isNotReached - a.isNotReached;
   if (!a.dueDay || !b.dueDay) return a.dueDay ? -1 : 1;

@@ -23,10 +23,10 @@ function logIfSaved(editing, office, change) {
 /** The office's follow-up if the owner sets no day. `isLatest` says whether this entry decides it. */
 export function followUpIfSaved(editing, office) {
   const log = logIfSaved(editing, office, { callAgainOn: null, callOn: null });
-  const saved = officeWithEntries(log, office.id);
+  const withIt = officeWithEntries(log, office.id);
   return {
-    ...followUpOf(saved, editing),
-    isLatest: saved.entries[0].id === editing.values.id,
+    ...followUpOf(withIt, editing),
+    isLatest: withIt.entries[0].id === editing.values.id,
   };
 }
 
@@ -42,15 +42,15 @@ export function officeWarningIfSaved(editing, office) {
 }
 
 export function cardWarningsIfSaved(editing, office) {
-  const { log, saved, values, today } = editing;
-  if (!isMatch(saved)) return [];
+  const { log, baseline, values, today } = editing;
+  if (!isMatch(baseline)) return [];
   const change = {
     before: log,
     after: logIfSaved(editing, office),
     typed: isMatch(values) ? { ...values, goBy: values.goBy || null } : {},
     today,
   };
-  return [...new Set([saved.animalId, values.animalId])]
+  return [...new Set([baseline.animalId, values.animalId])]
     .map((animalId) => cardWarning(animalId, change))
     .filter(Boolean);
 }

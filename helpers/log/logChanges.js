@@ -1,5 +1,6 @@
-// Each change gives a new log, in which untouched rows are the same objects.
-import { findById, isAside, isIdentified } from "./entries";
+// Each change gives a new log. `putLog` compares rows by identity, so a changed row
+// is always a new object and an untouched one never is.
+import { findById, isAnyoneElse, isIdentified } from "./entries";
 import { blankOf, ROW_FIELDS } from "./entryFields";
 
 const put = (rows, row) =>
@@ -83,7 +84,7 @@ export const withoutEntry = (log, id) =>
 /** For a new search: each named or numbered office, as "Not called yet". */
 export function asPlans(log, stamp) {
   const offices = log.offices.filter(
-    (office) => isIdentified(office) && !isAside(office),
+    (office) => isIdentified(office) && !isAnyoneElse(office),
   );
   const entries = offices.map(({ id, caseId, officeType, phone }, index) => ({
     ...blankOf(ROW_FIELDS),

@@ -57,7 +57,7 @@ export function whichToRing(office, { region, today }, merged) {
 }
 
 /** Asks what it means that the entry's number is not its office's. */
-function* settleDifference({ region }, log, entry) {
+function* decideDifference({ region }, log, entry) {
   const office = officeWithEntries(log, entry.officeId);
   const holders = holdersOf(office.phone, office, region);
   const values = {
@@ -91,7 +91,7 @@ function* settleDifference({ region }, log, entry) {
 }
 
 /** The office takes in the numbers of one whose last entry has moved to it. */
-function* settleMerger(editing, log, entry, merged) {
+function* decideMerger(editing, log, entry, merged) {
   const { id, phone } = findById(log.offices, entry.officeId);
   const joined = withNumber(log, id, phone, [
     merged.phone,
@@ -106,7 +106,7 @@ function* settleMerger(editing, log, entry, merged) {
 }
 
 /** Asks which number to ring, if the entry that has `left` was the last to hold it. */
-export function* settleNumberLeft(editing, log, left) {
+export function* decideNumberLeft(editing, log, left) {
   const { region } = editing;
   const office = officeWithEntries(log, left.officeId);
   const wasLastHolder =
@@ -123,7 +123,7 @@ export function* settleNumberLeft(editing, log, left) {
   return withNumber(log, office.id, yield question);
 }
 
-function* settleOwnOffice(editing, log, entry) {
+function* decideOwnOffice(editing, log, entry) {
   const stored = storedEntry(editing);
   const office = findById(log.offices, entry.officeId);
   if (!office.phone) {
@@ -132,14 +132,15 @@ function* settleOwnOffice(editing, log, entry) {
       stored?.officeId === office.id && stored.phone === entry.phone;
     return isAsBefore ? log : withNumber(log, office.id, entry.phone);
   }
-  const holdsOffices = ({ phone }) =>
+  const isOnOfficeNumber = ({ phone }) =>
     isSameLine(phone, office.phone, editing.region);
-  const isInDoubt = !holdsOffices(entry) && (!stored || holdsOffices(stored));
-  return isInDoubt ? yield* settleDifference(editing, log, entry) : log;
+  const isInDoubt =
+    !isOnOfficeNumber(entry) && (!stored || isOnOfficeNumber(stored));
+  return isInDoubt ? yield* decideDifference(editing, log, entry) : log;
 }
 
-/** Returns `log`, which holds the entry as it is being saved, with its numbers settled. */
-export function* settleNumbers(editing, log, entry) {
+/** Returns `log`, which holds the entry as it is being saved, with its numbers decided. */
+export function* decideNumbers(editing, log, entry) {
   const stored = storedEntry(editing);
   const isMoved = stored && stored.officeId !== entry.officeId;
   const { offices } = editing.log;
@@ -148,13 +149,13 @@ export function* settleNumbers(editing, log, entry) {
     findById(offices, entry.officeId) &&
     !findById(log.offices, stored.officeId)
   ) {
-    return yield* settleMerger(
+    return yield* decideMerger(
       editing,
       log,
       entry,
       findById(offices, stored.officeId),
     );
   }
-  const settled = yield* settleOwnOffice(editing, log, entry);
-  return isMoved ? yield* settleNumberLeft(editing, settled, stored) : settled;
+  const decided = yield* decideOwnOffice(editing, log, entry);
+  return isMoved ? yield* decideNumberLeft(editing, decided, stored) : decided;
 }

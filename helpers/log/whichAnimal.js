@@ -8,7 +8,7 @@ import {
   cardText,
   standingLines,
 } from "./cardWording";
-import { findById, isAside, isIdentified, NEW } from "./entries";
+import { findById, isAnyoneElse, isIdentified, NEW } from "./entries";
 import { withEntriesChanged, withEntry, withoutEntry } from "./logChanges";
 import { kindTitle, officeOrKindTitle } from "./logWording";
 import { isMatch } from "./outcomes";
@@ -18,7 +18,7 @@ export function cardsOffered({ log, today }, { id, officeId, animalId }) {
   const isOffered = (card) =>
     card.id === animalId ||
     card.office.id === officeId ||
-    (isAside(card.office) ? isSent(card) : isOpen(card));
+    (isAnyoneElse(card.office) ? isSent(card) : isOpen(card));
   return cardsIn(withoutEntry(log, id), today).filter(isOffered);
 }
 
@@ -78,8 +78,8 @@ function whereIsIt(card, log, entry, today) {
 
 function* chooseAnimal(editing, entry) {
   // A saved match has the question as a field.
-  if (isMatch(editing.saved)) return entry.animalId ?? NEW;
-  const cards = isAside(entry) ? [] : cardsOffered(editing, entry);
+  if (isMatch(editing.baseline)) return entry.animalId ?? NEW;
+  const cards = isAnyoneElse(entry) ? [] : cardsOffered(editing, entry);
   if (cards.length === 0) return NEW;
   return yield {
     scope: "asks.animal",
@@ -91,7 +91,7 @@ function* chooseAnimal(editing, entry) {
 }
 
 /** A call that is logged late may hold older news than a date set on the card since. */
-function* settleDate({ today }, log, card, entry) {
+function* decideDate({ today }, log, card, entry) {
   const { office, goBy } = findCard(log, card.id);
   const isInDoubt =
     entry.contactDate < today &&
@@ -118,10 +118,10 @@ function* settleDate({ today }, log, card, entry) {
 }
 
 /** `log` holds `entry`. Returns as `decideSave` does. */
-export function* settleMatch(editing, log, entry, newId) {
+export function* decideMatch(editing, log, entry, newId) {
   const { today } = editing;
   const animalId = yield* chooseAnimal(editing, entry);
-  if (animalId === editing.saved.animalId) return { log };
+  if (animalId === editing.baseline.animalId) return { log };
   // With the outcome chosen in the dialog, the form showed no "Go by".
   const toOpen = (id) => (isMatch(editing.values) ? [] : [id]);
   const card = findCard(editing.log, animalId);
@@ -143,7 +143,7 @@ export function* settleMatch(editing, log, entry, newId) {
   }
   const now = findCard(joined, card.id);
   return {
-    log: yield* settleDate(editing, joined, card, entry),
+    log: yield* decideDate(editing, joined, card, entry),
     cardsToOpen: toOpen(card.id),
     notice:
       now.calls[0].id !== entry.id &&

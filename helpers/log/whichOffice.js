@@ -142,7 +142,7 @@ function whichOffice(editing) {
 }
 
 /** Returns the entry's `office`, under the name that it will have, and `phone`. */
-export function* settleOffice(editing) {
+export function* decideOffice(editing) {
   const { values } = editing;
   const office =
     knownOffice(editing) ?? findOffice(editing, yield whichOffice(editing));

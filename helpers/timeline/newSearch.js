@@ -14,18 +14,18 @@ export function mayBeNewSearch(missingAt, activeCase) {
   if (!activeCase) return false;
   const isDayAfter = (later, earlier) =>
     Date.parse(later) - Date.parse(earlier) > DAY_MS;
-  const { createdAt, missingAt: saved } = activeCase;
+  const { createdAt, missingAt: stored } = activeCase;
   // A time that was confirmed as a correction is not asked about again.
   return isDayAfter(
     missingAt,
-    isDayAfter(saved, createdAt) ? saved : createdAt,
+    isDayAfter(stored, createdAt) ? stored : createdAt,
   );
 }
 
 const DESCRIPTION = ["breed", "coatColour", "size", "marks", "idInfo"];
 
-const unchanged = (names, saved, clean) =>
-  names.filter((name) => saved[name] && clean[name] === saved[name]);
+const unchanged = (names, baseline, clean) =>
+  names.filter((name) => baseline[name] && clean[name] === baseline[name]);
 
 function quote(pet, name) {
   const isChoice = name === "size" || name === "species";
@@ -39,7 +39,7 @@ function quote(pet, name) {
  * before the log would go.
  */
 export function* decideSearch(
-  { saved, clean, activeCase, isNewSearch, hasPhoto },
+  { baseline, clean, activeCase, isNewSearch, hasPhoto },
   CopyLog,
 ) {
   const isNew =
@@ -52,10 +52,10 @@ export function* decideSearch(
       }));
   if (!isNew) return { isNew, pet: clean };
 
-  const looks = unchanged(DESCRIPTION, saved, clean);
+  const looks = unchanged(DESCRIPTION, baseline, clean);
   // A new name shows that the owner has read the form, and so its species too.
-  const identity = clean.name === saved.name ? ["name", "species"] : [];
-  const inherited = [...unchanged(identity, saved, clean), ...looks];
+  const identity = clean.name === baseline.name ? ["name", "species"] : [];
+  const inherited = [...unchanged(identity, baseline, clean), ...looks];
   const description = joinLines([
     ...inherited.map((name) => quote(clean, name)),
     hasPhoto && t("photo.description"),
@@ -65,7 +65,7 @@ export function* decideSearch(
     (yield { scope: "found.samePet", values: { description } });
   const cleared = [
     ...(isSamePet ? [] : inherited),
-    clean.lostPlace === saved.lostPlace && "lostPlace",
+    clean.lostPlace === baseline.lostPlace && "lostPlace",
   ];
   return {
     isNew,

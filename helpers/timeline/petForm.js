@@ -34,10 +34,10 @@ function yesterdayOffers(picked, times) {
 }
 
 /** `foundAt` is given while the pet is found, and the time must precede it. */
-export function checkMissingAt(missingAt, { now, savedMissingAt, foundAt }) {
+export function checkMissingAt(missingAt, { now, baselineMissingAt, foundAt }) {
   if (!missingAt) return refusal("pet.noTime");
   // A clock set back must not block editing the rest of the profile.
-  if (missingAt === savedMissingAt) return { value: missingAt };
+  if (missingAt === baselineMissingAt) return { value: missingAt };
   const picked = new Date(missingAt);
   if (picked > now) {
     return refusal("pet.futureTime", yesterdayOffers(picked, { now, foundAt }));

@@ -19,16 +19,17 @@ import { PhoneField } from "./PhoneField";
 
 /** The editor's fields, in the order that a call needs them. */
 export function ContactFields({ editor, office }) {
-  const { form, editing, isSaved } = editor;
-  const { officeType, today, log, values, saved, isFound } = editing;
+  const { form, editing, isInLog } = editor;
+  const { officeType, today, log, values, baseline, isFound } = editing;
   // A new call that came from an office shows chips only once another name is typed.
-  const hasChips = isSaved || !saved.officeId || office?.id !== saved.officeId;
+  const hasChips =
+    isInLog || !baseline.officeId || office?.id !== baseline.officeId;
   const field = (name) => labelledField(form, name);
   const textField = (name) => ({
     ...field(name),
     rule: textRule(editing, name),
   });
-  const savedDay = saved.contactDate && formatDay(saved.contactDate);
+  const savedDay = baseline.contactDate && formatDay(baseline.contactDate);
 
   return (
     <>
@@ -47,7 +48,7 @@ export function ContactFields({ editor, office }) {
       <CallPrompts
         {...{ officeType, log, isFound, today }}
         officeId={office?.id}
-        entryId={saved.id}
+        entryId={baseline.id}
       />
       <ChoiceField
         icon="phone-in-talk"

@@ -4,7 +4,7 @@ import { Note } from "../../components/Note";
 import { TextField } from "../../components/TextField";
 import { findCard } from "../../helpers/log/cards";
 import { cardSummary } from "../../helpers/log/cardWording";
-import { findById, isAside, NEW } from "../../helpers/log/entries";
+import { findById, isAnyoneElse, NEW } from "../../helpers/log/entries";
 import { CARD_FIELDS } from "../../helpers/log/entryFields";
 import { isMatch } from "../../helpers/log/outcomes";
 import { animalAnswer, cardsOffered } from "../../helpers/log/whichAnimal";
@@ -19,7 +19,7 @@ export function DescriptionField({ form, officeType }) {
     <TextField
       icon="pets"
       placeholder={t(
-        isAside({ officeType })
+        isAnyoneElse({ officeType })
           ? "editor.sightingHint"
           : "editor.descriptionHint",
       )}
@@ -42,13 +42,13 @@ export function GoByField({ form, ...props }) {
 
 /** Says when the card no longer has this call's date, and leads there. */
 function ReplacedDate({ editor }) {
-  const { log, saved, today } = editor.editing;
-  const card = findCard(log, saved.animalId);
+  const { log, baseline, today } = editor.editing;
+  const card = findCard(log, baseline.animalId);
   const deciding = card?.callsThere.find(
-    ({ id, goBy }) => goBy || id === saved.id,
+    ({ id, goBy }) => goBy || id === baseline.id,
   );
-  if (!card || deciding?.id === saved.id) return null;
-  const key = saved.goBy ? "match.dateReplaced" : "match.laterDecides";
+  if (!card || deciding?.id === baseline.id) return null;
+  const key = baseline.goBy ? "match.dateReplaced" : "match.laterDecides";
   return (
     <>
       <Note tone="warning" text={t(key, { card: cardSummary(card, today) })} />
@@ -63,11 +63,13 @@ function ReplacedDate({ editor }) {
 
 /** Puts right an earlier answer to "Which animal?". */
 function AnimalField({ editor: { form, editing }, office }) {
-  const { saved, today } = editing;
-  const cards = cardsOffered(editing, { ...saved, officeId: office?.id });
+  const { baseline, today } = editing;
+  const cards = cardsOffered(editing, { ...baseline, officeId: office?.id });
   if (cards.length === 0) return null;
   // If no other call is about its animal, "Another animal" is what is saved already.
-  const anotherId = findById(cards, saved.animalId) ? NEW : saved.animalId;
+  const anotherId = findById(cards, baseline.animalId)
+    ? NEW
+    : baseline.animalId;
   const options = cards
     .map((card) => animalAnswer(card, today))
     .map(({ id, label, detail }) => [id, joinLines([label, detail])]);
@@ -86,7 +88,7 @@ function AnimalField({ editor: { form, editing }, office }) {
 
 export function MatchFields({ editor, office }) {
   const { form, editing } = editor;
-  const { officeType, saved, isFound } = editing;
+  const { officeType, baseline, isFound } = editing;
   return (
     <>
       {!isFound && (
@@ -95,7 +97,7 @@ export function MatchFields({ editor, office }) {
         </GoByField>
       )}
       <DescriptionField {...{ form, officeType }} />
-      {isMatch(saved) && !isAside(editing) && (
+      {isMatch(baseline) && !isAnyoneElse(editing) && (
         <AnimalField {...{ editor, office }} />
       )}
     </>

@@ -21,7 +21,7 @@ export function OfficeChips({ form, editing, office }) {
       isWhole ||
       index < FIRST_SHOWN ||
       id === office?.id ||
-      id === editing.saved.officeId,
+      id === editing.baseline.officeId,
   );
   const hasNamesake = (one) =>
     offices.some(

@@ -2,7 +2,7 @@ import { useSelector } from "react-redux";
 import { Button } from "../../components/Button";
 import { DateField } from "../../components/DateField";
 import { Note } from "../../components/Note";
-import { isAside } from "../../helpers/log/entries";
+import { isAnyoneElse } from "../../helpers/log/entries";
 import { isClosedDay } from "../../helpers/log/officeHours";
 import { t } from "../../helpers/wording/translate";
 import { selectCircumstances } from "../../redux/followUp";
@@ -12,7 +12,9 @@ export function OptionalDayField({ officeType, startAt, children, ...field }) {
   const { today, inJapan } = useSelector(selectCircumstances);
   const { value, label, onChange } = field;
   const isClosed =
-    Boolean(value) && !isAside({ officeType }) && isClosedDay(value, inJapan);
+    Boolean(value) &&
+    !isAnyoneElse({ officeType }) &&
+    isClosedDay(value, inJapan);
   return (
     <DateField
       isOptional

@@ -18,11 +18,11 @@ import { copyWithToast } from "../shared/copyWithToast";
 import { dialledNow } from "./useContactForm";
 
 export function PhoneField({ editor, office }) {
-  const { form, editing, dials, isSaved } = editor;
+  const { form, editing, dials, isInLog } = editor;
   const { officeType, region, values } = editing;
   const { phone } = values;
   const isNotOffices = Boolean(
-    isSaved && office?.phone && !isSameLine(phone, office.phone, region),
+    isInLog && office?.phone && !isSameLine(phone, office.phone, region),
   );
   const isEmpty = !hasDigit(phone);
   const { isDoubtful } = useMemo(
@@ -48,7 +48,7 @@ export function PhoneField({ editor, office }) {
     await copyWithToast(number, t("phone.copiedInstead"));
   }
 
-  const call = () => withNumber(isSaved ? openNewCall : ring);
+  const call = () => withNumber(isInLog ? openNewCall : ring);
 
   // A form that comes back after a restart has dialled already.
   const callOnOpening = useEffectEvent(() => {

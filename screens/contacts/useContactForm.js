@@ -50,7 +50,7 @@ export function useContactForm() {
     discardScope: ({ isDialled }) =>
       isDialled ? "editor.unlogged" : "form.discard",
     // A new call has its id from the start, so saving it twice makes one.
-    readSaved(state, values) {
+    readBaseline(state, values) {
       const id = values.id ?? route.params.id ?? newId();
       return contactValues(selectLog(state), { id, officeId });
     },
@@ -63,7 +63,7 @@ export function useContactForm() {
     log: selectLog(store.getState()),
   });
 
-  /** Saves, and then goes back or on to `nextRoute(saved)`. */
+  /** Saves, and then goes back or on to `nextRoute(baseline)`. */
   async function save(nextRoute) {
     const editing = editingNow();
     const decided = await ask(decideSave(editing, newId));
@@ -79,7 +79,7 @@ export function useContactForm() {
         leaveFor(
           navigation,
           [
-            nextRoute?.(form.readLatest().saved),
+            nextRoute?.(form.readLatest().baseline),
             ...cardIds.map(cardRoute),
           ].filter(Boolean),
         ),
@@ -104,14 +104,14 @@ export function useContactForm() {
   return {
     form,
     dials,
-    editing: { ...context, log, values: form.values, saved: form.saved },
-    isSaved: form.saved.outcome !== null,
+    editing: { ...context, log, values: form.values, baseline: form.baseline },
+    isInLog: form.baseline.outcome !== null,
     save,
     remove,
-    /** Replaces a saved entry's editor with `nextRoute(saved)`, saving any changes first. */
+    /** Replaces a saved entry's editor with `nextRoute(baseline)`, saving any changes first. */
     goOnTo: (nextRoute) =>
       form.isEdited
         ? save(nextRoute)
-        : leaveFor(navigation, [nextRoute(form.saved)]),
+        : leaveFor(navigation, [nextRoute(form.baseline)]),
   };
 }

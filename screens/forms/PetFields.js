@@ -53,7 +53,7 @@ export function MissingSinceField({ form, footer }) {
       mode="datetime"
       icon="schedule"
       label={t("pet.fields.missingAt")}
-      startAt={form.saved.missingAt}
+      startAt={form.baseline.missingAt}
       onOffer={(change) => (change ? form.change(change) : missingAgain(form))}
       footer={footer}
       {...field}

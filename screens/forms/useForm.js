@@ -15,15 +15,15 @@ import { useStoredCopy } from "./useStoredCopy";
  * A form that loses nothing: it is copied to the database as it changes, asks
  * before Back discards it, and stays open when a write fails.
  *
- * It holds what is `saved` and the `values` on screen, and is edited while they
- * differ. Its phase is "editing", "writing" or, once it may be left, "closed".
+ * It holds the `values` on screen and the `baseline` that they started from, and is
+ * edited while they differ. Its phase is "editing", "writing" or, once it may be left, "closed".
  */
 export function useForm({
   // From `useFormRoute`.
   route,
-  // `(state, values)` gives the saved values.
-  readSaved,
-  // `(values, saved)` gives `{ clean, errors }`, for `validate` and `save`.
+  // `(state, values)` gives the baseline: what is stored, or a new record's defaults.
+  readBaseline,
+  // `(values, baseline)` gives `{ clean, errors }`, for `validate` and `save`.
   check,
   // Values that the form opens already changed to.
   opening,
@@ -41,16 +41,16 @@ export function useForm({
   const [writeFailure, setWriteFailure] = useState(null);
   const [drawn, setDrawn] = useState(() => {
     const typed = { ...opening, ...copy.atOpening?.values };
-    const saved = readSaved(store.getState(), typed);
-    return { saved, values: { ...saved, ...typed } };
+    const baseline = readBaseline(store.getState(), typed);
+    return { baseline, values: { ...baseline, ...typed } };
   });
   // Two taps can arrive before the next render, so handlers read these refs.
   const latest = useRef(drawn);
   const phase = useRef("editing");
 
-  function isEdited({ saved, values }) {
+  function isEdited({ baseline, values }) {
     const stamp = firstEditStamp();
-    return Object.keys(changesFrom(saved, values)).some(
+    return Object.keys(changesFrom(baseline, values)).some(
       (name) => !(name in stamp),
     );
   }
@@ -69,7 +69,7 @@ export function useForm({
 
   /** Takes the new values, or a function from the current ones to them. */
   function change(given) {
-    const { saved, values } = latest.current;
+    const { baseline, values } = latest.current;
     const patch = typeof given === "function" ? given(values) : given;
     const refused = Object.keys(patch).filter((name) =>
       isOversized(patch[name]),
@@ -77,7 +77,7 @@ export function useForm({
     if (refused.length > 0) return problems.showOversized(refused);
     if (isEmpty(changesFrom(values, patch))) return;
     const stamp = isEdited(latest.current) ? {} : firstEditStamp();
-    latest.current = { saved, values: { ...values, ...stamp, ...patch } };
+    latest.current = { baseline, values: { ...values, ...stamp, ...patch } };
     setDrawn(latest.current);
     problems.clearErrors(patch);
     updateCopy();
@@ -87,7 +87,7 @@ export function useForm({
   function validate() {
     const { clean, errors } = check(
       latest.current.values,
-      latest.current.saved,
+      latest.current.baseline,
     );
     problems.showErrors(errors);
     return isEmpty(errors) ? clean : null;
@@ -95,9 +95,9 @@ export function useForm({
 
   /** Starts again from what is now saved, keeping what was typed since `written`. */
   function reloadAfter(written) {
-    const saved = readSaved(store.getState(), written);
+    const baseline = readBaseline(store.getState(), written);
     const typedSince = changesFrom(written, latest.current.values);
-    latest.current = { saved, values: { ...saved, ...typedSince } };
+    latest.current = { baseline, values: { ...baseline, ...typedSince } };
   }
 
   /**
@@ -149,7 +149,7 @@ export function useForm({
 
   return {
     ...drawn,
-    /** `{ saved, values }` with any change that is not drawn yet. */
+    /** `{ baseline, values }` with any change that is not drawn yet. */
     readLatest: () => latest.current,
     isEdited: isEdited(drawn),
     isClosed: () => phase.current === "closed",

@@ -29,15 +29,15 @@ export function usePetForm() {
   const form = useForm({
     route,
     opening: typed,
-    readSaved: (state) => ({
+    readBaseline: (state) => ({
       ...selectPet(state),
       missingAt: selectMissingAt(state) ?? currentInstant(),
       ...(isNewSearch && { missingAt: currentInstant(), lostPlace: "" }),
     }),
-    check: (values, saved) =>
+    check: (values, baseline) =>
       checkPetForm(values, {
         now: currentTime(),
-        savedMissingAt: saved.missingAt,
+        baselineMissingAt: baseline.missingAt,
         foundAt: !isNewSearch && selectFoundAt(store.getState()),
       }),
   });
@@ -48,11 +48,11 @@ export function usePetForm() {
   async function save() {
     const clean = form.validate();
     if (!clean) return;
-    const { saved, values } = form.readLatest();
+    const { baseline, values } = form.readLatest();
     const search = {
       clean,
       isNewSearch,
-      saved,
+      baseline,
       activeCase: selectCase(store.getState()),
       hasPhoto: Boolean(selectPosterPhoto(store.getState())),
     };

@@ -3,7 +3,7 @@ import { useDispatch, useStore } from "react-redux";
 import {
   keepForm,
   selectUnsavedForms,
-  settleForm,
+  commitForm,
 } from "../../redux/unsavedForms";
 
 /**
@@ -26,7 +26,7 @@ export function useStoredCopy({ screen, params, formKey }) {
       await dispatch(
         values
           ? keepForm(formKey, { screen, params, values })
-          : settleForm(formKey),
+          : commitForm(formKey),
       );
       setFailure(null);
     } catch (error) {

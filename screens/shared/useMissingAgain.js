@@ -9,10 +9,10 @@ import { PET_RULES } from "../../helpers/timeline/petForm";
 import { CopyLogButton } from "./CopyLogButton";
 
 // Text that is too long is left behind, as Setup has no field to show its error at.
-function typedIn({ saved, values }) {
+function typedIn({ baseline, values }) {
   const { missingAt, species, size } = values;
   const { clean } = gatherChecks(checkTexts(values, PET_RULES));
-  return changesFrom(saved, { ...clean, missingAt, species, size });
+  return changesFrom(baseline, { ...clean, missingAt, species, size });
 }
 
 /** Asks, then opens Setup for a new search, with what is typed in any pet `form`. */

@@ -30,10 +30,10 @@ export function useDraft(draftType) {
 
   const form = useForm({
     route: useFormRoute(),
-    readSaved: (state) => selectDraft(state, draftType),
-    check: (edits, saved) => checkEdits(source, edits, saved),
+    readBaseline: (state) => selectDraft(state, draftType),
+    check: (edits, baseline) => checkEdits(source, edits, baseline),
   });
-  const { values, saved } = form;
+  const { values, baseline } = form;
   const sections = withEdits(source, values);
   const stale = staleSections(source, values);
   const write = (formKey, edits) => saveDraft(formKey, draftType, edits);
@@ -64,7 +64,7 @@ export function useDraft(draftType) {
     stale,
     reset,
     confirmFacts,
-    rules: sectionRules(source, saved),
+    rules: sectionRules(source, baseline),
     /** Resolves to whether it was stored. */
     save: () => form.save(write),
   };
