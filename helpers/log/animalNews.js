@@ -44,7 +44,8 @@ function mayHaveComeTo(office, card) {
 }
 
 /** `log` holds `entry`, which a Yes replaces with `asMatch`. Returns as `decideSave` does. */
-export function* decideNews({ baseline, today, isFound }, log, entry, asMatch) {
+export function* decideNews(editing, log, entry, asMatch) {
+  const { baseline, today, isFound } = editing;
   const isNewTalk = gotThrough(entry) && !gotThrough(baseline);
   if (!isNewTalk || isAnyoneElse(entry) || isFound) return { log };
   const office = findById(log.offices, entry.officeId);
@@ -65,7 +66,7 @@ export function* decideNews({ baseline, today, isFound }, log, entry, asMatch) {
   }
 
   for (const card of cards.filter((each) => mayHaveComeTo(office, each))) {
-    const joined = withMatch(decided, asMatch, card, today);
+    const joined = withMatch(decided, asMatch, card, editing);
     // A call from before the card's latest cannot say where it is now.
     if (!hasMoved(card, joined)) continue;
     if ((yield isItHere(card, office, today)) === "yes") {

@@ -48,7 +48,7 @@ export function* decideSave(typed, newId) {
   const { clean, errors } = checkContactForm(typed);
   if (!isEmpty(errors)) return { errors };
   const editing = { ...typed, values: clean };
-  const { officeType, today } = editing;
+  const { officeType } = editing;
 
   const outcome = clean.outcome ?? (yield howDidItGo(editing));
   const { office, phone: given } = yield* decideOffice(editing);
@@ -70,7 +70,7 @@ export function* decideSave(typed, newId) {
   const placed = withEntry(
     withOffice(editing.log, { ...office, id: officeId, officeType }),
     entry,
-    today,
+    editing,
   );
   const numbered = yield* decideNumbers(editing, placed, entry);
   return isMatch(entry)

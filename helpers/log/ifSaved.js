@@ -17,7 +17,7 @@ function logIfSaved(editing, office, change) {
     officeId: office.id,
     contactDate: contactDateOf(editing) || today,
   });
-  return withEntry(withOffice(log, { ...office, officeType }), entry, today);
+  return withEntry(withOffice(log, { ...office, officeType }), entry, editing);
 }
 
 /** The office's follow-up if the owner sets no day. `isLatest` says whether this entry decides it. */

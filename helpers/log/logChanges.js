@@ -2,6 +2,7 @@
 // is always a new object and an untouched one never is.
 import { findById, isAnyoneElse, isIdentified } from "./entries";
 import { blankOf, ROW_FIELDS } from "./entryFields";
+import { isPlan } from "./outcomes";
 
 const put = (rows, row) =>
   findById(rows, row.id)
@@ -26,17 +27,12 @@ function logOf(offices, entries) {
   return { offices: offices.filter(({ id }) => inUse.has(id)), entries };
 }
 
-/** In place of a position: by its day, after all of that day's other entries. */
-export const LAST_OF_ITS_DAY = "last";
-
-/** In place of a position: by its day, and within that as it was added. */
-export const AS_ADDED = "asAdded";
-
-function positionOf(entry, entries, today) {
+/** By its day, and within that as it was added or, if it `isMadeNow`, last. */
+function positionOf(entry, entries, { today, isMadeNow }) {
   const addedBefore = new Set(entries.slice(0, entries.indexOf(entry)));
   const isEarlier = (other) =>
     other.contactDate === entry.contactDate
-      ? entry.position === LAST_OF_ITS_DAY || addedBefore.has(other)
+      ? isMadeNow || addedBefore.has(other)
       : other.contactDate < entry.contactDate;
   const isRelated = (other) =>
     other.officeType === entry.officeType ||
@@ -54,8 +50,8 @@ function positionOf(entry, entries, today) {
   return next?.position ?? (others.at(-1)?.position ?? 0) + 1;
 }
 
-function withPosition(entry, entries, today) {
-  const position = positionOf(entry, entries, today);
+function withPosition(entry, entries, placing) {
+  const position = positionOf(entry, entries, placing);
   return entries.map((each) => {
     if (each === entry) return { ...entry, position };
     return each.position < position
@@ -64,14 +60,21 @@ function withPosition(entry, entries, today) {
   });
 }
 
-/** Adds or replaces an entry. If its `position` is not yet a number, it is given one. */
-export function withEntry(log, entry, today) {
+/**
+ * Adds or replaces the entry of an `editing`. It keeps the `position` that it has
+ * in that editor's log unless its day has changed.
+ */
+export function withEntry(log, entry, { log: before, today }) {
+  const stored = findById(before.entries, entry.id);
+  // A plan that becomes a call is a call made now, whenever it was planned.
+  const isMadeNow = !stored || isPlan(stored) !== isPlan(entry);
   const entries = put(log.entries, entry);
+  const staysPut = !isMadeNow && stored.contactDate === entry.contactDate;
   return logOf(
     log.offices,
-    Number.isInteger(entry.position)
-      ? entries
-      : withPosition(entry, entries, today),
+    staysPut
+      ? put(entries, { ...entry, position: stored.position })
+      : withPosition(entry, entries, { today, isMadeNow }),
   );
 }
 

@@ -32,10 +32,10 @@ export const animalAnswer = (card, today) => ({
 });
 
 /** The log with `entry` as a Possible match about `card`'s animal. */
-export function withMatch(log, entry, card, today) {
+export function withMatch(log, entry, card, editing) {
   const isStillSent = isSent(card) && card.office.id === entry.officeId;
   const matchStatus = isStillSent ? "sent" : "there";
-  return withEntry(log, { ...entry, animalId: card.id, matchStatus }, today);
+  return withEntry(log, { ...entry, animalId: card.id, matchStatus }, editing);
 }
 
 export const hasMoved = (card, log) =>
@@ -128,16 +128,16 @@ export function* decideMatch(editing, log, entry, newId) {
   if (!card) {
     const match = { ...entry, animalId: newId() };
     return {
-      log: withEntry(log, match, today),
+      log: withEntry(log, match, editing),
       cardsToOpen: toOpen(match.animalId),
     };
   }
 
-  const joined = withMatch(log, entry, card, today);
+  const joined = withMatch(log, entry, card, editing);
   const isInDoubt = isStillThere(card) && hasMoved(card, joined);
   if (isInDoubt && (yield whereIsIt(card, log, entry, today)) === "there") {
     return {
-      log: withEntry(log, asSpokenOf(entry), today),
+      log: withEntry(log, asSpokenOf(entry), editing),
       notice: t("match.savedAsSpoke", { name: officeOrKindTitle(card.office) }),
     };
   }
