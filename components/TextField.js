@@ -29,6 +29,7 @@ export const TextField = memoControl(function TextField({
   language,
   keyboard,
   placeholder,
+  autoFocus,
   onChange,
   ...field
 }) {
@@ -45,6 +46,7 @@ export const TextField = memoControl(function TextField({
         multiline={rule.multiline}
         // The field grows instead, so that iOS scrolls the page to the caret.
         scrollEnabled={false}
+        autoFocus={autoFocus}
         autoComplete="off"
         placeholder={placeholder}
         placeholderTextColor={colors.onSurfaceFaint}

@@ -1,11 +1,13 @@
 // The stored log. What follows from it is in followUp.js.
 import { createSelector, createSlice, isAnyOf } from "@reduxjs/toolkit";
 import { putLog } from "../database/write";
-import { currentInstant } from "../device/clock";
+import { currentInstant, currentTime } from "../device/clock";
 import { withCardValues } from "../helpers/log/cardForm";
 import { EMPTY_LOG, forEachKind, OFFICE_TYPES } from "../helpers/log/entries";
 import { withNumber } from "../helpers/log/officeNumbers";
 import { gotThrough, isCall } from "../helpers/log/outcomes";
+import { hasFreshLead } from "../helpers/log/sightings";
+import { searchOf } from "../helpers/timeline/tasks";
 import { ticksFollowingLog } from "../helpers/timeline/taskTicks";
 import { commit } from "./commit";
 import {
@@ -14,7 +16,7 @@ import {
   searchRestarted,
   storageOpened,
 } from "./events";
-import { selectCaseId } from "./search";
+import { selectCaseId, selectStage } from "./search";
 import { taskTicks } from "./ticks";
 import { commitForm } from "./unsavedForms";
 
@@ -71,6 +73,8 @@ const logChange = (change) => async (db, state) => {
   };
   await putLog(db, before, log);
   const ticks = ticksFollowingLog(selectReachedKinds(state), reachedKinds(log));
+  if (hasFreshLead(before, log, currentTime()))
+    ticks.push({ id: searchOf(selectStage(state)).id, isDone: false });
   return [actions.changed(log), ...(await taskTicks.write(db, state, ticks))];
 };
 

@@ -4,15 +4,18 @@ import { cardsIn, isOpen } from "../helpers/log/cards";
 import {
   forEachKind,
   isAnyoneElse,
+  latestFirst,
   officesWithEntries,
   ofKind,
 } from "../helpers/log/entries";
 import { byUrgency, countWaiting, withFollowUp } from "../helpers/log/followUp";
 import { nextOpeningDay } from "../helpers/log/officeHours";
+import { isCall } from "../helpers/log/outcomes";
 import { createClockSelector, selectNow, selectToday } from "./clock";
 import { selectLog } from "./contacts";
 import { selectInJapan, selectRegion } from "./locale";
 import { selectIsFound } from "./search";
+import { selectSightings } from "./sightings";
 
 /** The day, place and state of the search, on which the log's rules depend. */
 export const selectCircumstances = createSelector(
@@ -37,16 +40,24 @@ export const selectMatches = createSelector(selectCards, (cards) =>
 
 const selectKinds = createSelector(
   createSelector(selectLog, officesWithEntries),
+  createSelector(selectLog, ({ entries }) =>
+    latestFirst(entries.filter(isCall)),
+  ),
+  selectSightings,
   selectMatches,
   selectCircumstances,
-  (allOffices, matches, circumstances) =>
+  (allOffices, allCalls, sightings, matches, circumstances) =>
     forEachKind((officeType) => {
-      const latestFirst = ofKind(allOffices, officeType);
-      const offices = withFollowUp(latestFirst, circumstances);
+      const offices = withFollowUp(
+        ofKind(allOffices, officeType),
+        circumstances,
+      );
+      const calls = ofKind(allCalls, officeType);
       return {
         offices,
-        latestDay: latestFirst[0]?.calls[0]?.contactDate,
-        callCount: offices.reduce((sum, { calls }) => sum + calls.length, 0),
+        latestDay: calls[0]?.contactDate,
+        callCount: calls.length,
+        sightings: ofKind(sightings, officeType),
         matches: matches.filter(
           ({ office }) => office.officeType === officeType,
         ),

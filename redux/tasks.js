@@ -11,6 +11,7 @@ import {
   selectPet,
   selectStage,
 } from "./search";
+import { selectSightingAge } from "./sightings";
 import { taskTicks } from "./ticks";
 
 const selectDaysMissing = (state) =>
@@ -23,6 +24,7 @@ const selectTaskState = createSelector(
   selectDaysMissing,
   taskTicks.selectMarks,
   selectReachedKinds,
+  selectSightingAge,
   selectSearchDay,
   selectHour,
   selectOpeningDay,
@@ -32,6 +34,7 @@ const selectTaskState = createSelector(
     daysMissing,
     ticks,
     reachedKinds,
+    sighting,
     searchDay,
     hour,
     openingDay,
@@ -41,6 +44,7 @@ const selectTaskState = createSelector(
     daysMissing,
     ticks,
     reachedKinds,
+    sighting,
     searchDay,
     hour,
     openingDay,

@@ -13,8 +13,8 @@ const IDS = tasks.map(({ id }) => id);
 const REACHED = ["spoke", "match", "finished"];
 // What a task would say in asking for each report.
 const ASKS = {
-  health: /(reach|ring|report to) [^.]*health centre|both/i,
-  welfare: /(reach|ring|report to) [^.]*welfare centre|both/i,
+  health: /(reach|ring|report to) [^.]*health centre|to both/i,
+  welfare: /(reach|ring|report to) [^.]*welfare centre|to both/i,
   police: /lost-property|go to the police|police take reports/i,
   microchip: /check the microchip/i,
 };

@@ -5,13 +5,14 @@ import { Button } from "../components/Button";
 import { Card } from "../components/Card";
 import { ListPage } from "../components/Page";
 import { folding, Row } from "../components/Row";
+import { Heading } from "../components/Text";
 import { listRows } from "../helpers/log/listRows";
 import { kindTitle, ownNumber } from "../helpers/log/logWording";
 import { t } from "../helpers/wording/translate";
 import { selectCards, selectKind } from "../redux/followUp";
 import { selectRegion } from "../redux/locale";
 import { PAGE_PADDING } from "../theme/metrics";
-import { EntryCard } from "./contacts/EntryCard";
+import { EntryCard, SightingCard } from "./contacts/EntryCard";
 import { KindGuide } from "./contacts/KindGuide";
 import { OfficeHeading } from "./contacts/OfficeHeading";
 import { MatchCard } from "./shared/MatchCard";
@@ -19,19 +20,25 @@ import { useOpenWithCase } from "./shared/useOpenWithCase";
 
 const ADD_SIZE = 56;
 
-/** One kind's offices, the longest waiting first, each with its calls. */
+/** One kind's sightings, then its offices in Now's order, each with its calls. */
 export function KindList({ route }) {
   const { officeType } = route.params;
   const title = kindTitle(officeType);
   const openWithCase = useOpenWithCase();
-  const { offices } = useSelector((state) => selectKind(state, officeType));
+  const { offices, sightings } = useSelector((state) =>
+    selectKind(state, officeType),
+  );
   const cards = useSelector(selectCards);
   const region = useSelector(selectRegion);
   const [unfoldedIds, setUnfoldedIds] = useState([]);
   const addContact = () => openWithCase("ContactEditor", { officeType });
   const [isGuideOpen, setGuideOpen] = useState(false);
+  const rows = listRows({ offices, cards, sightings }, unfoldedIds);
 
-  function renderRow({ item: { office, card, entry, foldedCount } }) {
+  function renderRow({ item }) {
+    const { office, card, entry, sighting, groupId, foldedCount } = item;
+    if (item.headsSightings) return <Heading>{t("sighting.all")}</Heading>;
+    if (sighting) return <SightingCard sighting={sighting} />;
     if (card) return <MatchCard card={card} />;
     if (entry) {
       const isLatest = entry === office.entries[0];
@@ -50,7 +57,7 @@ export function KindList({ route }) {
         look="plain"
         icon="expand-more"
         label={t("call.showEarlier", { count: foldedCount })}
-        onPress={() => setUnfoldedIds([...unfoldedIds, office.id])}
+        onPress={() => setUnfoldedIds([...unfoldedIds, groupId])}
       />
     );
   }
@@ -59,19 +66,19 @@ export function KindList({ route }) {
     <ListPage
       title={title}
       bottom={ADD_SIZE + PAGE_PADDING}
-      data={listRows(offices, cards, unfoldedIds)}
+      data={rows}
       renderItem={renderRow}
       initialNumToRender={6}
       ListHeaderComponent={
         <>
-          {offices.length > 0 && (
+          {rows.length > 0 && (
             <Row
               icon="search"
               lines={[{ text: t("editor.panels.find"), variant: "body" }]}
               {...folding(isGuideOpen, setGuideOpen)}
             />
           )}
-          {(isGuideOpen || offices.length === 0) && (
+          {(isGuideOpen || rows.length === 0) && (
             <Card>
               <KindGuide officeType={officeType} />
             </Card>

@@ -24,6 +24,8 @@ export function openEditor(
     baseline,
     values: baseline,
     officeType,
+    now: Date.parse(`${context.today ?? TODAY}T12:00+09:00`),
+    missingAt: "2027-01-05T09:00:30.000Z",
     today: TODAY,
     inJapan: true,
     region: "JP",

@@ -1,7 +1,7 @@
 // What an owner does, written once. The journeys run through these steps under
 // both phone presets and, with the other driver mapped in, in Chromium.
 //
-// A driver acts with tap, doubleTap, longPress, type, pick and goOffline; moves
+// A driver acts with tap, tapFirst, doubleTap, longPress, type, pick and goOffline; moves
 // time with wait, leave and returnAt; relaunches with restart (in a new zone
 // if given) and kill; changes language with setLocale; and checks with
 // expectText, expectNoText, expectControl, expectValue, expectDay, namesOf,
@@ -88,6 +88,14 @@ export async function logCall(
   for (const [label, day] of Object.entries(dates)) await app.pick(label, day);
   await app.tap("Save");
   await answer(app, ...answers);
+}
+
+/** Logs a sighting from Now. The keys other than `seenAt` are by label. */
+export async function logSighting(app, { seenAt, ...texts }) {
+  await app.tapFirst("Log a sighting");
+  await fillIn(app, texts);
+  if (seenAt) await app.pick("Seen at", seenAt);
+  await app.tap("Save");
 }
 
 /** Puts the phone away, and takes it out at a time in Tokyo. */

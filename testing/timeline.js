@@ -32,16 +32,3 @@ export const openTasks = (state) =>
       id: row.task.id,
       ...taskWording(row, selectToday(state)),
     }));
-
-/** A log that holds only a sighting at each of the times. */
-export const sightingsAt = (...times) => ({
-  offices: [],
-  entries: times.map((time, position) => ({
-    id: `seen-${position}`,
-    officeId: null,
-    officeType: "other",
-    outcome: "sighting",
-    seenAt: new Date(time).toISOString(),
-    position,
-  })),
-});

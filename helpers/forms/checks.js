@@ -1,3 +1,5 @@
+import { addDays } from "date-fns/addDays";
+import { dayOf } from "../timeline/days";
 import { t } from "../wording/translate";
 import { checkText } from "./typedText";
 
@@ -27,6 +29,14 @@ export function gatherChecks(checks) {
 export const refusal = (key, offers) => ({
   error: { message: t(key), offers },
 });
+
+/** For a field's `instant` that is later today: 23:30 picked at 00:15 means last night. */
+export function yesterdayOffers(name, instant, now, check) {
+  if (dayOf(instant) !== dayOf(now)) return [];
+  const yesterday = addDays(instant, -1).toISOString();
+  if (check(yesterday).error) return [];
+  return [{ label: t("pet.useYesterday"), change: { [name]: yesterday } }];
+}
 
 // A year before this is a slip, such as "27" or a Japanese era year.
 const EARLIEST_YEAR = 2000;

@@ -64,6 +64,7 @@ const FIELD_KINDS = {
   day: isEmptyOr(isDay),
   laterDay: isEmptyOr(isDay),
   callDay: isEmptyOr(isTyped(isDay)),
+  seenTime: isEmptyOr(isTyped(isInstant)),
   flag: isFlag,
   outcome: isEmptyOr(isAmong(OUTCOMES)),
   matchStatus: isAmong(MATCH_STATUSES),
@@ -73,7 +74,12 @@ const shapeOf = (fields) => mapValues(fields, ({ kind }) => FIELD_KINDS[kind]);
 
 const callForm = () => ({
   values: shapeOf(FORM_FIELDS),
-  params: { officeType: isAmong(KINDS), id: isText, officeId: isText },
+  params: {
+    officeType: isAmong(KINDS),
+    id: isText,
+    officeId: isText,
+    outcome: isAmong(["sighting"]),
+  },
   needs: "officeType",
 });
 

@@ -1,5 +1,6 @@
 // The log is `{ offices, entries }`, both in the order they were added. An entry
-// is a call or a plan, and every office has at least one.
+// is a call or a plan, and every office has at least one. Only a sighting with no
+// witness has a null `officeId`.
 import officeKinds from "../../content/offices.json";
 import { nameKey } from "../forms/typedText";
 import { isCall, isPlan } from "./outcomes";
@@ -18,6 +19,12 @@ export const EMPTY_LOG = { offices: [], entries: [] };
 
 /** Stands for the id of an office or an animal that the log does not yet hold. */
 export const NEW = "new";
+
+/** Stands for an office that the log does not yet hold. */
+export const NEW_OFFICE = { id: NEW, name: "", phone: "", oldPhones: [] };
+
+/** Stands for the office of a sighting that has none. */
+export const NOBODY = { ...NEW_OFFICE, id: null };
 
 export const forEachKind = (valueOf) =>
   Object.fromEntries(KINDS.map((type) => [type, valueOf(type)]));
@@ -51,7 +58,9 @@ export function latestFirst(entries) {
 }
 
 export const entriesAt = ({ entries }, officeId) =>
-  latestFirst(entries.filter((entry) => entry.officeId === officeId));
+  officeId
+    ? latestFirst(entries.filter((entry) => entry.officeId === officeId))
+    : [];
 
 /** An office with its `entries`, given latest first, and the `calls` among them. */
 export const withEntries = (office, entries) => ({
@@ -65,9 +74,9 @@ export const officeWithEntries = (log, officeId) =>
 
 /** The one called last comes first, and those that are only planned last. */
 export const officesWithEntries = ({ offices, entries }) =>
-  groupsOf(latestFirst(entries), ({ officeId }) => officeId).map((own) =>
-    withEntries(findById(offices, own[0].officeId), own),
-  );
+  groupsOf(latestFirst(entries), ({ officeId }) => officeId)
+    .filter(([{ officeId }]) => officeId !== null)
+    .map((own) => withEntries(findById(offices, own[0].officeId), own));
 
 /** Every different reference that an office has given, earliest first. */
 export const referencesOf = ({ entries }) =>

@@ -8,6 +8,8 @@ import { mapValues } from "../forms/checks";
 export const ENTRY_FIELDS = {
   phone: { kind: "phone" },
   outcome: { kind: "outcome" },
+  seenPlace: { kind: "text", limit: 100, ifBlank: "sighting.noPlace" },
+  seenAt: { kind: "seenTime" },
   notes: { kind: "text", limit: 2000, multiline: true },
   goBy: { kind: "laterDay" },
   description: { kind: "text", limit: 100, multiline: true },

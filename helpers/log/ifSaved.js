@@ -3,7 +3,13 @@
 import { t } from "../wording/translate";
 import { cardWarning } from "./cardWording";
 import { contactDateOf, entryOf, storedEntry } from "./contactForm";
-import { entriesAt, findById, officeWithEntries } from "./entries";
+import {
+  entriesAt,
+  findById,
+  NEW_OFFICE,
+  NOBODY,
+  officeWithEntries,
+} from "./entries";
 import { followUpOf } from "./followUp";
 import { withEntry, withOffice } from "./logChanges";
 import { officeTitle } from "./logWording";
@@ -22,8 +28,9 @@ function logIfSaved(editing, office, change) {
 
 /** The office's follow-up if the owner sets no day. `isLatest` says whether this entry decides it. */
 export function followUpIfSaved(editing, office) {
-  const log = logIfSaved(editing, office, { callAgainOn: null, callOn: null });
-  const withIt = officeWithEntries(log, office.id);
+  const at = office === NOBODY ? NEW_OFFICE : office;
+  const log = logIfSaved(editing, at, { callAgainOn: null, callOn: null });
+  const withIt = officeWithEntries(log, at.id);
   return {
     ...followUpOf(withIt, editing),
     isLatest: withIt.entries[0].id === editing.values.id,

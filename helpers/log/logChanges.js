@@ -23,7 +23,7 @@ export const withEntriesChanged = (log, isChanged, change) => ({
 
 /** An office goes with its last entry. */
 function logOf(offices, entries) {
-  const inUse = new Set(entries.map(({ officeId }) => officeId));
+  const inUse = new Set(entries.flatMap(({ officeId }) => officeId ?? []));
   return { offices: offices.filter(({ id }) => inUse.has(id)), entries };
 }
 

@@ -3,6 +3,7 @@ import { extraSentences, scriptSentences } from "../drafts/phoneScript";
 import {
   formatDay,
   formatMoment,
+  formatNearMoment,
   joinLines,
   joinParts,
   labelled,
@@ -10,15 +11,16 @@ import {
 import { t } from "../wording/translate";
 import { isOpen } from "./cards";
 import { animalLabel, cardText, standingLines } from "./cardWording";
-import { referencesOf } from "./entries";
+import { findById, referencesOf } from "./entries";
 import { ENTRY_FIELDS } from "./entryFields";
 import {
   kindTitle,
   ownNumber,
   referenceLine,
   referencesLine,
+  witnessLine,
 } from "./logWording";
-import { isCall } from "./outcomes";
+import { isCall, isSighting } from "./outcomes";
 
 const indented = (text) => text && text.replace(/^/gm, "  ");
 
@@ -31,6 +33,8 @@ const PLACED_FIELDS = [
   "notes",
   "goBy",
   "animalId",
+  "seenPlace",
+  "seenAt",
 ];
 
 const otherLines = (entry) =>
@@ -46,6 +50,7 @@ const otherLines = (entry) =>
 function entryTexts(office, { region }) {
   const hasOneReference = referencesOf(office).length === 1;
   return office.entries.map((entry, index) => {
+    if (isSighting(entry)) return null;
     const day = formatDay(entry.contactDate);
     const isOldPlan = !isCall(entry) && index > 0;
     const line = joinParts([
@@ -59,6 +64,21 @@ function entryTexts(office, { region }) {
       indented(joinLines([...otherLines(entry), entry.notes])),
     ]);
   });
+}
+
+function sightingText(sighting, offices) {
+  const { seenAt, seenPlace, officeId, referenceNo, notes } = sighting;
+  const details = [
+    witnessLine(sighting, findById(offices, officeId)),
+    labelled(t("editor.fields.contactDate"), formatDay(sighting.contactDate)),
+    referenceLine(referenceNo),
+    ...otherLines(sighting),
+    notes,
+  ];
+  return joinLines([
+    `- ${joinParts([formatNearMoment(seenAt), seenPlace])}`,
+    indented(joinLines(details)),
+  ]);
 }
 
 function officeText(office, cards, circumstances) {
@@ -79,8 +99,11 @@ function officeText(office, cards, circumstances) {
   ]);
 }
 
-/** The pet, the open matches, then every office with all that its entries hold. */
-export function logText({ facts, foundAt, offices, cards }, circumstances) {
+/** The pet, the open matches, the sightings, then every office with all that its entries hold. */
+export function logText(
+  { facts, foundAt, offices, cards, sightings },
+  circumstances,
+) {
   const { today } = circumstances;
   const pet = joinLines([
     ...scriptSentences(facts, t),
@@ -92,9 +115,11 @@ export function logText({ facts, foundAt, offices, cards }, circumstances) {
   const matches = cards
     .filter(isOpen)
     .map((card) => joinLines([cardText(card, today), card.office.phone]));
+  const seen = sightings.map((sighting) => sightingText(sighting, offices));
   return [
     pet,
     ...matches,
+    ...(seen.length > 0 ? [joinLines([t("sighting.all"), ...seen])] : []),
     ...offices.map((office) => officeText(office, cards, circumstances)),
   ].join("\n\n");
 }

@@ -2,17 +2,25 @@ import { isSameLine } from "../phone/phoneNumbers";
 import { daysSince } from "../timeline/days";
 import { formatNearDay, joinParts } from "../wording/format";
 import { t } from "../wording/translate";
-import { isIdentified, referencesOf } from "./entries";
+import { isAnyoneElse, isIdentified, referencesOf } from "./entries";
 import { isUnanswered } from "./outcomes";
 
 export const kindTitle = (officeType) => t(`kinds.${officeType}.title`);
 
-export const officeTitle = ({ name, phone }) =>
-  name || phone || t("office.nameless");
+/** Where the wording is that speaks of an office, or for Anyone else of a person or place. */
+export const partyScope = (row, key) =>
+  `party.${isAnyoneElse(row) ? "person" : "office"}.${key}`;
+
+export const partyWord = (row, key, values) => t(partyScope(row, key), values);
+
+export const officeTitle = (office) =>
+  office.name || office.phone || partyWord(office, "nameless");
 
 /** For a place that does not already say the office's kind. */
 export const officeOrKindTitle = (office) =>
-  isIdentified(office) ? officeTitle(office) : kindTitle(office.officeType);
+  isIdentified(office) || isAnyoneElse(office)
+    ? officeTitle(office)
+    : kindTitle(office.officeType);
 
 export const referenceLine = (referenceNo) =>
   referenceNo && t("call.reference", { referenceNo });
@@ -27,6 +35,10 @@ export const officeDetail = ({ name, phone, entries }, today) =>
 /** An entry's number, where it is not its office's. */
 export const ownNumber = ({ phone }, office, region) =>
   isSameLine(phone, office.phone, region) ? "" : phone;
+
+/** Who told of a sighting, and on which number. Blank if nobody did. */
+export const witnessLine = ({ phone }, witness) =>
+  joinParts([witness?.name, phone || witness?.phone]);
 
 function dueLine(
   { dueDay, isDue, isNotReached, isOwnersDay, entries: [latest] },

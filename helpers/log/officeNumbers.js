@@ -135,14 +135,14 @@ function* decideOwnOffice(editing, log, entry) {
   const isOnOfficeNumber = ({ phone }) =>
     isSameLine(phone, office.phone, editing.region);
   const isInDoubt =
-    !isOnOfficeNumber(entry) && (!stored || isOnOfficeNumber(stored));
+    !isOnOfficeNumber(entry) && (!stored?.officeId || isOnOfficeNumber(stored));
   return isInDoubt ? yield* decideDifference(editing, log, entry) : log;
 }
 
 /** Returns `log`, which holds the entry as it is being saved, with its numbers decided. */
 export function* decideNumbers(editing, log, entry) {
   const stored = storedEntry(editing);
-  const isMoved = stored && stored.officeId !== entry.officeId;
+  const isMoved = stored?.officeId && stored.officeId !== entry.officeId;
   const { offices } = editing.log;
   if (
     isMoved &&
@@ -156,6 +156,8 @@ export function* decideNumbers(editing, log, entry) {
       findById(offices, stored.officeId),
     );
   }
-  const decided = yield* decideOwnOffice(editing, log, entry);
+  const decided = entry.officeId
+    ? yield* decideOwnOffice(editing, log, entry)
+    : log;
   return isMoved ? yield* decideNumberLeft(editing, decided, stored) : decided;
 }

@@ -1,6 +1,6 @@
 // content/outcomes.json says what each outcome means: whether it `isCall`,
-// `isReached` or `isMatch`, the `fields` that it adds to the editor, and when the
-// office is then `due`: atOnce, byRule or never.
+// `isReached`, `isMatch` or `isSighting`, the `fields` that it adds to the editor, and
+// when the office is then `due`: atOnce, byRule or never.
 import meanings from "../../content/outcomes.json";
 
 export const OUTCOMES = Object.keys(meanings);
@@ -18,6 +18,8 @@ export const gotThrough = (entry) => Boolean(meaningOf(entry).isReached);
 export const isUnanswered = (entry) => isCall(entry) && !gotThrough(entry);
 
 export const isMatch = (entry) => Boolean(meaningOf(entry).isMatch);
+
+export const isSighting = (entry) => Boolean(meaningOf(entry).isSighting);
 
 const ADDED_FIELDS = Object.values(meanings).flatMap(({ fields }) => fields);
 

@@ -28,3 +28,5 @@ export const isFromWrongClock = (day, today) =>
   day > today && daysSince(today, day) > MOST_DAYS_TRAVELLED;
 
 export const earlierDay = (a, b) => (a < b ? a : b);
+
+export const laterDay = (a, b) => (a > b ? a : b);

@@ -1,7 +1,11 @@
-import { addDays } from "date-fns/addDays";
-import { checkTexts, checkYear, gatherChecks, refusal } from "../forms/checks";
+import {
+  checkTexts,
+  checkYear,
+  gatherChecks,
+  refusal,
+  yesterdayOffers,
+} from "../forms/checks";
 import { t } from "../wording/translate";
-import { dayOf } from "./days";
 
 export const SPECIES = ["dog", "cat", "other"];
 export const SIZES = ["small", "medium", "large"];
@@ -25,14 +29,6 @@ export const EMPTY_PET = {
   size: null,
 };
 
-// 23:30 picked at 00:15 means last night.
-function yesterdayOffers(picked, times) {
-  if (dayOf(picked) !== dayOf(times.now)) return [];
-  const missingAt = addDays(picked, -1).toISOString();
-  if (checkMissingAt(missingAt, times).error) return [];
-  return [{ label: t("pet.useYesterday"), change: { missingAt } }];
-}
-
 /** `foundAt` is given while the pet is found, and the time must precede it. */
 export function checkMissingAt(missingAt, { now, baselineMissingAt, foundAt }) {
   if (!missingAt) return refusal("pet.noTime");
@@ -40,7 +36,11 @@ export function checkMissingAt(missingAt, { now, baselineMissingAt, foundAt }) {
   if (missingAt === baselineMissingAt) return { value: missingAt };
   const picked = new Date(missingAt);
   if (picked > now) {
-    return refusal("pet.futureTime", yesterdayOffers(picked, { now, foundAt }));
+    const check = (instant) => checkMissingAt(instant, { now, foundAt });
+    return refusal(
+      "pet.futureTime",
+      yesterdayOffers("missingAt", missingAt, now, check),
+    );
   }
   if (foundAt && picked > new Date(foundAt)) {
     // This offer changes no value: it leads to a new search.

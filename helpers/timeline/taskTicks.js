@@ -1,6 +1,6 @@
 // How long a tick stands, and the ticks that the log and the profile make.
 import tasks from "../../content/tasks.json";
-import { isFromWrongClock, shiftDay } from "./days";
+import { isFromWrongClock, laterDay, shiftDay } from "./days";
 import { searchDayOf } from "./hours";
 import { lastStageStart } from "./stages";
 
@@ -15,8 +15,7 @@ export const tickAt = (now) => ({
 /** A tick from the first 24 hours lasts until the first 04:00 after them. */
 export function reopeningDay({ repeats }, tick, missingAt) {
   const own = shiftDay(tick.doneDay, DAYS_UNTIL_OPEN[repeats]);
-  const earliest = shiftDay(searchDayOf(lastStageStart(missingAt)), 1);
-  return own > earliest ? own : earliest;
+  return laterDay(own, shiftDay(searchDayOf(lastStageStart(missingAt)), 1));
 }
 
 /** Whether the tick of a task that repeats has run out. */

@@ -34,6 +34,12 @@ export function formatNearDay(day, today) {
   return formatDate(isThisYear(date, today) ? "nearDay" : "day", date, t);
 }
 
+/** The day and then the time, for the app's own screens. */
+export function formatNearMoment(instant, today) {
+  const date = new Date(instant);
+  return formatDate(isThisYear(date, today) ? "nearStamp" : "stamp", date, t);
+}
+
 export function formatMoment(instant, today, words = t) {
   const date = new Date(instant);
   return formatDate(

@@ -4,10 +4,15 @@ import { Note } from "../../components/Note";
 import { Detail } from "../../components/Text";
 import { TextField } from "../../components/TextField";
 import officeKinds from "../../content/offices.json";
-import { contactDateOf, textRule } from "../../helpers/log/contactForm";
+import { currentInstant } from "../../device/clock";
+import {
+  contactDateOf,
+  outcomeChange,
+  textRule,
+} from "../../helpers/log/contactForm";
 import { outcomesOffered } from "../../helpers/log/decideSave";
-import { kindTitle } from "../../helpers/log/logWording";
-import { isMatch, isPlan } from "../../helpers/log/outcomes";
+import { kindTitle, partyWord } from "../../helpers/log/logWording";
+import { isMatch, isPlan, isSighting } from "../../helpers/log/outcomes";
 import { formatDay, joinParts } from "../../helpers/wording/format";
 import { labelsOf, t } from "../../helpers/wording/translate";
 import { CallPrompts } from "./CallPrompts";
@@ -16,21 +21,97 @@ import { MatchFields } from "./MatchFields";
 import { NextDayField } from "./NextDayField";
 import { OfficeChips } from "./OfficeChips";
 import { PhoneField } from "./PhoneField";
+import { SightingFields } from "./SightingFields";
+
+const textField = ({ form, editing }, name) => ({
+  ...labelledField(form, name),
+  rule: textRule(editing, name),
+});
+
+function WhoFields({ editor, office, hasCall = true }) {
+  const { form, editing, isInLog } = editor;
+  const { officeId } = editing.baseline;
+  // A new call that came from an office shows chips only once another name is typed.
+  const hasChips = isInLog || !officeId || office?.id !== officeId;
+  return (
+    <>
+      <TextField
+        icon="business"
+        keyboard="name"
+        label={partyWord(editing, "name")}
+        rule={textRule(editing, "officeName")}
+        footer={hasChips && <OfficeChips {...{ form, editing, office }} />}
+        {...form.field("officeName")}
+      />
+      <PhoneField {...{ editor, office, hasCall }} />
+    </>
+  );
+}
+
+function OutcomeField({ editor: { form, editing }, office }) {
+  return (
+    <ChoiceField
+      icon="phone-in-talk"
+      options={labelsOf("outcome", outcomesOffered(editing, office))}
+      footer={<OutcomeNote {...editing} />}
+      {...labelledField(form, "outcome")}
+      onChange={(outcome) =>
+        form.change((values) =>
+          outcomeChange(values, outcome, currentInstant()),
+        )
+      }
+    />
+  );
+}
+
+function OutcomeNote({ values, officeType }) {
+  if (isPlan(values)) return <Detail>{t("editor.notContact")}</Detail>;
+  const mayBeSighting = officeKinds[officeType].isAnyoneElse;
+  return mayBeSighting && <Detail>{t("sighting.orMatch")}</Detail>;
+}
+
+function NotesField({ editor }) {
+  return (
+    <TextField
+      icon="notes"
+      placeholder={t(`editor.notesHints.${editor.editing.values.outcome}`, {
+        _: t("editor.notesHints.spoke"),
+      })}
+      {...textField(editor, "notes")}
+    />
+  );
+}
+
+function LastFields({ editor, office }) {
+  const { form, editing } = editor;
+  const { values, today, isFound } = editing;
+  return (
+    <>
+      {isMatch(values) && <MatchFields {...{ editor, office }} />}
+      {!isFound && <NextDayField {...{ form, editing, office }} />}
+      <TextField
+        icon="tag"
+        keyboard="code"
+        {...textField(editor, "referenceNo")}
+      />
+      {!isPlan(values) && (
+        <DateField
+          mode="date"
+          icon="event"
+          startAt={today}
+          {...labelledField(form, "contactDate")}
+          value={contactDateOf(editing)}
+        />
+      )}
+    </>
+  );
+}
 
 /** The editor's fields, in the order that a call needs them. */
-export function ContactFields({ editor, office }) {
-  const { form, editing, isInLog } = editor;
+export function CallFields({ editor, office }) {
+  const { form, editing } = editor;
   const { officeType, today, log, values, baseline, isFound } = editing;
-  // A new call that came from an office shows chips only once another name is typed.
-  const hasChips =
-    isInLog || !baseline.officeId || office?.id !== baseline.officeId;
-  const field = (name) => labelledField(form, name);
-  const textField = (name) => ({
-    ...field(name),
-    rule: textRule(editing, name),
-  });
   const savedDay = baseline.contactDate && formatDay(baseline.contactDate);
-
   return (
     <>
       <Note
@@ -38,40 +119,39 @@ export function ContactFields({ editor, office }) {
         tone="lead"
         text={joinParts([kindTitle(officeType), savedDay], " · ")}
       />
-      <TextField
-        icon="business"
-        keyboard="name"
-        footer={hasChips && <OfficeChips {...{ form, editing, office }} />}
-        {...textField("officeName")}
-      />
-      <PhoneField {...{ editor, office }} />
+      <WhoFields {...{ editor, office }} />
       <CallPrompts
         {...{ officeType, log, isFound, today }}
         officeId={office?.id}
         entryId={baseline.id}
       />
-      <ChoiceField
-        icon="phone-in-talk"
-        options={labelsOf("outcome", outcomesOffered(editing, office))}
-        footer={isPlan(values) && <Detail>{t("editor.notContact")}</Detail>}
-        {...field("outcome")}
-      />
-      <TextField
-        icon="notes"
-        placeholder={t(isPlan(values) ? "editor.planHint" : "editor.notesHint")}
-        {...textField("notes")}
-      />
-      {isMatch(values) && <MatchFields {...{ editor, office }} />}
-      {!isFound && <NextDayField {...{ form, editing, office }} />}
-      <TextField icon="tag" keyboard="code" {...textField("referenceNo")} />
-      {!isPlan(values) && (
-        <DateField
-          mode="date"
-          icon="event"
-          startAt={today}
-          {...field("contactDate")}
-          value={contactDateOf(editing)}
+      <OutcomeField {...{ editor, office }} />
+      {isSighting(values) && <SightingFields form={form} />}
+      <NotesField editor={editor} />
+      <LastFields {...{ editor, office }} />
+    </>
+  );
+}
+
+/** For an editor that opened as a sighting. A new one is the short form. */
+export function SightingFirstFields({ editor, office }) {
+  const { form, isInLog } = editor;
+  return (
+    <>
+      {isSighting(form.values) && (
+        <SightingFields
+          form={form}
+          startsTyping={!isInLog && !form.isReopened}
         />
+      )}
+      <Detail>{t("sighting.witness")}</Detail>
+      <WhoFields {...{ editor, office }} hasCall={isInLog} />
+      <NotesField editor={editor} />
+      {isInLog && (
+        <>
+          <OutcomeField {...{ editor, office }} />
+          <LastFields {...{ editor, office }} />
+        </>
       )}
     </>
   );

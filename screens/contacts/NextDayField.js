@@ -1,9 +1,9 @@
 import { Button } from "../../components/Button";
 import { Detail } from "../../components/Text";
+import { NEW_OFFICE } from "../../helpers/log/entries";
 import { followUpIfSaved } from "../../helpers/log/ifSaved";
 import { emptyDayLine } from "../../helpers/log/logWording";
 import { gotThrough, hasField } from "../../helpers/log/outcomes";
-import { NEW_OFFICE } from "../../helpers/log/whichOffice";
 import { formatNearDay } from "../../helpers/wording/format";
 import { t } from "../../helpers/wording/translate";
 import { labelledField } from "./labelledField";

@@ -4,10 +4,13 @@ import { Note } from "../../components/Note";
 import { Wrap } from "../../components/Wrap";
 import { NEW } from "../../helpers/log/entries";
 import { officeWarningIfSaved } from "../../helpers/log/ifSaved";
-import { officeDetail, officeTitle } from "../../helpers/log/logWording";
+import {
+  officeDetail,
+  officeTitle,
+  partyWord,
+} from "../../helpers/log/logWording";
 import { chipChange, officesOffered } from "../../helpers/log/whichOffice";
 import { joinLines } from "../../helpers/wording/format";
-import { t } from "../../helpers/wording/translate";
 
 const FIRST_SHOWN = 3;
 
@@ -53,11 +56,11 @@ export function OfficeChips({ form, editing, office }) {
         {offices.length > shown.length && (
           <Button
             look="chip"
-            label={t("editor.moreOffices")}
+            label={partyWord(editing, "more")}
             onPress={() => setWhole(true)}
           />
         )}
-        {chip(NEW, t("editor.newOffice"))}
+        {chip(NEW, partyWord(editing, "new"))}
       </Wrap>
       {warning && <Note tone="hint" text={warning} />}
     </>

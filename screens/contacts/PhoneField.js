@@ -17,7 +17,7 @@ import { t } from "../../helpers/wording/translate";
 import { copyWithToast } from "../shared/copyWithToast";
 import { dialledNow } from "./useContactForm";
 
-export function PhoneField({ editor, office }) {
+export function PhoneField({ editor, office, hasCall }) {
   const { form, editing, dials, isInLog } = editor;
   const { officeType, region, values } = editing;
   const { phone } = values;
@@ -65,23 +65,25 @@ export function PhoneField({ editor, office }) {
       onOffer={form.change}
       footer={
         <>
-          <Wrap>
-            <Button
-              look="filled"
-              icon="call"
-              label={t("office.call")}
-              disabled={isEmpty}
-              onPress={call}
-              style={styles.call}
-            />
-            {/* Some tablets accept a call and then do nothing. */}
-            <Button
-              look="plain"
-              label={t("phone.copy")}
-              disabled={isEmpty}
-              onPress={() => withNumber(copyWithToast)}
-            />
-          </Wrap>
+          {hasCall && (
+            <Wrap>
+              <Button
+                look="filled"
+                icon="call"
+                label={t("office.call")}
+                disabled={isEmpty}
+                onPress={call}
+                style={styles.call}
+              />
+              {/* Some tablets accept a call and then do nothing. */}
+              <Button
+                look="plain"
+                label={t("phone.copy")}
+                disabled={isEmpty}
+                onPress={() => withNumber(copyWithToast)}
+              />
+            </Wrap>
+          )}
           {isNotOffices && (
             <Note
               text={t("editor.notOfficesNumber", { phone: office.phone })}

@@ -3,13 +3,18 @@ import { useRef, useState } from "react";
 import { useSelector, useStore } from "react-redux";
 import { useAsk } from "../../components/Confirm";
 import { showToast } from "../../components/Toasts";
-import { currentDay } from "../../device/clock";
+import { currentDay, currentInstant, currentTime } from "../../device/clock";
 import { newId } from "../../device/ids";
 import { findCard } from "../../helpers/log/cards";
-import { contactValues } from "../../helpers/log/contactForm";
+import {
+  contactValues,
+  outcomeChange,
+  storedEntry,
+} from "../../helpers/log/contactForm";
 import { decideDelete, decideSave } from "../../helpers/log/decideSave";
 import { saveLog, selectLog } from "../../redux/contacts";
 import { selectCircumstances } from "../../redux/followUp";
+import { selectMissingAt } from "../../redux/search";
 import { useForm } from "../forms/useForm";
 import { useFormRoute } from "../forms/useFormRoute";
 
@@ -35,7 +40,7 @@ export function useContactForm() {
   const store = useStore();
   const ask = useAsk();
   const route = useFormRoute();
-  const { officeType, officeId, dials, phone } = route.params;
+  const { officeType, officeId, outcome, dials, phone } = route.params;
   const context = { officeType, ...useSelector(selectCircumstances) };
   // Only this editor can change the log while it is open. Not following the store
   // keeps it as it was while it slides away.
@@ -52,14 +57,19 @@ export function useContactForm() {
     // A new call has its id from the start, so saving it twice makes one.
     readBaseline(state, values) {
       const id = values.id ?? route.params.id ?? newId();
-      return contactValues(selectLog(state), { id, officeId });
+      const stored = contactValues(selectLog(state), { id, officeId });
+      return stored.outcome || !outcome
+        ? stored
+        : { ...stored, ...outcomeChange(stored, outcome, currentInstant()) };
     },
   });
 
   const editingNow = () => ({
     ...context,
     ...form.readLatest(),
+    now: currentTime(),
     today: currentDay(),
+    missingAt: selectMissingAt(store.getState()),
     log: selectLog(store.getState()),
   });
 
@@ -67,6 +77,7 @@ export function useContactForm() {
   async function save(nextRoute) {
     const editing = editingNow();
     const decided = await ask(decideSave(editing, newId));
+    if (decided?.change) form.change(decided.change);
     form.showErrors(decided?.errors ?? {});
     if (!decided?.log) return;
     const cardIds = [
@@ -105,7 +116,7 @@ export function useContactForm() {
     form,
     dials,
     editing: { ...context, log, values: form.values, baseline: form.baseline },
-    isInLog: form.baseline.outcome !== null,
+    isInLog: storedEntry({ log, values: form.values }) !== undefined,
     save,
     remove,
     /** Replaces a saved entry's editor with `nextRoute(baseline)`, saving any changes first. */

@@ -14,6 +14,8 @@ import { t } from "../../helpers/wording/translate";
 import { selectSearchDay } from "../../redux/clock";
 import { selectMatches } from "../../redux/followUp";
 import { selectStage } from "../../redux/search";
+import { selectLatestSighting } from "../../redux/sightings";
+import { LogSightingButton } from "../shared/LogSightingButton";
 import { useOnReturn } from "../shared/useOnReturn";
 import { Hero } from "./Hero";
 import { Matches } from "./Matches";
@@ -34,13 +36,14 @@ function useStageChange(stage) {
   }, [stage, navigation, reveal]);
 }
 
-/** The date, the day that starts at 04:00, and each card. */
+/** The date, the day that starts at 04:00, the latest sighting and each card. */
 const newsIn = (state) => [
   `${dayOf(currentTime())} ${searchDayOf(currentTime())}`,
+  selectLatestSighting(state)?.id,
   ...selectMatches(state).map(({ id, office }) => `${id} ${office.id}`),
 ];
 
-/** On a new day, or with a new card, the owner comes back to the top of Now. */
+/** On a new day, or with a new sighting or card, the owner comes back to the top of Now. */
 function useTopOnReturn() {
   const reveal = use(RevealContext);
   const store = useStore();
@@ -64,6 +67,7 @@ export function Searching() {
       <Hero />
       {/* New rows when the tasks change: a press already begun hits nothing. */}
       <Timeline key={`${stage.index} ${searchDay}`} current={stage} />
+      <LogSightingButton />
       <Row icon="pets" label={t("pet.title")} to="PetProfile" />
       <SafetyNotice />
       <Note text={t(isLastStage(stage) ? "notices.rest" : "notices.stages")} />

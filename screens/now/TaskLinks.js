@@ -11,6 +11,7 @@ import { selectReachedKinds } from "../../redux/contacts";
 import { selectKind } from "../../redux/followUp";
 import { GAP } from "../../theme/metrics";
 import { themedStyles } from "../../theme/themes";
+import { newSightingLink } from "../shared/LogSightingButton";
 
 function TaskLink({ title, status, ...link }) {
   return (
@@ -48,9 +49,14 @@ function OfficeLink({ officeType, offersToLog }) {
   );
 }
 
+export const hasLinks = (task) =>
+  Boolean(task.isSearch ?? task.offices ?? task.leadsTo ?? task.fills);
+
 /** The places that a task leads to. */
 export const TaskLinks = memo(function TaskLinks({ task, offersToLog }) {
   const { offices, leadsTo } = task;
+  if (task.isSearch)
+    return <TaskLink title={t("sighting.log")} {...newSightingLink()} />;
   if (offices) {
     return offices.map((type) => (
       <OfficeLink key={type} officeType={type} offersToLog={offersToLog} />

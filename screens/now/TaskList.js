@@ -14,7 +14,7 @@ import { selectClosingLine } from "../../redux/tasks";
 import { taskTicks } from "../../redux/ticks";
 import { themedStyles } from "../../theme/themes";
 import { useWrite } from "../shared/useWrite";
-import { TaskLinks } from "./TaskLinks";
+import { hasLinks, TaskLinks } from "./TaskLinks";
 
 /** One of `selectTasks`' rows, with the places that it leads to unless it `isSunk`. */
 export const Task = memo(function Task({ isSunk, ...row }) {
@@ -28,7 +28,7 @@ export const Task = memo(function Task({ isSunk, ...row }) {
       onChange={(isSet) => write(taskTicks.set(task.id, isSet))}
     />
   );
-  if (isSunk || !(task.offices ?? task.leadsTo ?? task.fills)) return checkbox;
+  if (isSunk || !hasLinks(task)) return checkbox;
   return (
     <Card isFlush>
       {checkbox}

@@ -9,6 +9,7 @@ import { NewSearchButton } from "../shared/NewSearchButton";
 import { useOnReturn } from "../shared/useOnReturn";
 import { CallsToMake } from "./CallsToMake";
 import { ContactedCard } from "./ContactedCard";
+import { LatestSighting } from "./LatestSighting";
 import { StagePreview } from "./StagePreview";
 import { StageStrip } from "./StageStrip";
 import { ClosingLine, NightLine, Progress, Task } from "./TaskList";
@@ -46,6 +47,7 @@ export function Timeline({ current }) {
   return (
     <>
       {toDo.slice(0, leadCount)}
+      {leadCount > 0 && <LatestSighting />}
       {areCallsFirst && (
         <Card isFlush>
           <CallsToMake />
@@ -63,6 +65,7 @@ export function Timeline({ current }) {
       <ContactedCard hasCalls={!areCallsFirst} />
       {shown === current && (
         <>
+          {leadCount === 0 && <LatestSighting />}
           <Progress rows={rows} />
           <NightLine />
           {toDo.slice(leadCount)}

@@ -2,12 +2,14 @@ import { useSelector, useStore } from "react-redux";
 import { Button } from "../../components/Button";
 import { logText } from "../../helpers/log/logText";
 import { t } from "../../helpers/wording/translate";
+import { selectLog } from "../../redux/contacts";
 import {
   selectCards,
   selectCircumstances,
   selectOffices,
 } from "../../redux/followUp";
 import { selectFacts, selectFoundAt } from "../../redux/search";
+import { selectSightings } from "../../redux/sightings";
 import { copyWithToast } from "./copyWithToast";
 
 function copy(state) {
@@ -16,6 +18,7 @@ function copy(state) {
     foundAt: selectFoundAt(state),
     offices: selectOffices(state),
     cards: selectCards(state),
+    sightings: selectSightings(state),
   };
   return copyWithToast(logText(search, selectCircumstances(state)));
 }
@@ -23,7 +26,7 @@ function copy(state) {
 /** Nothing while the log is empty. */
 export function CopyLogButton() {
   const store = useStore();
-  const isEmpty = useSelector((state) => selectOffices(state).length === 0);
+  const isEmpty = useSelector((state) => selectLog(state).entries.length === 0);
   if (isEmpty) return null;
   return (
     <Button

@@ -89,18 +89,21 @@ async function openApp({ now, zone, locale = "en-US", databaseFile, browser }) {
     await load();
   }
 
+  async function press(locator) {
+    app.taps += 1;
+    // Not a touch: at this speed, two on one spot would be a double tap.
+    await locator.click();
+    await settle();
+  }
+
   const app = {
     taps: 0,
     origin: server.origin,
     control,
     load,
 
-    async tap(name, role = "button") {
-      app.taps += 1;
-      // Not a touch: at this speed, two on one spot would be a double tap.
-      await control(role, name).click();
-      await settle();
-    },
+    tap: (name, role = "button") => press(control(role, name)),
+    tapFirst: (name) => press(control("button", name).first()),
     async doubleTap(name) {
       await control("button", name).dblclick();
       await settle();

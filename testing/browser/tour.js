@@ -55,7 +55,7 @@ async function tourLog({ app, t, show, typed }) {
   );
   await show("editor-prompts", ...panels);
   for (const panel of panels) await app.tap(panel);
-  await app.type(t("editor.fields.officeName"), typed.office);
+  await app.type(t("party.office.name"), typed.office);
   await app.type(t("editor.fields.phone"), "03-0123-0000");
   await show("ask-outcome", save);
   await show("ask-office", answer(t("outcome.match")));
@@ -76,7 +76,7 @@ async function tourLog({ app, t, show, typed }) {
   await app.tap(add);
   await app.type(t("editor.fields.phone"), "812-3456");
   await app.tap(t("outcome.notCalled"), "radio");
-  await app.tap(t("editor.newOffice"));
+  await app.tap(t("party.office.new"));
   await show("plan", save);
 }
 

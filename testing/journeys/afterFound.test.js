@@ -22,7 +22,7 @@ async function foundMonthsAgo() {
     Notes: "OLD-NOTE",
   });
   await logCall(app, "Public health centre");
-  await logCall(app, "Anyone else", { "Office name": "OLD-NEIGHBOUR" });
+  await logCall(app, "Anyone else", { Name: "OLD-NEIGHBOUR" });
   await openTool(app, "Post template");
   await app.type("Where", "OLD-DRAFT");
   await app.tap("Save draft");

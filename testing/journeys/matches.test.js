@@ -208,8 +208,8 @@ test("two dogs at one centre get their new dates in Now's order", async () => {
 test("a sighting says who and how long ago, with no office's advice or script", async () => {
   const app = await startOnMonday();
   await logCall(app, "Anyone else", {
-    ...KITA,
-    "Office name": "Next door",
+    Name: "Next door",
+    "Phone number": "03-0123-4567",
     ...match("By the river"),
   });
   await comeBack(app, "2027-01-20T10:00");

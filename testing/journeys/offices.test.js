@@ -362,17 +362,18 @@ test("anyone else is logged, counted nowhere, and due only on a day that was set
   });
   await app.tap("Anyone else: log a call");
   await app.tap("Log the first call");
-  await fillIn(app, MINAMI);
+  const townHall = { Name: "Town hall", "Phone number": "03-0123-9999" };
+  await fillIn(app, townHall);
   await saveAs(app, "No answer");
   await app.tap("Back");
   expect(await callButtons(app)).toEqual([]);
   await logCall(app, "Anyone else", {
-    ...MINAMI,
+    ...townHall,
     date: "2027-01-15",
     dates: { "Call again on": "2027-01-16" },
   });
   await logCall(app, "Anyone else", {
-    "Office name": "Vet",
+    Name: "Vet",
     "Phone number": "03-0123-0000",
     date: "2027-01-15",
     dates: { "Call again on": "2027-01-16" },
@@ -380,7 +381,7 @@ test("anyone else is logged, counted nowhere, and due only on a day that was set
   await logCall(app, "Anyone else", {
     Notes: "Seen at the shrine",
     outcome: "Possible match",
-    answers: ["New office"],
+    answers: ["Someone new"],
   });
   await app.expectControl(
     "button",

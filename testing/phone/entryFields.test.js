@@ -21,6 +21,7 @@ const SAMPLES = {
   phone: typed("03-0123-4567"),
   callDay: picked("2027-01-11"),
   laterDay: picked("2027-01-20"),
+  seenTime: picked("2027-01-12T15:00"),
   outcome: chosen("No answer"),
   id: chosen(/^Same animal/),
 };
@@ -30,16 +31,21 @@ test.each(Object.entries(ENTRY_FIELDS))(
   async (name, { kind }) => {
     const label = t(`editor.fields.${name}`);
     const outcome = OUTCOMES.find((each) => hasField({ outcome: each }, name));
-    const app = await startSearch();
-    await logCall(app, "Police", {
-      "Office name": "Kita",
+    const app = await startSearch({ since: "2027-01-12T14:00" });
+    const isSighting = outcome === "sighting";
+    const row = isSighting ? "Anyone else" : "Police";
+    await logCall(app, row, {
       outcome: t(`outcome.${outcome}`),
+      [isSighting ? "Name" : "Office name"]: "Kita",
+      ...(isSighting && { Where: "Park" }),
     });
-    // An animal on its way, which the police's call can be linked to.
-    await logCall(app, "Anyone else", { outcome: "Possible match" });
-    await tapAll(app, /^Anyone else/, /^Possible match from/);
-    await app.tap("Sent elsewhere", "radio");
-    await tapAll(app, "Save", "Back", /^Police/, /^Edit call/);
+    // An animal that the call can be linked to.
+    await logCall(app, "Animal welfare centre", {
+      outcome: "Possible match",
+      answers: outcome === "match" ? ["Another animal"] : [],
+    });
+    const openCall = () => tapAll(app, new RegExp(`^${row}`), /^Edit call/);
+    await openCall();
 
     await SAMPLES[kind].give(app, label);
     await app.restart();
@@ -47,7 +53,7 @@ test.each(Object.entries(ENTRY_FIELDS))(
     await app.tap("Save");
     await app.restart();
     await openTab(app, "Contacts");
-    await tapAll(app, /^Police/, /^Edit call/);
+    await openCall();
     await SAMPLES[kind].expectGiven(app, label);
   },
 );

@@ -11,7 +11,7 @@ import { App } from "../../App";
 import { openDatabase } from "../../database/connection";
 import { openBilling } from "../../device/billing";
 import { appLanguage } from "../../device/locale";
-import { formatDay } from "../../helpers/wording/format";
+import { formatDay, formatMoment } from "../../helpers/wording/format";
 import { getTestStore } from "../../redux/entitlement";
 import { createAppStore } from "../../redux/store";
 import { answerPicker } from "./pickers";
@@ -79,16 +79,20 @@ export async function openApp({
     await pass(0);
   }
 
+  async function press(control) {
+    app.taps += 1;
+    fireEvent.press(control);
+    // First what follows at once, and then the frame that draws it.
+    await pass(0);
+    await pass(FRAME_MS);
+  }
+
   const app = {
     taps: 0,
 
-    async tap(name, role = "button") {
-      app.taps += 1;
-      fireEvent.press(screen.getByRole(...queryFor(role, name)));
-      // First what follows at once, and then the frame that draws it.
-      await pass(0);
-      await pass(FRAME_MS);
-    },
+    tap: (name, role = "button") =>
+      press(screen.getByRole(...queryFor(role, name))),
+    tapFirst: (name) => press(screen.getAllByRole("button", { name })[0]),
     async doubleTap(name) {
       const button = screen.getByRole("button", { name });
       await act(async () => {
@@ -160,7 +164,7 @@ export async function openApp({
     },
     async expectDay(label, day) {
       expect(screen.getByLabelText(label)).toHaveAccessibilityValue({
-        text: formatDay(day),
+        text: day.includes("T") ? formatMoment(day) : formatDay(day),
       });
     },
     async namesOf(role, name) {

@@ -21,6 +21,10 @@ const answerWith =
   ({ answers }) =>
     answers.find(({ label }) => digitsOf(label) === digitsOf(phone))?.id;
 
+/** "office" for "Which office?", and so on. */
+export const nameOf = ({ scope }) =>
+  scope.endsWith(".which") ? "office" : scope.replace("asks.", "");
+
 /** `hear(question, answer)` gives the answer that reaches the app. */
 export function createOwner(hear) {
   const truth = createTruth();
@@ -46,7 +50,7 @@ export function createOwner(hear) {
   async function run(questions, answers) {
     const decided = await askInTurn(questions, (question) => {
       if (!question.answers) return true;
-      const given = answers[question.scope.replace("asks.", "")];
+      const given = answers[nameOf(question)];
       const id = typeof given === "function" ? given(question) : given;
       expect(question.answers.map((answer) => answer.id)).toContain(id);
       return hear(question, id);

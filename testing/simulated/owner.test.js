@@ -7,7 +7,7 @@ import {
 } from "../../helpers/log/entries";
 import { followUpOf } from "../../helpers/log/followUp";
 import { numbersOf } from "../../helpers/log/officeNumbers";
-import { createOwner } from "./owner";
+import { createOwner, nameOf } from "./owner";
 import { digitsOf, REAL_OFFICES } from "./truth";
 
 const byName = (items) =>
@@ -154,7 +154,7 @@ test.each([
   async (name, pattern, effect) => {
     function hear({ scope, answers }, id) {
       const { label, detail } = answers.find((answer) => answer.id === id);
-      if (scope !== `asks.${name}` || !pattern.test(`${label} ${detail}`))
+      if (nameOf({ scope }) !== name || !pattern.test(`${label} ${detail}`))
         return id;
       const byPlace = { "the first": answers[0], "the last": answers.at(-1) };
       return byPlace[effect]?.id ?? effect;
