@@ -2,9 +2,8 @@ import { use, useEffect, useRef, useState } from "react";
 import { useSelector } from "react-redux";
 import { Card } from "../../components/Card";
 import { RevealContext } from "../../components/Page";
-import { mayBeOver } from "../../helpers/timeline/newSearch";
 import { selectCallsToMake, selectMatches } from "../../redux/followUp";
-import { selectElapsedMinutes } from "../../redux/search";
+import { selectMayBeOver } from "../../redux/tasks";
 import { NewSearchButton } from "../shared/NewSearchButton";
 import { useOnReturn } from "../shared/useOnReturn";
 import { CallsToMake } from "./CallsToMake";
@@ -13,6 +12,7 @@ import { LatestSighting } from "./LatestSighting";
 import { StagePreview } from "./StagePreview";
 import { StageStrip } from "./StageStrip";
 import { ClosingLine, NightLine, Progress, Task } from "./TaskList";
+import { useAsOnOpening } from "./useAsOnOpening";
 import { useHasRoom } from "./useHasRoom";
 import { useTaskOrder } from "./useTaskOrder";
 
@@ -23,7 +23,7 @@ export function Timeline({ current }) {
   const hasRoom = useHasRoom();
   const hasMatch = useSelector((state) => selectMatches(state).length > 0);
   const hasCalls = useSelector((s) => selectCallsToMake(s).now.length > 0);
-  const isOld = useSelector((state) => mayBeOver(selectElapsedMinutes(state)));
+  const isOld = useAsOnOpening(useSelector(selectMayBeOver));
   const { rows, open, sunk } = useTaskOrder();
   const [shown, setShown] = useState(current);
 

@@ -1,21 +1,13 @@
-import { useState } from "react";
 import { useSelector } from "react-redux";
 import { selectTasks } from "../../redux/tasks";
-import { useOnReturn } from "../shared/useOnReturn";
+import { useAsOnOpening } from "./useAsOnOpening";
 
 const idsOf = (rows) => rows.map(({ task }) => task.id);
 
-/**
- * Now's `rows`, as the `open` ones and those that have `sunk`. The order changes
- * only when Now is opened, so nothing moves under a finger.
- */
+/** Now's `rows`, as the `open` ones and those that have `sunk`, in their order on opening. */
 export function useTaskOrder() {
   const rows = useSelector(selectTasks);
-  const [rowsOnOpening, setRowsOnOpening] = useState(rows);
-  useOnReturn(() => setRowsOnOpening(null));
-  // Taken while drawing, by when the clock has caught up with the return.
-  if (!rowsOnOpening) setRowsOnOpening(rows);
-  const held = rowsOnOpening ?? rows;
+  const held = useAsOnOpening(rows);
 
   // A task that joins meanwhile goes last.
   const order = idsOf([...held, ...rows]);

@@ -448,3 +448,19 @@ test("a week's task that joins on screen goes last, until Now is next opened", a
   await reopenNow(app);
   expect((await taskNames(app))[4]).toBe(ring);
 });
+
+test("a new search is offered on Now only after 30 days with no tick or call", async () => {
+  const app = await startSearch({ since: "2026-12-01T10:00" });
+  const offer = "Start a new search";
+  await app.expectNoText(offer);
+  await comeBack(app, "2027-02-01T10:00");
+  await app.tap(/^Read the centres/, "checkbox");
+  await comeBack(app, "2027-03-02T10:00");
+  await app.expectNoText(offer);
+  await logCall(app, "Police");
+  await openTab(app, "Now");
+  await comeBack(app, "2027-04-01T09:59");
+  await app.expectNoText(offer);
+  await comeBack(app, "2027-04-01T10:02");
+  await app.expectText(offer);
+});
