@@ -19,7 +19,12 @@ import {
   NEW,
   NOBODY,
 } from "./entries";
-import { withEntry, withOffice, withoutEntry } from "./logChanges";
+import {
+  withEntriesChanged,
+  withEntry,
+  withOffice,
+  withoutEntry,
+} from "./logChanges";
 import { officeTitle } from "./logWording";
 import { decideNumberLeft, decideNumbers } from "./officeNumbers";
 import { isCall, isMatch, isPlan, isSighting, OUTCOMES } from "./outcomes";
@@ -87,7 +92,7 @@ export function* decideSave(typed, newId) {
   // Only the form can take a sighting's place.
   if (isSighting(change) && !clean.outcome)
     return { change, errors: { seenPlace: refusal("sighting.noPlace").error } };
-  const { office, phone: given } = yield* decideOffice(editing);
+  const { office, phone: given, joinedId } = yield* decideOffice(editing);
   const phone = storedEntry(editing) ? given : given || office.phone;
   const refusals = errorsAt(editing, office, { outcome, phone });
   if (!isEmpty(refusals)) return { change, errors: refusals };
@@ -103,8 +108,13 @@ export function* decideSave(typed, newId) {
     });
   }
   const entry = entryAs(outcome);
+  const joined = withEntriesChanged(
+    editing.log,
+    (other) => other.officeId === joinedId,
+    { officeId },
+  );
   const placed = withEntry(
-    withOffice(editing.log, { ...office, id: officeId, officeType }),
+    withOffice(joined, { ...office, id: officeId, officeType }),
     entry,
     editing,
   );

@@ -48,7 +48,7 @@ export function groupsOf(items, keyOf) {
 }
 
 /** The first of the texts that share a key, blanks aside. */
-const distinctTexts = (texts, keyOf) =>
+export const distinctTexts = (texts, keyOf) =>
   groupsOf(new Set(texts.filter(Boolean)), keyOf).map(([first]) => first);
 
 /** The calls, latest first, and then the plans likewise. */

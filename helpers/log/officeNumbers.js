@@ -1,27 +1,33 @@
 // An office has one number to ring, its `phone`, and keeps its `oldPhones`. Only
 // the owner's answer replaces one with another.
-import { isSameLine } from "../phone/phoneNumbers";
+import { isSameLine, lineKey } from "../phone/phoneNumbers";
 import { formatNearDay } from "../wording/format";
 import { t } from "../wording/translate";
 import { storedEntry } from "./contactForm";
-import { findById, officeWithEntries } from "./entries";
+import {
+  distinctTexts,
+  findById,
+  groupsOf,
+  officeWithEntries,
+} from "./entries";
 import { withEntriesChanged, withOffice } from "./logChanges";
-import { officeOrKindTitle } from "./logWording";
+import { officeOrKindTitle, officeTitle } from "./logWording";
 
-function distinctLines(phones, region) {
-  const given = [...new Set(phones.filter(Boolean))];
-  return given.filter(
-    (phone) =>
-      phone === given.find((first) => isSameLine(first, phone, region)),
-  );
-}
+const phonesOf = ({ phone, oldPhones, entries }) => [
+  phone,
+  ...entries.map((entry) => entry.phone),
+  ...oldPhones,
+];
 
 /** Every line that an office or its entries hold, the one to ring first. */
-export const numbersOf = ({ phone, oldPhones, entries }, region) =>
-  distinctLines(
-    [phone, ...entries.map((entry) => entry.phone), ...oldPhones],
-    region,
-  );
+export const numbersOf = (office, region) =>
+  distinctTexts(phonesOf(office), (phone) => lineKey(phone, region));
+
+export const hasNumber = (office, phone, region) =>
+  phonesOf(office).some((own) => isSameLine(own, phone, region));
+
+export const hasOtherNumbers = (office, region) =>
+  phonesOf(office).some((own) => own && !isSameLine(own, office.phone, region));
 
 const holdersOf = (phone, { entries }, region) =>
   entries.filter((entry) => isSameLine(entry.phone, phone, region));
@@ -34,12 +40,18 @@ export function withNumber(log, officeId, phone, more = []) {
   return withOffice(log, { ...office, phone, oldPhones });
 }
 
-/** Offers each of an office's numbers. `merged` is an office that is joining it. */
-export function whichToRing(office, { region, today }, merged) {
+/** Offers each of an office's numbers. The `merged` offices are joining it. */
+export function whichToRing(office, { region, today }, merged = []) {
+  const latestHolders = new Map(
+    groupsOf(office.entries, ({ phone }) => phone)
+      .map(([entry]) => [lineKey(entry.phone, region), entry])
+      .reverse(),
+  );
   function detailOf(phone) {
-    const [holder] = holdersOf(phone, office, region);
+    const holder = latestHolders.get(lineKey(phone, region));
+    const source = merged.find((other) => other.phone === phone);
     if (phone === office.phone) return t("asks.ring.current");
-    if (phone === merged?.phone) return t("asks.ring.merged");
+    if (source) return t("asks.ring.merged", { name: officeTitle(source) });
     return holder
       ? t("asks.ring.held", { day: formatNearDay(holder.contactDate, today) })
       : t("asks.ring.replaced");
@@ -90,18 +102,16 @@ function* decideDifference({ region }, log, entry) {
     : changed;
 }
 
-/** The office takes in the numbers of one whose last entry has moved to it. */
+/** The office takes in the numbers of the `merged`, whose last entries have moved to it. */
 function* decideMerger(editing, log, entry, merged) {
   const { id, phone } = findById(log.offices, entry.officeId);
-  const joined = withNumber(log, id, phone, [
-    merged.phone,
-    ...merged.oldPhones,
-  ]);
+  const brought = merged.flatMap((other) => [other.phone, ...other.oldPhones]);
+  const joined = withNumber(log, id, phone, brought);
   const office = officeWithEntries(joined, id);
   const toRing =
     numbersOf(office, editing.region).length > 1
       ? yield whichToRing(office, editing, merged)
-      : phone || entry.phone || merged.phone;
+      : phone || entry.phone || merged[0].phone;
   return withNumber(joined, id, toRing);
 }
 
@@ -115,49 +125,37 @@ export function* decideNumberLeft(editing, log, left) {
     holdersOf(office.phone, office, region).length === 0;
   if (!wasLastHolder) return log;
   const question = whichToRing(office, editing);
-  if (question.answers.length === 1) {
-    if (!findById(log.entries, left.id)) return log;
-    // The entry was misfiled, so the only number here may be another office's.
-    question.answers.push({ id: "", label: t("asks.ring.none") });
-  }
-  return withNumber(log, office.id, yield question);
+  const answers = [...question.answers, { id: "", label: t("asks.ring.none") }];
+  return withNumber(log, office.id, yield { ...question, answers });
 }
 
 function* decideOwnOffice(editing, log, entry) {
+  const { region } = editing;
   const stored = storedEntry(editing);
-  const office = findById(log.offices, entry.officeId);
-  if (!office.phone) {
-    // Editing an old call's notes must not bring back a number that was cleared.
-    const isAsBefore =
-      stored?.officeId === office.id && stored.phone === entry.phone;
-    return isAsBefore ? log : withNumber(log, office.id, entry.phone);
-  }
-  const isOnOfficeNumber = ({ phone }) =>
-    isSameLine(phone, office.phone, editing.region);
-  const isInDoubt =
-    !isOnOfficeNumber(entry) && (!stored?.officeId || isOnOfficeNumber(stored));
-  return isInDoubt ? yield* decideDifference(editing, log, entry) : log;
+  const office = officeWithEntries(log, entry.officeId);
+  const isOn = (phone, row) =>
+    phone === row.phone || isSameLine(phone, row.phone, region);
+  const wasHere = stored?.officeId === office.id;
+  // Editing an old call's notes must not bring back a number that was cleared.
+  if (wasHere && isOn(stored.phone, entry)) return log;
+  if (!office.phone) return withNumber(log, office.id, entry.phone);
+  if (isOn(office.phone, entry)) return log;
+  const wasAsked = stored
+    ? wasHere && stored.phone && !isOn(office.phone, stored)
+    : holdersOf(entry.phone, office, region).length > 1;
+  return wasAsked ? log : yield* decideDifference(editing, log, entry);
 }
 
 /** Returns `log`, which holds the entry as it is being saved, with its numbers decided. */
 export function* decideNumbers(editing, log, entry) {
   const stored = storedEntry(editing);
-  const isMoved = stored?.officeId && stored.officeId !== entry.officeId;
-  const { offices } = editing.log;
-  if (
-    isMoved &&
-    findById(offices, entry.officeId) &&
-    !findById(log.offices, stored.officeId)
-  ) {
-    return yield* decideMerger(
-      editing,
-      log,
-      entry,
-      findById(offices, stored.officeId),
-    );
-  }
+  const kept = new Set(log.offices.map(({ id }) => id));
+  const merged = editing.log.offices.filter(({ id }) => !kept.has(id));
+  const decide = merged.length > 0 ? decideMerger : decideOwnOffice;
   const decided = entry.officeId
-    ? yield* decideOwnOffice(editing, log, entry)
+    ? yield* decide(editing, log, entry, merged)
     : log;
-  return isMoved ? yield* decideNumberLeft(editing, decided, stored) : decided;
+  return stored && stored.officeId !== entry.officeId
+    ? yield* decideNumberLeft(editing, decided, stored)
+    : decided;
 }

@@ -96,7 +96,7 @@ test.each([
   ["", [], A, []],
   [A, [], A, []],
   [B, [A], A, [`${B} in the record of Tue 19 Jan`]],
-  [B, [B], B, [`${A} replaced`]],
+  [B, [B], B, [`${A} in the record of Tue 19 Jan`]],
 ])(
   "calls moved to a twin on %j, answered %j, leave it on %s",
   async (phone, replies, toRing, others) => {
@@ -127,4 +127,72 @@ test("a misfiled call need not leave its number behind", async () => {
     "No number",
   );
   expect(numbers(moved)).toEqual(["", A, "", A]);
+});
+
+test.each([
+  ["No number", [], [A, A]],
+  [B, ["Correct it"], [A, A]],
+])(
+  "after a typo's call is deleted and answered %s, the right number is the one to ring",
+  async (reply, replies, expected) => {
+    const mistyped = await logOf({ officeName: "Kita" }, { ...KITA, phone: B });
+    const deleted = await remove(mistyped, fromEntry(mistyped), reply);
+    const log = await enter(
+      deleted,
+      { from: fromEntry(deleted), phone: A },
+      ...replies,
+    );
+    expect(numbers(log)).toEqual(expected);
+  },
+);
+
+test("a number that a call there holds is not asked about again", async () => {
+  const mobile = { ...KITA, phone: B };
+  const log = await logOf(KITA, [mobile, "Only this call"], mobile);
+  expect(numbers(log)).toEqual([A, A, B, B]);
+});
+
+test("a call that moves in on its own number is asked about, and keeps it", async () => {
+  const minami = { officeName: "Minami", phone: "03-0123-0000" };
+  const before = await logOf(KITA, { ...minami, chip: NEW }, [
+    { ...minami, phone: B },
+    "Only this call",
+  ]);
+  const moved = { from: fromEntry(before), chip: before.offices[0].id };
+  expect(numbers(await enter(before, moved, "Only this call"))).toEqual([
+    A,
+    minami.phone,
+    A,
+    minami.phone,
+    B,
+  ]);
+});
+
+test("a merger keeps the old numbers of the office that goes", async () => {
+  const C = "03-0123-0000";
+  const twin = { officeName: "Kitta", phone: B };
+  const logged = await logOf(KITA, { ...twin, chip: NEW, phone: C });
+  const corrected = await enter(
+    logged,
+    { from: fromEntry(logged), ...twin },
+    "Correct it",
+  );
+  const log = await enter(
+    corrected,
+    { from: fromEntry(corrected), chip: corrected.offices[0].id },
+    A,
+  );
+  expect(offered(log)).toEqual([
+    `${B} in the record of Tue 19 Jan`,
+    `${C} replaced`,
+  ]);
+});
+
+test("3,000 numbers, each written two ways, are each offered once", () => {
+  const oldPhones = Array.from({ length: 3000 }, (_, index) => [
+    `03-3123-${1000 + index}`,
+    `+81 3 3123 ${1000 + index}`,
+  ]).flat();
+  const office = { name: "Kita", phone: "", oldPhones, entries: [] };
+  expect(whichToRing(office, { region: "JP" }).answers).toHaveLength(3000);
 });

@@ -14,6 +14,7 @@ import { NEW, officesWithEntries } from "./entries";
 const [A, B, C] = ["03-0123-4567", "03-0123-9999", "03-0123-0000"];
 const KITA = { officeName: "Kita", phone: A };
 const MINAMI = { officeName: "Minami", phone: B };
+const added = (office) => ({ ...office, chip: NEW });
 
 const summary = (log) =>
   officesWithEntries(log)
@@ -29,7 +30,7 @@ describe("from +", () => {
     ],
     [{ phone: "+81 3 0123 4567" }, [], [`Kita|${A}|2`]],
     [{ officeName: "kita" }, [], [`Kita|${A}|2`]],
-    [MINAMI, [], [`Kita|${A}|1`, `Minami|${B}|1`]],
+    [MINAMI, ["New office"], [`Kita|${A}|1`, `Minami|${B}|1`]],
     [{ ...KITA, chip: NEW }, [], [`Kita|${A}|1`, `Kita|${A}|1`]],
     [{ officeName: "Minami" }, ["New office"], [`Kita|${A}|1`, "Minami||1"]],
     [{}, ["Kita"], [`Kita|${A}|2`]],
@@ -62,13 +63,39 @@ describe("from +", () => {
     expect(summary(log)).toEqual([`Kita|${A}|1`, `Minami|${A}|3`]);
   });
 
-  test("another spelling of ヶ is asked about, even on an unknown number", async () => {
-    const log = await logOf({ officeName: "茅ヶ崎署" }, [
-      { officeName: "茅ケ崎署", phone: A },
-      "茅ヶ崎署",
-    ]);
-    expect(summary(log)).toEqual([`茅ヶ崎署|${A}|2`]);
-  });
+  test.each([
+    ["茅ヶ崎署", "茅ケ崎署"],
+    ["警視庁目黒警察署", "目黒署"],
+  ])(
+    "%s typed as %s is asked about, even on an unknown number",
+    async (name, typed) => {
+      const log = await logOf({ officeName: name, phone: A }, [
+        { officeName: typed, phone: "090-0123-4567" },
+        name,
+        "Only this call",
+      ]);
+      expect(summary(log)).toEqual([`${name}|${A}|2`]);
+    },
+  );
+
+  test.each([
+    [{ officeName: "Sato" }, [], 2],
+    [{ phone: B }, [], 2],
+    [{}, [], 2],
+    [{ officeName: "Sato", phone: A }, ["Kita"], 1],
+    [{ officeName: "Sato", phone: A }, ["Someone new"], 2],
+    [{ officeName: "kita" }, [], 1],
+  ])(
+    "under Anyone else %j, answered %j, leaves %i",
+    async (typed, replies, count) => {
+      const from = { officeType: "other" };
+      const log = await logOf({ ...KITA, from }, [
+        { ...typed, from },
+        ...replies,
+      ]);
+      expect(log.offices).toHaveLength(count);
+    },
+  );
 
   test("a blank office takes a blank call unasked, and a name when chosen", async () => {
     expect(summary(await logOf({}, {}, [KITA, "Office not named"]))).toEqual([
@@ -95,7 +122,9 @@ describe("from an office", () => {
   test.each([
     ["KITA", [], [`KITA|${A}|2`, `Minami|${B}|1`]],
     ["", [], [`Kita|${A}|2`, `Minami|${B}|1`]],
-    ["minami", [], [`Kita|${A}|1`, `Minami|${B}|2`]],
+    ["minami", ["Minami"], [`Kita|${A}|1`, `Minami|${B}|2`]],
+    ["minami", ["Join Kita to Minami", B], [`Minami|${B}|3`]],
+    ["The north one", ["Kita"], [`Kita|${A}|2`, `Minami|${B}|1`]],
     [
       "Kita-ku",
       ["Rename Kita to Kita-ku"],
@@ -104,7 +133,7 @@ describe("from an office", () => {
     ["Minnami", ["Minami"], [`Kita|${A}|1`, `Minami|${B}|2`]],
     ["Nishi", ["New office"], [`Kita|${A}|1`, `Minami|${B}|1`, "Nishi||1"]],
   ])("the name %j, answered %j", async (officeName, replies, offices) => {
-    const log = await logOf(KITA, MINAMI);
+    const log = await logOf(KITA, added(MINAMI));
     expect(
       summary(
         await enter(log, { from: fromOffice(log), officeName }, ...replies),
@@ -112,9 +141,13 @@ describe("from an office", () => {
     ).toEqual(offices);
   });
 
-  test("the answers are Rename, those alike, the rest and New office", async () => {
-    const log = await logOf(KITA, MINAMI, { officeName: "Nishi", phone: C });
-    const typed = { officeName: "Minato", outcome: "spoke" };
+  test("the answers are those with the typed number, Rename, New office and the rest", async () => {
+    const log = await logOf(
+      KITA,
+      added(MINAMI),
+      added({ officeName: "Nishi", phone: C }),
+    );
+    const typed = { officeName: "Minato", phone: B, outcome: "spoke" };
     const { asked } = await save(
       fill(openEditor(log, fromOffice(log)), typed),
       "New office",
@@ -122,10 +155,11 @@ describe("from an office", () => {
     expect(
       asked[0].answers.map(({ label, detail }) => [label, detail]),
     ).toEqual([
-      ["Rename Kita to Minato", ""],
       ["Minami", B],
+      ["Rename Kita to Minato", undefined],
+      ["New office", ""],
       ["Nishi", C],
-      ["New office", `Without the number ${A}`],
+      ["Kita", A],
     ]);
   });
 });
@@ -141,7 +175,7 @@ test("a corrected name outlasts the call that corrected it", async () => {
 });
 
 test("an answer that would empty an office says so", async () => {
-  const log = await logOf(KITA, MINAMI);
+  const log = await logOf(KITA, added(MINAMI));
   const { asked } = await save(
     fill(openEditor(log, fromEntry(log)), { officeName: "x" }),
     "Kita",
@@ -151,5 +185,51 @@ test("an answer that would empty an office says so", async () => {
     asked[0].answers.map(({ detail }) =>
       /Minami has no other record/.test(detail),
     ),
-  ).toEqual([false, true, true]);
+  ).toEqual([false, true, false, true]);
+});
+
+test("a name that is another office's offers to join them, each call on its own number", async () => {
+  const kitaSho = { officeName: "北署", phone: "03-0111-0110" };
+  const before = await logOf(
+    kitaSho,
+    kitaSho,
+    added({ officeName: "北警察署", phone: "03-0111-2222" }),
+  );
+  const typed = { from: fromEntry(before, 0), officeName: "北警察署" };
+  const log = await enter(
+    before,
+    typed,
+    "Join 北署 to 北警察署",
+    "03-0111-2222",
+  );
+  expect(summary(log)).toEqual(["北警察署|03-0111-2222|3"]);
+  expect(log.entries.map(({ phone }) => phone)).toEqual([
+    "03-0111-0110",
+    "03-0111-0110",
+    "03-0111-2222",
+  ]);
+});
+
+test("a saved call's own number travels with it from chip to chip", async () => {
+  const log = await logOf(
+    KITA,
+    [{ ...KITA, phone: B }, "Only this call"],
+    added(MINAMI),
+  );
+  const [kita, minami] = log.offices.map(({ id }) => id);
+  const phoneAfter = (index, ...ids) =>
+    ids.reduce(tapChip, openEditor(log, fromEntry(log, index))).values.phone;
+  expect(phoneAfter(1, minami, kita)).toBe(B);
+  expect(phoneAfter(0, minami)).toBe(A);
+  expect(phoneAfter(2, NEW)).toBe(B);
+});
+
+test("New office in an office's only call keeps its number", async () => {
+  const before = await logOf(KITA);
+  const log = await enter(before, {
+    from: fromEntry(before),
+    chip: NEW,
+    officeName: "Minami",
+  });
+  expect(summary(log)).toEqual([`Minami|${A}|1`]);
 });

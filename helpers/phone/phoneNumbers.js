@@ -84,18 +84,20 @@ function lineOf(phone, region) {
     : diallable(phone);
 }
 
-/** Whether both ring one line. A blank, or text beside a number, rings none. */
+/** `lineOf` for any text. Text beside a number rings none, so is equal only to itself. */
+export function lineKey(typed, region) {
+  const phone = tidyPhone(typed);
+  return FORBIDDEN.test(phone) ? typed : lineOf(phone, region);
+}
+
+const endOf = (typed) => digitsOf(tidyPhone(typed)).slice(-4);
+
+/** Whether both ring one line. A blank rings none. */
 export function isSameLine(a, b, region) {
   if (!a || !b) return false;
   if (a === b) return true;
-  const [first, second] = [a, b].map(tidyPhone);
   // Most numbers differ at the end, which is far quicker to see than to parse.
-  const endOf = (phone) => digitsOf(phone).slice(-4);
-  return (
-    endOf(first) === endOf(second) &&
-    !FORBIDDEN.test(first + second) &&
-    lineOf(first, region) === lineOf(second, region)
-  );
+  return endOf(a) === endOf(b) && lineKey(a, region) === lineKey(b, region);
 }
 
 /** What to dial for a stored number: its digits, after any leading plus. */

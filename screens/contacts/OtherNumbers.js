@@ -3,7 +3,7 @@ import { Button } from "../../components/Button";
 import { useAsk } from "../../components/Confirm";
 import { only } from "../../helpers/app/askInTurn";
 import { officeTitle } from "../../helpers/log/logWording";
-import { numbersOf, whichToRing } from "../../helpers/log/officeNumbers";
+import { hasOtherNumbers, whichToRing } from "../../helpers/log/officeNumbers";
 import { joinParts } from "../../helpers/wording/format";
 import { t } from "../../helpers/wording/translate";
 import { chooseNumber } from "../../redux/contacts";
@@ -15,8 +15,7 @@ export function OtherNumbers({ office }) {
   const ask = useAsk();
   const write = useWrite();
   const circumstances = useSelector(selectCircumstances);
-  const numbers = numbersOf(office, circumstances.region);
-  if (numbers.every((phone) => phone === office.phone)) return null;
+  if (!hasOtherNumbers(office, circumstances.region)) return null;
 
   async function choose() {
     const question = whichToRing(office, circumstances);

@@ -194,6 +194,7 @@ describe("follow-up", () => {
     await logCall(app, HEALTH, {
       date: "2027-01-08",
       ...MINAMI,
+      answers: ["New office"],
     });
     await app.expectControl("button", /^Public health.*, 2 to call again$/);
     await logCall(app, HEALTH, MINAMI);

@@ -69,9 +69,7 @@ test("an officer's mobile and the animal's number displace neither the station's
     answers: [/^Only this call/],
   });
   await tapAll(app, /^Police/, new RegExp(`${MOBILE}.*D-7$`));
-  await app.expectText(
-    `This is not the office’s number to ring, which is ${RIGHT}.`,
-  );
+  await app.expectText(`This is not the number to ring, which is ${RIGHT}.`);
   await app.tap("Back");
   await expectToRing(app, RIGHT);
   await tapAll(app, "Log another call", "Phone script", "Copy", "Back");

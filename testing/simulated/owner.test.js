@@ -130,7 +130,7 @@ test("the log shows what the owner knows, after every step", () =>
 test.each([
   ["outcome", /^No answer/, "finished"],
   ["office", /^Rename/, NEW],
-  ["office", /^(?!Rename|New office)/, NEW],
+  ["office", /^(?!Rename|New office|Someone)/, NEW],
   ["office", /^New office/, "the first"],
   ["number", /^Only this call/, "fromNow"],
   ["number", /^Use it from now on/, "once"],

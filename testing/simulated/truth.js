@@ -1,14 +1,13 @@
 // What the simulated owner knows, kept without the app's log or its rules.
 
 // Each name is spelt rightly, loosely and wrongly. Each office has a main line, a
-// misprint of it and a mobile; the first two offices share a switchboard. A wholly
-// different start to a name is left out: on an unknown number it is a new office.
+// misprint of it and a mobile; the first two offices share a switchboard.
 export const REAL_OFFICES = [
   ["health", ["北保健所", "北 保健所", "北保険所"], "03-0123-456"],
   ["health", ["南保健所", "南　保健所", "南保建所"], "03-0123-456"],
   ["welfare", ["St Mary's", "ST MARY'S", "St Mary’s"], "06-0123-456"],
-  ["police", ["茅ヶ崎警察署", "茅ヶ崎 警察署", "茅ケ崎警察署"], "0467-01-234"],
-  ["police", ["駅前交番", "駅前 交番", "駅前後番"], "0467-01-999"],
+  ["police", ["茅ヶ崎警察署", "茅ヶ崎 警察署", "茅ヶ崎署"], "0467-01-234"],
+  ["police", ["駅前交番", "駅前 交番", "北口交番"], "0467-01-999"],
   ["other", ["Next door", "next door", "Next dor"], "045-012-345"],
 ].map(([kind, names, start], index) => ({
   kind,
