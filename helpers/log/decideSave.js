@@ -19,6 +19,7 @@ import {
   NEW,
   NOBODY,
 } from "./entries";
+import { planDayWarning } from "./ifSaved";
 import {
   withEntriesChanged,
   withEntry,
@@ -119,6 +120,11 @@ export function* decideSave(typed, newId) {
     editing,
   );
   const numbered = yield* decideNumbers(editing, placed, entry);
+  if (isPlan(entry))
+    return {
+      log: numbered,
+      notice: planDayWarning({ ...editing, values: entry }, office),
+    };
   return isMatch(entry)
     ? yield* decideMatch(editing, numbered, entry, newId)
     : yield* decideNews(editing, numbered, entry, entryAs("match"));

@@ -4,6 +4,7 @@ import cases from "../../testing/cases/next-calls.json";
 import { daysSince, noonOf, shiftDay } from "../timeline/days";
 import { withEntries } from "./entries";
 import { usualNextDay, withFollowUp } from "./followUp";
+import { followUpLines } from "./logWording";
 import { isClosedDay, nextOpeningDay } from "./officeHours";
 
 test.each(cases)(
@@ -128,6 +129,7 @@ test.each([
   [{ outcome: "match", goBy: "2027-01-20" }, "2027-01-26"],
   [{ outcome: "spoke", callAgainOn: "2027-01-20" }, "2027-01-20"],
   [{ outcome: "spoke", contactDate: "2027-01-26" }, "2027-01-28"],
+  [{ outcome: "noAnswer", contactDate: "2027-01-26" }, "2027-01-26"],
   [{ outcome: "finished" }, null],
 ])("told to ring on the 26th, after %j it is due on %s", (call, dueDay) => {
   const earlier = [
@@ -192,4 +194,44 @@ test.each([
 test("a call that only a wrong clock can have dated ahead is due at once", () => {
   expect(followUpOn(15, { outcome: "spoke" }).dueDay).toBe("2027-01-15");
   expect(followUpOn(17, { outcome: "spoke" }).dueDay).toBe("2027-01-20");
+});
+
+test("a vet who does not answer on the day set is still to ring, and never overdue", () => {
+  const call = {
+    officeType: "other",
+    outcome: "noAnswer",
+    contactDate: "2027-01-26",
+  };
+  const earlier = [{ outcome: "spoke", callAgainOn: "2027-01-26" }];
+  for (const date of [26, 29]) {
+    const vet = followUpOn(date, call, { earlier });
+    expect([vet.isDue, followUpLines(vet, `2027-01-${date}`)]).toEqual([
+      true,
+      ["No answer on Tue 26 Jan"],
+    ]);
+  }
+});
+
+test.each([
+  ["noAnswer", "2027-01-26"],
+  ["spoke", "2027-01-20"],
+])("a plan for the 26th, after %s, is due on %s", (outcome, dueDay) => {
+  const earlier = [{ outcome: "notCalled", callOn: "2027-01-26" }];
+  expect(followUpOn(19, { outcome }, { earlier }).dueDay).toBe(dueDay);
+});
+
+test("a day that the owner set comes before the overdue, of any kind, today's first", () => {
+  const office = (name, officeType, callAgainOn) =>
+    withEntries({ name, officeType }, [
+      { contactDate: "2027-01-05", outcome: "spoke", callAgainOn },
+    ]);
+  const offices = [
+    office("overdue", "health", null),
+    office("yesterday", "police", "2027-01-18"),
+    office("tomorrow", "health", "2027-01-20"),
+    office("today", "other", "2027-01-19"),
+  ];
+  expect(
+    withFollowUp(offices, { today: "2027-01-19" }).map(({ name }) => name),
+  ).toEqual(["today", "yesterday", "overdue", "tomorrow"]);
 });

@@ -13,7 +13,7 @@ import {
 import { followUpOf } from "./followUp";
 import { withEntry, withOffice } from "./logChanges";
 import { officeTitle } from "./logWording";
-import { isMatch } from "./outcomes";
+import { isMatch, isPlan } from "./outcomes";
 
 function logIfSaved(editing, office, change) {
   const { log, values, officeType, today } = editing;
@@ -26,15 +26,25 @@ function logIfSaved(editing, office, change) {
   return withEntry(withOffice(log, { ...office, officeType }), entry, editing);
 }
 
-/** The office's follow-up if the owner sets no day. `isLatest` says whether this entry decides it. */
-export function followUpIfSaved(editing, office) {
+/** The office's follow-up with this `change` to the form. `isLatest` says whether this entry decides it. */
+export function followUpIfSaved(editing, office, change) {
   const at = office === NOBODY ? NEW_OFFICE : office;
-  const log = logIfSaved(editing, at, { callAgainOn: null, callOn: null });
-  const withIt = officeWithEntries(log, at.id);
+  const withIt = officeWithEntries(logIfSaved(editing, at, change), at.id);
   return {
     ...followUpOf(withIt, editing),
     isLatest: withIt.entries[0].id === editing.values.id,
   };
+}
+
+/** Says so if a plan's own day will not be the day on which its office is due. */
+export function planDayWarning(editing, office) {
+  const { values, isFound } = editing;
+  const isIgnored =
+    isPlan(values) &&
+    values.callOn &&
+    !isFound &&
+    followUpIfSaved(editing, office).dueDay !== values.callOn;
+  return isIgnored ? t("editor.planDayIgnored") : null;
 }
 
 export function officeWarningIfSaved(editing, office) {

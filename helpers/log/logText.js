@@ -13,6 +13,7 @@ import { isOpen } from "./cards";
 import { animalLabel, cardText, standingLines } from "./cardWording";
 import { findById, referencesOf } from "./entries";
 import { ENTRY_FIELDS } from "./entryFields";
+import { dayToRing } from "./followUp";
 import {
   kindTitle,
   ownNumber,
@@ -24,15 +25,16 @@ import { isCall, isSighting } from "./outcomes";
 
 const indented = (text) => text && text.replace(/^/gm, "  ");
 
-// These have their own places, a match's date on its card. Any other is labelled.
+// These have their own places, and a plan's day is its office's next call for as
+// long as it counts. Any other field is labelled.
 const PLACED_FIELDS = [
   "contactDate",
   "outcome",
   "phone",
   "referenceNo",
   "notes",
-  "goBy",
   "animalId",
+  "callOn",
   "seenPlace",
   "seenAt",
 ];
@@ -55,7 +57,7 @@ function entryTexts(office, { region }) {
     const isOldPlan = !isCall(entry) && index > 0;
     const line = joinParts([
       isCall(entry) && day,
-      isOldPlan ? t("call.planned", { day }) : t(`outcome.${entry.outcome}`),
+      isOldPlan ? t("call.planned") : t(`outcome.${entry.outcome}`),
       ownNumber(entry, office, region),
       !hasOneReference && referenceLine(entry.referenceNo),
     ]);
@@ -83,7 +85,8 @@ function sightingText(sighting, offices) {
 
 function officeText(office, cards, circumstances) {
   const { today } = circumstances;
-  const { id, officeType, name, phone, dueDay, isDue } = office;
+  const { id, officeType, name, phone } = office;
+  const nextDay = dayToRing(office, circumstances);
   const cardLine = (card) =>
     labelled(
       t("outcome.match"),
@@ -93,7 +96,7 @@ function officeText(office, cards, circumstances) {
     labelled(kindTitle(officeType), name),
     phone,
     referencesLine(office),
-    dueDay && t("office.nextCall", { day: formatDay(isDue ? today : dueDay) }),
+    nextDay && t("office.nextCall", { day: formatDay(nextDay) }),
     ...cards.filter((card) => card.office.id === id).map(cardLine),
     ...entryTexts(office, circumstances),
   ]);

@@ -41,19 +41,18 @@ export const witnessLine = ({ phone }, witness) =>
   joinParts([witness?.name, phone || witness?.phone]);
 
 function dueLine(
-  { dueDay, isDue, isNotReached, isOwnersDay, entries: [latest] },
+  { dueDay, isDue, isNotReached, isOwnersToday, entries: [latest] },
   today,
 ) {
   if (!isDue)
     return t("office.nextCall", { day: formatNearDay(dueDay, today) });
-  if (isOwnersDay && dueDay === today) return t("office.callToday");
   // The owner has tried, so this is never counted overdue.
   if (isUnanswered(latest)) {
     return t("office.noAnswerOn", {
       day: formatNearDay(latest.contactDate, today),
     });
   }
-  if (isNotReached) return null;
+  if (isNotReached && !isOwnersToday) return null;
   const count = daysSince(dueDay, today);
   return t(count ? "office.overdue" : "office.callToday", { count });
 }

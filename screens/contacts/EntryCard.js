@@ -13,7 +13,6 @@ import { daysSince } from "../../helpers/timeline/days";
 import {
   formatDay,
   formatDaysAgo,
-  formatNearDay,
   formatNearMoment,
   joinParts,
 } from "../../helpers/wording/format";
@@ -61,9 +60,8 @@ function RecordCard({ entry, lead, title, detail, lines, isWaiting }) {
 }
 
 function QuietPlan({ entry }) {
-  const day = formatNearDay(entry.contactDate, useSelector(selectToday));
   const line = joinParts([
-    t("call.planned", { day }),
+    t("call.planned"),
     excerpt(entry.notes, NOTES_SHOWN),
   ]);
   return (

@@ -1,7 +1,8 @@
 import { Button } from "../../components/Button";
+import { Note } from "../../components/Note";
 import { Detail } from "../../components/Text";
 import { NEW_OFFICE } from "../../helpers/log/entries";
-import { followUpIfSaved } from "../../helpers/log/ifSaved";
+import { followUpIfSaved, planDayWarning } from "../../helpers/log/ifSaved";
 import { emptyDayLine } from "../../helpers/log/logWording";
 import { gotThrough, hasField } from "../../helpers/log/outcomes";
 import { formatNearDay } from "../../helpers/wording/format";
@@ -16,7 +17,8 @@ export function NextDayField({ form, editing, office = NEW_OFFICE }) {
   if (!name) return null;
   const field = labelledField(form, name);
   const isEmpty = field.value === null;
-  const ifEmpty = followUpIfSaved(editing, office);
+  const ifEmpty = followUpIfSaved(editing, office, { [name]: null });
+  const warning = planDayWarning(editing, office);
   const usualDay = gotThrough(values) && ifEmpty.isLatest && ifEmpty.dueDay;
   return (
     <OptionalDayField
@@ -26,6 +28,7 @@ export function NextDayField({ form, editing, office = NEW_OFFICE }) {
       startAt={usualDay}
       {...field}
     >
+      {warning && <Note tone="warning" text={warning} />}
       {isEmpty && <Detail>{emptyDayLine(ifEmpty, today)}</Detail>}
       {isEmpty && usualDay && (
         <Button

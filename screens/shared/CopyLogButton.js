@@ -7,6 +7,7 @@ import {
   selectCards,
   selectCircumstances,
   selectOffices,
+  selectOpeningDay,
 } from "../../redux/followUp";
 import { selectFacts, selectFoundAt } from "../../redux/search";
 import { selectSightings } from "../../redux/sightings";
@@ -20,7 +21,11 @@ function copy(state) {
     cards: selectCards(state),
     sightings: selectSightings(state),
   };
-  return copyWithToast(logText(search, selectCircumstances(state)));
+  const when = {
+    ...selectCircumstances(state),
+    openingDay: selectOpeningDay(state),
+  };
+  return copyWithToast(logText(search, when));
 }
 
 /** Nothing while the log is empty. */

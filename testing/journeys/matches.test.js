@@ -253,7 +253,7 @@ test("the copied log has the open matches, or that the pet is found, near its to
     "Still missing.||Possible match at Kita|Go by Fri 22 Jan|Brown",
   );
   expect(await app.clipboard()).toContain(
-    "- Mon 18 Jan 2027, Possible match\n  Description: Brown",
+    "- Mon 18 Jan 2027, Possible match\n  Go by: Fri 22 Jan 2027\n  Description: Brown",
   );
   await openTab(app, "Now");
   await tapAll(app, "Pet found", "Cancel");

@@ -118,7 +118,7 @@ test("the day that an office gave stands through an earlier call", async () => {
   await app.tap("Save");
   await openTab(app, "Now");
   await comeBack(app, "2027-01-26T07:00");
-  await app.expectControl("button", "Kita, Call today");
+  await app.expectControl("button", "Kita, No answer on Fri 22 Jan");
 });
 
 test("told to ring on the usual day, the owner is prompted then despite an earlier call", async () => {
@@ -288,7 +288,7 @@ describe("a number looked up for later", () => {
     await tapAll(app, "Back", "Discard");
     await openList(app);
     await app.expectControl("button", /Spoke to them, Nothing yet$/);
-    await app.expectControl("button", "Planned on Mon 18 Jan, Ext. 12");
+    await app.expectControl("button", "Planned call, Ext. 12");
   });
 
   test("can be corrected and deleted", async () => {
@@ -384,7 +384,7 @@ test("anyone else is logged, counted nowhere, and due only on a day that was set
   });
   await app.expectControl(
     "button",
-    /^Anyone else, 4 records, .*1 possible match, 1 to call again$/,
+    /^Anyone else, 4 records, .*1 possible match, 2 to call again$/,
   );
   await logCall(app, HEALTH, { ...KITA, ...NO_ANSWER });
   await app.restart();
@@ -392,7 +392,11 @@ test("anyone else is logged, counted nowhere, and due only on a day that was set
     "button",
     "Contacted: 1/4 offices, 1 not reached yet",
   );
-  expect(await callButtons(app)).toEqual(["Call Kita", "Call Vet"]);
+  expect(await callButtons(app)).toEqual([
+    "Call Town hall",
+    "Call Vet",
+    "Call Kita",
+  ]);
   await app.expectText("Seen at the shrine");
   await expectTicked(app, /^Ring nearby vets/, false);
 });
@@ -423,4 +427,52 @@ test("the script opens with a report, a follow-up or the good news", async () =>
   await app.expectNoText("Call again on");
   await app.tap("Save");
   await app.expectText(/^Tell each office that your pet is home/);
+});
+
+test("copied on a Saturday night, the log gives the day that Now gives", async () => {
+  const app = await startOnMonday();
+  await logCall(app, HEALTH, KITA);
+  await logCall(app, "Police", NO_ANSWER);
+  await comeBack(app, "2027-01-23T22:00");
+  await app.tap("Copy the log");
+  expect((await app.clipboard()).match(/^Next call.*/gm)).toEqual([
+    "Next call Mon 25 Jan 2027",
+    "Next call Sat 23 Jan 2027",
+  ]);
+});
+
+test("a plan moved to an office that has been reached says that its day goes", async () => {
+  const app = await startOnMonday();
+  await logCall(app, HEALTH, {
+    "Office name": "Minami",
+    outcome: "Not called yet",
+    dates: { "Call on": "2027-01-19" },
+  });
+  await logCall(app, HEALTH, { ...KITA, answers: [/^New office/] });
+  await app.tap(/^Public health centre, /);
+  await app.tap(/^Edit call, Minami/);
+  await app.tap("Kita");
+  const warning = /^The day of this plan does not count/;
+  await app.expectText(warning);
+  await app.tap("Save");
+  await app.expectControl("button", "Planned call");
+  await app.expectText(warning);
+  await app.tap("Back");
+  await app.tap("Copy the log");
+  expect(await app.clipboard()).not.toMatch(/19 Jan/);
+});
+
+test("a refusal after How did it go? keeps the answer", async () => {
+  const app = await startOnMonday();
+  await openNewCall(app, HEALTH);
+  await app.tap("Save");
+  await answer(app, "Not called yet");
+  await app.expectText(/^Enter a name or a number/);
+  await app.expectControl("radio", "Not called yet", { checked: true });
+  await app.type("Office name", "Kita");
+  await app.tap("Save");
+  await app.expectControl(
+    "button",
+    /^Public health centre, .*1 not reached yet/,
+  );
 });

@@ -39,14 +39,17 @@ export function createTruth() {
   /** The day that an office gave, until a call keeps the promise or ends it. */
   function promiseAt(real) {
     const own = entriesAt(real);
-    const calls = own.filter(({ outcome }) => outcome !== "notCalled");
+    const isPlan = ({ outcome }) => outcome === "notCalled";
+    let planned = own.findLast(isPlan)?.promised ?? null;
     let promised = null;
-    for (const entry of calls.length > 0 ? calls : own.slice(-1)) {
-      if (entry.outcome === "finished" || entry.day >= promised)
+    for (const call of own.filter((entry) => !isPlan(entry))) {
+      const gotThrough = call.outcome !== "noAnswer";
+      if (gotThrough) planned = null;
+      if (call.outcome === "finished" || (gotThrough && call.day >= promised))
         promised = null;
-      promised = entry.promised ?? promised;
+      promised = call.promised ?? promised;
     }
-    return promised;
+    return promised ?? planned;
   }
 
   /** By name: where each animal is `at`, its `goBy`, `description` and `status`. */
