@@ -1,12 +1,11 @@
-import DateTimePicker, {
-  DateTimePickerAndroid,
-} from "@react-native-community/datetimepicker";
-import { useTheme } from "@react-navigation/native";
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState } from "react";
 import { Keyboard, Platform, StyleSheet } from "react-native";
 import { dayOf, noonOf } from "../helpers/timeline/days";
 import { formatDay, formatMoment } from "../helpers/wording/format";
 import { t } from "../helpers/wording/translate";
+import { Button } from "./Button";
+import { DateWheel } from "./DateWheel";
 import { Field, useFieldStyles } from "./Field";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -28,21 +27,15 @@ const MODES = {
  */
 export function DateField({ mode, value, startAt, onChange, ...field }) {
   const fieldStyles = useFieldStyles();
-  const { dark } = useTheme();
   const [isWheelOpen, setWheelOpen] = useState(false);
   const { toDate, toValue, format } = MODES[mode];
-  const showsWheel = isWheelOpen && Boolean(value);
   const shown = value ? format(value) : t("date.none");
   const date = toDate(value || startAt);
   const pick = (_, picked) => onChange(toValue(picked));
 
   function open() {
     Keyboard.dismiss();
-    if (Platform.OS === "ios") {
-      // The wheel reports only when turned, so the day that it opens on is set here.
-      if (!value) onChange(startAt);
-      return setWheelOpen(!showsWheel);
-    }
+    if (Platform.OS === "ios") return setWheelOpen(!isWheelOpen);
     // Android has no datetime mode, and its component reopens on each redraw.
     const askTime = (_, picked) =>
       DateTimePickerAndroid.open({
@@ -70,17 +63,16 @@ export function DateField({ mode, value, startAt, onChange, ...field }) {
         ]}
       >
         <Text style={styles.value}>{shown}</Text>
-        <Icon name={showsWheel ? "expand-less" : "expand-more"} />
+        <Icon name={isWheelOpen ? "expand-less" : "expand-more"} />
       </Touch>
-      {showsWheel && (
-        <DateTimePicker
-          mode={mode}
-          display="spinner"
-          themeVariant={dark ? "dark" : "light"}
-          locale={t("date.pickerLocale")}
-          value={date}
-          onValueChange={pick}
-          style={styles.wheel}
+      {isWheelOpen && (
+        <DateWheel mode={mode} value={date} onValueChange={pick} />
+      )}
+      {/* The wheel reports only when it is turned, and looking at it chooses nothing. */}
+      {isWheelOpen && !value && (
+        <Button
+          label={t("date.choose", { day: format(startAt) })}
+          onPress={() => onChange(startAt)}
         />
       )}
     </Field>
@@ -90,5 +82,4 @@ export function DateField({ mode, value, startAt, onChange, ...field }) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   value: { flex: 1 },
-  wheel: { alignSelf: "center" },
 });

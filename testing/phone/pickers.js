@@ -24,7 +24,12 @@ export async function answerPicker(local) {
   if (Platform.OS === "ios") {
     const timestamp = atTime(onDay(pickerTime()));
     // It listens for UIControlEventValueChanged, which only a turn sends.
-    if (timestamp === pickerTime()) return;
+    if (timestamp === pickerTime()) {
+      const choose = screen.queryByRole("button", {
+        name: /^Choose \w{3} \d|にする$/,
+      });
+      return choose && fireEvent.press(choose);
+    }
     return fireEvent(wheel(), "change", { nativeEvent: { timestamp } });
   }
   // Each Android dialog changes its own half of the value that it was given.
