@@ -1,18 +1,20 @@
 import { useTheme } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { Modal, Surface, ThemeProvider } from "react-native-paper";
+import { refusal } from "../helpers/forms/checks";
 import { t } from "../helpers/wording/translate";
 import { themedStyles } from "../theme/themes";
 import { Answers } from "./Answers";
 import { Button } from "./Button";
+import { OptionalDateField } from "./OptionalDateField";
 import { Heading, Text } from "./Text";
 import { Wrap } from "./Wrap";
 
 /** Loads Paper early: Metro runs a module when one of its names is first read. */
 export const loadDialog = () => [Modal, Surface, ThemeProvider];
 
-function Question({ title, question, onAnswer, onTitleShown }) {
+function Question({ title, question, onAnswer, onTitleShown, children }) {
   const styles = useStyles();
   const { scope, values, answers, role, Extra } = question;
   // Only the title is required; `_` is what Polyglot gives for a missing key.
@@ -37,6 +39,7 @@ function Question({ title, question, onAnswer, onTitleShown }) {
           {title}
         </Heading>
         {text && <Text>{text}</Text>}
+        {children}
         {answers && <Answers {...{ title, answers, role, onAnswer }} />}
       </ScrollView>
       <Actions style={styles.actions}>
@@ -50,9 +53,46 @@ function Question({ title, question, onAnswer, onTitleShown }) {
   );
 }
 
+/**
+ * A question with a `day` field: `{ label, startAt, check, hintFor }`. Its `yes`
+ * answers with the day, and its list of answers shows only while that is empty.
+ */
+function DayQuestion({ question, onAnswer, ...props }) {
+  const [day, setDay] = useState(null);
+  const [error, setError] = useState(null);
+  const { check, ...field } = question.day;
+
+  function answer(given) {
+    if (given !== true) return onAnswer(given);
+    const checked =
+      day === null ? refusal(`${question.scope}.empty`) : check(day);
+    return checked.error ? setError(checked.error) : onAnswer(checked.value);
+  }
+  function change(picked) {
+    setDay(picked);
+    setError(null);
+  }
+  return (
+    <Question
+      question={{ ...question, answers: day ? null : question.answers }}
+      onAnswer={answer}
+      {...props}
+    >
+      <OptionalDateField
+        icon="event"
+        value={day}
+        error={error}
+        onChange={change}
+        {...field}
+      />
+    </Question>
+  );
+}
+
 // Paper's Modal and not its Dialog, which names the backdrop only in English.
 export function QuestionDialog({ turn, ...asked }) {
   const styles = useStyles();
+  const Asked = asked.question.day ? DayQuestion : Question;
   const title = t(`${asked.question.scope}.title`);
   return (
     <View role="dialog" aria-modal aria-label={title} style={styles.overlay}>
@@ -67,7 +107,7 @@ export function QuestionDialog({ turn, ...asked }) {
         contentContainerStyle={styles.dialog}
       >
         {/* New controls for each question, so that a double tap answers one. */}
-        <Question key={turn} title={title} {...asked} />
+        <Asked key={turn} title={title} {...asked} />
       </Modal>
     </View>
   );

@@ -41,13 +41,14 @@ export const fill = (editing, typed) => ({
 export const tapChip = (editing, officeId) =>
   fill(editing, chipChange(editing, officeId));
 
-/** Gives the answers whose labels start with `replies`, which must all be asked for. */
+/** Gives the days, or the answers whose labels start so, in `replies`. All must be asked for. */
 async function reply(questions, replies) {
   const asked = [];
   const decided = await askInTurn(questions, (question) => {
     if (!question.answers) return true;
     const start = replies[asked.length];
     asked.push(question);
+    if (question.day && /^\d{4}-/.test(start)) return start;
     const answer = question.answers.find(({ label }) =>
       label.startsWith(start),
     );

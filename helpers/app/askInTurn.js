@@ -4,7 +4,8 @@
  * a question is cancelled by a null answer.
  *
  * A question is `{ scope, values, answers }`: where its wording is, the values
- * for that, and any list of `{ id, label, detail }` to choose from.
+ * for that, and any list of `{ id, label, detail }` to choose from. One
+ * that takes a date also has a `day`.
  */
 export async function askInTurn(questions, ask) {
   let step = questions.next();

@@ -1,5 +1,5 @@
 // A card is one animal, worked out from the Possible match calls about it.
-import { findById, groupsOf, isAnyoneElse, latestFirst } from "./entries";
+import { findById, groupsOf, latestFirst } from "./entries";
 import { isMatch } from "./outcomes";
 
 export const MATCH_STATUSES = ["there", "sent", "notMine", "done"];
@@ -13,10 +13,8 @@ export const isOpen = (card) => isStillThere(card) || isSent(card);
 
 function cardOf(calls, offices) {
   const [latest] = calls;
-  const elsewhere = calls.findIndex(
-    (call) => call.officeId !== latest.officeId,
-  );
-  const callsThere = elsewhere < 0 ? calls : calls.slice(0, elsewhere);
+  const callsThere = calls.filter((call) => call.officeId === latest.officeId);
+  const datedIn = callsThere.find((call) => call.goBy);
   const describedIn =
     calls.findLast((call) => call.description) ??
     calls.findLast((call) => call.notes) ??
@@ -25,25 +23,21 @@ function cardOf(calls, offices) {
     id: latest.animalId,
     office: findById(offices, latest.officeId),
     matchStatus: latest.matchStatus,
-    goBy: callsThere.find((call) => call.goBy)?.goBy ?? null,
+    goBy: datedIn?.goBy ?? null,
+    datedIn,
     description: describedIn.description,
     describedIn,
-    // Both latest first: all its calls, and those since it came to its office.
+    // Both latest first: all its calls, and those to its office.
     calls,
     callsThere,
   };
 }
 
-/** Now's order: the offices' cards, soonest first, then Anyone else's, newest first. */
+/** Now's order: the soonest first, with no date or a sent animal as today. */
 function inOrder(cards, today) {
   const timeOf = (card) =>
     Date.parse(isSent(card) ? today : (card.goBy ?? today));
-  const held = cards.filter(({ office }) => !isAnyoneElse(office));
-  const ordered = [
-    ...held.sort((a, b) => timeOf(a) - timeOf(b)),
-    ...cards.filter(({ office }) => isAnyoneElse(office)),
-  ];
-  return ordered.sort((a, b) => isOpen(b) - isOpen(a));
+  return cards.sort((a, b) => isOpen(b) - isOpen(a) || timeOf(a) - timeOf(b));
 }
 
 /** Every card: the open ones in Now's order, and then the rest. */

@@ -28,7 +28,9 @@ export const FORM_FIELDS = {
   ...ENTRY_FIELDS,
   // The day on which the owner last tapped Call, or else first typed.
   startedOn: { kind: "day" },
+  // Either makes a call worth keeping with nothing typed.
   isDialled: { kind: "flag" },
+  isSaveBegun: { kind: "flag" },
 };
 
 export const ROW_FIELDS = {

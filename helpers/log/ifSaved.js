@@ -15,21 +15,20 @@ import { withEntry, withOffice } from "./logChanges";
 import { officeTitle } from "./logWording";
 import { isMatch, isPlan } from "./outcomes";
 
-function logIfSaved(editing, office, change) {
+function logIfSaved(editing, office) {
   const { log, values, officeType, today } = editing;
   const entry = entryOf(editing, {
     ...values,
-    ...change,
     officeId: office.id,
     contactDate: contactDateOf(editing) || today,
   });
   return withEntry(withOffice(log, { ...office, officeType }), entry, editing);
 }
 
-/** The office's follow-up with this `change` to the form. `isLatest` says whether this entry decides it. */
-export function followUpIfSaved(editing, office, change) {
+/** The office's follow-up. `isLatest` says whether this entry decides it. */
+export function followUpIfSaved(editing, office) {
   const at = office === NOBODY ? NEW_OFFICE : office;
-  const withIt = officeWithEntries(logIfSaved(editing, at, change), at.id);
+  const withIt = officeWithEntries(logIfSaved(editing, at), at.id);
   return {
     ...followUpOf(withIt, editing),
     isLatest: withIt.entries[0].id === editing.values.id,
@@ -64,7 +63,7 @@ export function cardWarningsIfSaved(editing, office) {
   const change = {
     before: log,
     after: logIfSaved(editing, office),
-    typed: isMatch(values) ? { ...values, goBy: values.goBy || null } : {},
+    expected: isMatch(values) ? { ...values, goBy: values.goBy || null } : {},
     today,
   };
   return [...new Set([baseline.animalId, values.animalId])]

@@ -10,7 +10,7 @@ import {
 } from "../wording/format";
 import { t } from "../wording/translate";
 import { isOpen } from "./cards";
-import { animalLabel, cardText, standingLines } from "./cardWording";
+import { animalLabel, cardText, standingLine } from "./cardWording";
 import { findById, referencesOf } from "./entries";
 import { ENTRY_FIELDS } from "./entryFields";
 import { dayToRing } from "./followUp";
@@ -90,7 +90,7 @@ function officeText(office, cards, circumstances) {
   const cardLine = (card) =>
     labelled(
       t("outcome.match"),
-      joinParts([animalLabel(card, today), ...standingLines(card, today)]),
+      joinParts([animalLabel(card, today), standingLine(card, today)]),
     );
   return joinLines([
     labelled(kindTitle(officeType), name),

@@ -3,6 +3,7 @@ import { daysSince } from "../timeline/days";
 import { formatNearDay, joinParts } from "../wording/format";
 import { t } from "../wording/translate";
 import { isAnyoneElse, isIdentified, referencesOf } from "./entries";
+import { isUsuallyClosed } from "./officeHours";
 import { isUnanswered } from "./outcomes";
 
 export const kindTitle = (officeType) => t(`kinds.${officeType}.title`);
@@ -35,6 +36,13 @@ export const officeDetail = ({ name, phone, entries }, today) =>
 /** An entry's number, where it is not its office's. */
 export const ownNumber = ({ phone }, office, region) =>
   isSameLine(phone, office.phone, region) ? "" : phone;
+
+/** The date that a Possible match call gave, whether or not it is still the card's. */
+export const goByGiven = ({ goBy }, today) =>
+  goBy && t("call.goBy", { day: formatNearDay(goBy, today) });
+
+export const closedDayHint = (row, day, inJapan) =>
+  isUsuallyClosed(row, day, inJapan) && t("editor.usuallyClosed");
 
 /** Who told of a sighting, and on which number. Blank if nobody did. */
 export const witnessLine = ({ phone }, witness) =>

@@ -1,6 +1,7 @@
 // When Japan's animal offices usually answer. Holidays apply only `inJapan`.
 import { isHoliday } from "japanese-holidays";
 import { dayOf, noonOf, shiftDay } from "../timeline/days";
+import { isAnyoneElse } from "./entries";
 
 const OPENS_AT_MINUTE = 8 * 60 + 30;
 const CLOSES_AT_MINUTE = 17 * 60 + 45;
@@ -11,6 +12,10 @@ export function isClosedDay(day, inJapan) {
   if (date.getDay() === 0 || date.getDay() === 6) return true;
   return inJapan && (NEW_YEAR_BREAK.test(day) || Boolean(isHoliday(date)));
 }
+
+/** Vets and finders keep no office hours. */
+export const isUsuallyClosed = (row, day, inJapan) =>
+  !isAnyoneElse(row) && isClosedDay(day, inJapan);
 
 /** `day` itself, or the first open day after it. */
 export function openDayFrom(day, inJapan) {

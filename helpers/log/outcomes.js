@@ -23,7 +23,13 @@ export const isSighting = (entry) => Boolean(meaningOf(entry).isSighting);
 
 const ADDED_FIELDS = Object.values(meanings).flatMap(({ fields }) => fields);
 
-/** A field that no outcome adds belongs to every entry. */
-export const hasField = (entry, name) =>
-  !ADDED_FIELDS.includes(name) ||
-  Boolean(meaningOf(entry).fields?.includes(name));
+/**
+ * A field that no outcome adds belongs to every entry. A form that awaits its outcome
+ * still shows a day to call again that it holds, since Save takes only what is shown.
+ */
+export function hasField(entry, name) {
+  if (!ADDED_FIELDS.includes(name)) return true;
+  return entry.outcome
+    ? meaningOf(entry).fields.includes(name)
+    : name === "callAgainOn" && Boolean(entry.callAgainOn);
+}

@@ -7,7 +7,11 @@ import { Detail, Words } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { excerpt } from "../../helpers/forms/typedText";
 import { findById } from "../../helpers/log/entries";
-import { referenceLine, witnessLine } from "../../helpers/log/logWording";
+import {
+  goByGiven,
+  referenceLine,
+  witnessLine,
+} from "../../helpers/log/logWording";
 import { isCall, meaningOf } from "../../helpers/log/outcomes";
 import { daysSince } from "../../helpers/timeline/days";
 import {
@@ -92,6 +96,7 @@ export const EntryCard = memo(function EntryCard({
       lines={[
         { icon: "call", text: ownNumber },
         { icon: meaningOf(entry).icon, text: t(`outcome.${entry.outcome}`) },
+        { icon: "directions-walk", text: goByGiven(entry, today) },
         { icon: "label", text: excerpt(entry.description, NOTES_SHOWN) },
       ]}
     />

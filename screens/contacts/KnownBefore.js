@@ -4,8 +4,12 @@ import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Text, Words } from "../../components/Text";
 import { excerpt } from "../../helpers/forms/typedText";
-import { describe, standingLines } from "../../helpers/log/cardWording";
-import { referenceLine, referencesLine } from "../../helpers/log/logWording";
+import { animalLabel, standingLine } from "../../helpers/log/cardWording";
+import {
+  goByGiven,
+  referenceLine,
+  referencesLine,
+} from "../../helpers/log/logWording";
 import {
   formatNearDay,
   joinLines,
@@ -17,6 +21,7 @@ import { selectMatches } from "../../redux/followUp";
 // Enough for an extension or a name, without pushing Outcome off the screen.
 const LINES_SHOWN = 2;
 const CHARACTERS_SHOWN = 160;
+const MATCH_SHOWN = 32;
 const ENTRIES_AT_FIRST = 20;
 
 /** The office's references, open matches, and first and latest notes. */
@@ -36,17 +41,9 @@ export function AtAGlance({ office, today }) {
         </Text>
       )}
       {matches.map((card) => (
-        <Text
-          key={card.id}
-          variant="strong"
-          ink="tertiary"
-          numberOfLines={LINES_SHOWN}
-        >
+        <Text key={card.id} variant="strong" ink="tertiary">
           {joinParts(
-            [
-              ...standingLines(card, today),
-              describe(card) || t("outcome.match"),
-            ],
+            [standingLine(card, today), animalLabel(card, today, MATCH_SHOWN)],
             " · ",
           )}
         </Text>
@@ -80,6 +77,7 @@ export function EarlierEntries({ entries, today }) {
     joinParts([
       formatNearDay(entry.contactDate, today),
       t(`outcome.${entry.outcome}`),
+      goByGiven(entry, today),
       referenceLine(entry.referenceNo),
     ]);
   return (

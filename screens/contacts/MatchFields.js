@@ -4,7 +4,7 @@ import { Note } from "../../components/Note";
 import { TextField } from "../../components/TextField";
 import { findCard } from "../../helpers/log/cards";
 import { cardSummary } from "../../helpers/log/cardWording";
-import { findById, isAnyoneElse, NEW } from "../../helpers/log/entries";
+import { findById, NEW } from "../../helpers/log/entries";
 import { CARD_FIELDS } from "../../helpers/log/entryFields";
 import { isMatch } from "../../helpers/log/outcomes";
 import { animalAnswer, cardsOffered } from "../../helpers/log/whichAnimal";
@@ -12,19 +12,15 @@ import { joinLines } from "../../helpers/wording/format";
 import { t } from "../../helpers/wording/translate";
 import { labelledField } from "./labelledField";
 import { OptionalDayField } from "./OptionalDayField";
-import { cardRoute } from "./useContactForm";
 
-export function DescriptionField({ form, officeType }) {
+export function DescriptionField({ form, footer }) {
   return (
     <TextField
       icon="pets"
-      placeholder={t(
-        isAnyoneElse({ officeType })
-          ? "editor.sightingHint"
-          : "editor.descriptionHint",
-      )}
+      placeholder={t("editor.descriptionHint")}
       rule={CARD_FIELDS.description}
       lines={2}
+      footer={footer}
       {...labelledField(form, "description")}
     />
   );
@@ -40,30 +36,13 @@ export function GoByField({ form, ...props }) {
   );
 }
 
-/** Says when the card no longer has this call's date, and leads there. */
-function ReplacedDate({ editor }) {
-  const { log, baseline, today } = editor.editing;
-  const card = findCard(log, baseline.animalId);
-  const deciding = card?.callsThere.find(
-    ({ id, goBy }) => goBy || id === baseline.id,
-  );
-  if (!card || deciding?.id === baseline.id) return null;
-  const key = baseline.goBy ? "match.dateReplaced" : "match.laterDecides";
-  return (
-    <>
-      <Note tone="warning" text={t(key, { card: cardSummary(card, today) })} />
-      <Button
-        look="outlined"
-        label={t("match.openCard")}
-        onPress={() => editor.goOnTo(() => cardRoute(card.id))}
-      />
-    </>
-  );
-}
+/** Saving may have put the call on another card, or on none. */
+const cardRouteOf = ({ animalId }) =>
+  animalId && { name: "CardEditor", params: { animalId } };
 
 /** Puts right an earlier answer to "Which animal?". */
 function AnimalField({ editor: { form, editing }, office }) {
-  const { baseline, today } = editing;
+  const { baseline } = editing;
   const cards = cardsOffered(editing, { ...baseline, officeId: office?.id });
   if (cards.length === 0) return null;
   // If no other call is about its animal, "Another animal" is what is saved already.
@@ -71,7 +50,7 @@ function AnimalField({ editor: { form, editing }, office }) {
     ? NEW
     : baseline.animalId;
   const options = cards
-    .map((card) => animalAnswer(card, today))
+    .map((card) => animalAnswer(card, editing))
     .map(({ id, label, detail }) => [id, joinLines([label, detail])]);
   return (
     <ChoiceField
@@ -88,18 +67,29 @@ function AnimalField({ editor: { form, editing }, office }) {
 
 export function MatchFields({ editor, office }) {
   const { form, editing } = editor;
-  const { officeType, baseline, isFound } = editing;
+  const { officeType, baseline, log, today, isFound } = editing;
+  const card = !isFound && findCard(log, baseline.animalId);
+  // Says so where the card has its value from another call.
+  const noteOn = (name, text) =>
+    card && baseline[name] !== card[name] && <Note tone="hint" text={text()} />;
+  const dateNote = noteOn("goBy", () =>
+    t("match.otherDate", { card: cardSummary(card, today) }),
+  );
+  const descriptionNote = noteOn("description", () =>
+    t("match.otherDescription", { description: card.description }),
+  );
   return (
     <>
-      {!isFound && (
-        <GoByField {...{ form, officeType }}>
-          <ReplacedDate editor={editor} />
-        </GoByField>
+      {!isFound && <GoByField {...{ form, officeType }}>{dateNote}</GoByField>}
+      <DescriptionField form={form} footer={descriptionNote} />
+      {(dateNote || descriptionNote) && (
+        <Button
+          look="outlined"
+          label={t("match.openCard")}
+          onPress={() => editor.goOnTo(cardRouteOf)}
+        />
       )}
-      <DescriptionField {...{ form, officeType }} />
-      {isMatch(baseline) && !isAnyoneElse(editing) && (
-        <AnimalField {...{ editor, office }} />
-      )}
+      {isMatch(baseline) && <AnimalField {...{ editor, office }} />}
     </>
   );
 }

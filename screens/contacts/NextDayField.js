@@ -17,7 +17,7 @@ export function NextDayField({ form, editing, office = NEW_OFFICE }) {
   if (!name) return null;
   const field = labelledField(form, name);
   const isEmpty = field.value === null;
-  const ifEmpty = followUpIfSaved(editing, office, { [name]: null });
+  const ifEmpty = isEmpty && followUpIfSaved(editing, office);
   const warning = planDayWarning(editing, office);
   const usualDay = gotThrough(values) && ifEmpty.isLatest && ifEmpty.dueDay;
   return (

@@ -1,40 +1,16 @@
 import { useSelector } from "react-redux";
-import { Button } from "../../components/Button";
-import { DateField } from "../../components/DateField";
-import { Note } from "../../components/Note";
-import { isAnyoneElse } from "../../helpers/log/entries";
-import { isClosedDay } from "../../helpers/log/officeHours";
-import { t } from "../../helpers/wording/translate";
+import { OptionalDateField } from "../../components/OptionalDateField";
+import { closedDayHint } from "../../helpers/log/logWording";
 import { selectCircumstances } from "../../redux/followUp";
 
-/** A day on which to ring or visit, which starts empty and can be emptied again. */
-export function OptionalDayField({ officeType, startAt, children, ...field }) {
+/** A day on which to ring or visit an office of this kind. */
+export function OptionalDayField({ officeType, startAt, ...field }) {
   const { today, inJapan } = useSelector(selectCircumstances);
-  const { value, label, onChange } = field;
-  const isClosed =
-    Boolean(value) &&
-    !isAnyoneElse({ officeType }) &&
-    isClosedDay(value, inJapan);
   return (
-    <DateField
-      isOptional
-      mode="date"
+    <OptionalDateField
       startAt={startAt || today}
+      hintFor={(day) => closedDayHint({ officeType }, day, inJapan)}
       {...field}
-      footer={
-        <>
-          {isClosed && <Note tone="hint" text={t("editor.usuallyClosed")} />}
-          {children}
-          {value !== null && (
-            <Button
-              look="plain"
-              label={t("editor.noDay")}
-              accessibilityHint={label}
-              onPress={() => onChange(null)}
-            />
-          )}
-        </>
-      }
     />
   );
 }

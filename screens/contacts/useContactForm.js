@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useSelector, useStore } from "react-redux";
 import { useAsk } from "../../components/Confirm";
 import { showToast } from "../../components/Toasts";
 import { currentDay, currentInstant, currentTime } from "../../device/clock";
 import { newId } from "../../device/ids";
-import { findCard } from "../../helpers/log/cards";
 import {
   contactValues,
   outcomeChange,
@@ -21,18 +20,9 @@ import { useFormRoute } from "../forms/useFormRoute";
 /** What tapping Call sets: from then a call is worth keeping with nothing typed. */
 export const dialledNow = () => ({ isDialled: true, startedOn: currentDay() });
 
-export const cardRoute = (animalId) => ({
-  name: "CardEditor",
-  params: { animalId },
-});
-
-/** Closes the editor, leaving `routes` open with the first on top. */
-function leaveFor(navigation, routes) {
-  const [lowest, ...above] = [...routes].reverse();
-  if (!lowest) return navigation.goBack();
-  navigation.replace(lowest.name, lowest.params);
-  for (const { name, params } of above) navigation.push(name, params);
-}
+/** Closes the editor, for another `route` if there is one. */
+const leaveFor = (navigation, route) =>
+  route ? navigation.replace(route.name, route.params) : navigation.goBack();
 
 /** The editor's `form`, the `editing` that the log's rules take, and its Save and Delete. */
 export function useContactForm() {
@@ -45,15 +35,13 @@ export function useContactForm() {
   // Only this editor can change the log while it is open. Not following the store
   // keeps it as it was while it slides away.
   const [log, setLog] = useState(() => selectLog(store.getState()));
-  // Kept for the next Save, if typing during a slow one keeps the editor open.
-  const cardsToOpen = useRef([]);
 
   const form = useForm({
     route,
     opening: dials && { ...dialledNow(), ...(phone && { phone }) },
     firstEditStamp: () => ({ startedOn: currentDay() }),
-    discardScope: ({ isDialled }) =>
-      isDialled ? "editor.unlogged" : "form.discard",
+    discardScope: ({ isDialled, isSaveBegun }) =>
+      isDialled || isSaveBegun ? "editor.unlogged" : "form.discard",
     // A new call has its id from the start, so saving it twice makes one.
     readBaseline(state, values) {
       const id = values.id ?? route.params.id ?? newId();
@@ -64,6 +52,8 @@ export function useContactForm() {
     },
   });
 
+  const isInLog = storedEntry({ log, values: form.values }) !== undefined;
+
   const editingNow = () => ({
     ...context,
     ...form.readLatest(),
@@ -73,31 +63,31 @@ export function useContactForm() {
     log: selectLog(store.getState()),
   });
 
-  /** Saves, and then goes back or on to `nextRoute(baseline)`. */
-  async function save(nextRoute) {
+  /** Even an untouched form is stored while Save asks, so that a kill cannot lose the call. */
+  async function askOnSave() {
+    const isUntouched = !isInLog && !form.isEdited;
+    if (isUntouched) {
+      form.change({ isSaveBegun: true });
+      await form.flush();
+    }
     const editing = editingNow();
     const decided = await ask(decideSave(editing, newId));
-    if (decided?.change) form.change(decided.change);
-    form.showErrors(decided?.errors ?? {});
-    if (!decided?.log) return;
-    const cardIds = [
-      ...cardsToOpen.current,
-      ...(decided.cardsToOpen ?? []),
-    ].filter((id) => findCard(decided.log, id));
+    if (isUntouched && !decided?.log) form.change({ isSaveBegun: false });
+    return { editing, ...decided };
+  }
+
+  /** Saves, and then goes back or on to `nextRoute(baseline)`. */
+  async function save(nextRoute) {
+    const { editing, change, errors = {}, ...decided } = await askOnSave();
+    if (change) form.change(change);
+    form.showErrors(errors);
+    if (!decided.log) return;
     const isWritten = await form.commit(
       (formKey) => saveLog(formKey, editing.log, decided.log),
-      () =>
-        leaveFor(
-          navigation,
-          [
-            nextRoute?.(form.readLatest().baseline),
-            ...cardIds.map(cardRoute),
-          ].filter(Boolean),
-        ),
+      () => leaveFor(navigation, nextRoute?.(form.readLatest().baseline)),
       editing.values,
     );
     if (!isWritten) return;
-    cardsToOpen.current = cardIds;
     if (!form.isClosed()) setLog(selectLog(store.getState()));
     if (decided.notice) showToast(decided.notice);
   }
@@ -116,13 +106,13 @@ export function useContactForm() {
     form,
     dials,
     editing: { ...context, log, values: form.values, baseline: form.baseline },
-    isInLog: storedEntry({ log, values: form.values }) !== undefined,
+    isInLog,
     save,
     remove,
     /** Replaces a saved entry's editor with `nextRoute(baseline)`, saving any changes first. */
     goOnTo: (nextRoute) =>
       form.isEdited
         ? save(nextRoute)
-        : leaveFor(navigation, [nextRoute(form.baseline)]),
+        : leaveFor(navigation, nextRoute(form.baseline)),
   };
 }

@@ -62,7 +62,7 @@ test("a call is logged, falls due and is made again in Japanese", async () => {
   await app.tap("北保健所に電話する");
   await app.tap("似た子の情報あり", "radio");
   await app.tap("保存");
-  await app.expectText("北保健所から、似た子の情報があります");
+  await app.expectText("北保健所に、似た子がいます");
 });
 
 test("the script and the post are Japanese on a Japanese phone", async () => {

@@ -23,9 +23,14 @@ const match = (Description, date) => ({
 /** Now's cards, without the day on which each was noted. */
 async function expectCards(app, ...cards) {
   await openTab(app, "Now");
-  const names = await app.namesOf("button", /^Possible match (at|from)/);
+  const names = await app.namesOf(
+    "button",
+    /^Possible match( at| with|, last at) /,
+  );
   expect(
-    names.map((name) => name.replace(/^Possible match \w+ |, Noted on.*/g, "")),
+    names.map((name) =>
+      name.replace(/^Possible match,? (last )?\w+ |, Noted on.*/g, ""),
+    ),
   ).toEqual(cards);
 }
 
@@ -34,6 +39,11 @@ async function withDogAt(kind, office) {
   await logCall(app, kind, { ...office, ...match("Brown", 22) });
   await openTab(app, "Now");
   return app;
+}
+
+async function giveDate(app, day) {
+  await app.pick("Go by", day);
+  await app.tap("Save");
 }
 
 async function openLatestCall(app) {
@@ -56,10 +66,51 @@ test("a deadline brought forward under Spoke to them is asked about, and reaches
   await app.tap("Save");
   await app.expectText("This date cannot be before the call.");
   await app.pick("Go by", "2027-01-20");
-  await app.restart();
   await app.tap("Save");
+  await app.restart();
   await expectCards(app, "Kita, Go by Wed 20 Jan, Brown");
 });
+
+test("By when? saves no date that was not chosen", async () => {
+  const app = await withDogAt(HEALTH, KITA);
+  await app.tap("Call Kita");
+  await saveAs(app);
+  await answer(app, "New date");
+  await app.tap("Save");
+  await app.expectText("Choose a date, or No date given.");
+  await app.pick("Go by", "2027-01-23");
+  await app.expectText("Offices are usually closed that day.");
+  await app.expectNoText(/^No date given/);
+  await tapAll(
+    app,
+    "Remove the date",
+    "No date given, The card will read: Kita, Go by Fri 22 Jan",
+  );
+  await expectCards(app, "Kita, Go by Fri 22 Jan, Brown");
+});
+
+test.each([
+  ["goes back", (app) => app.tap("Keep editing")],
+  ["is killed", (app) => app.kill()],
+])(
+  "an owner who %s at By when? finds the call unsaved, though nothing was typed",
+  async (_, interrupt) => {
+    const app = await withDogAt(HEALTH, KITA);
+    await comeBack(app, "2027-01-20T10:00");
+    await tapAll(app, "Kita, Call today", "Save");
+    await answer(app, "Spoke to them", "New date");
+    await app.leave();
+    await app.returnAt("2027-01-20T10:05:00+09:00");
+    await interrupt(app);
+    await app.expectControl("heading", "New call");
+    await app.tap("Save");
+    await answer(app, "Spoke to them", "New date");
+    await giveDate(app, "2027-01-21");
+    await expectCards(app, "Kita, Go by Thu 21 Jan, Brown");
+    await app.restart();
+    await app.expectControl("button", /^Public health centre, today/);
+  },
+);
 
 test("with a card there, a call takes four taps and its note does not replace the description", async () => {
   const app = await withDogAt(HEALTH, KITA);
@@ -103,15 +154,15 @@ test("a card stays until it is taken off Now, and comes back from under its offi
   );
 });
 
-test("Possible match in Save's dialog saves, and opens the card for its date", async () => {
+test("Possible match in Save's dialog asks for the date before it saves", async () => {
   const app = await startOnMonday();
   await logCall(app, HEALTH, KITA);
   await openNewCall(app, HEALTH);
   await app.type("Notes", "Tabby");
   await app.tap("Save");
   await answer(app, "Possible match", /^Kita/);
-  await app.expectControl("radio", "Still there", { checked: true });
-  await app.tap("Back");
+  await app.expectControl("heading", "By when?");
+  await app.tap("No date given, The card will read: Kita, Go today");
   await app.expectControl(
     "button",
     /^Public health centre, 2 records.*1 possible match$/,
@@ -128,20 +179,24 @@ describe("a dog that the police hand to a centre", () => {
     await answer(app, "Sent elsewhere");
     await expectCards(
       app,
-      "Koban, Sent elsewhere. Ring the new place today, Go by Fri 22 Jan, Brown",
+      "Koban, Sent elsewhere. Ring the new place today, The date given there was Fri 22 Jan., Brown",
     );
     await tapAll(app, "Open Contacts", `Add contact, ${HEALTH}`);
     await fillIn(app, KITA);
     await saveAs(app);
-    await answer(app, "Yes, it is at Kita");
+    await answer(app, /^Yes: Brown, Until now: Koban/);
     await app.pick("Go by", "2027-01-20");
     await app.tap("Save");
     await expectCards(app, "Kita, Go by Wed 20 Jan, Brown");
 
     await openTab(app, "Contacts");
-    await tapAll(app, /^Police/, /Possible match, Brown$/);
+    await tapAll(
+      app,
+      /^Police/,
+      /Possible match, Date given: Fri 22 Jan, Brown$/,
+    );
     await app.expectText(
-      /^A later call has replaced this date.*Kita, Go by Wed 20 Jan/,
+      /^The card has its date from another call.*Kita, Go by Wed 20 Jan/,
     );
     await app.tap("Open the card");
     await app.expectDay("Go by", "2027-01-20");
@@ -151,7 +206,7 @@ describe("a dog that the police hand to a centre", () => {
     const warning = /“Brown” will then read: Koban, Go by Fri 22 Jan/;
     const app = await withDogAt("Police", KOBAN);
     await logCall(app, HEALTH, { ...KITA, answers: [/^Yes/] });
-    await app.tap("Back");
+    await app.tap(/^No date given/);
     await openLatestCall(app);
     await app.tap("Delete");
     await app.expectText(warning);
@@ -189,14 +244,13 @@ test("two dogs at one centre get their new dates in Now's order", async () => {
   });
   await logCall(app, HEALTH, { ...KITA, answers: ["Not my pet"] });
   await tapAll(app, "Keep editing", "Save");
-  await answer(app, "New date", "New date");
   for (const [description, day] of [
     ["Black", "2027-01-26"],
     ["Brown", "2027-01-19"],
   ]) {
-    await app.expectValue("Description", description);
-    await app.pick("Go by", day);
-    await app.tap("Save");
+    await answer(app, "New date");
+    await app.expectText(description);
+    await giveDate(app, day);
   }
   await expectCards(
     app,
@@ -205,26 +259,53 @@ test("two dogs at one centre get their new dates in Now's order", async () => {
   );
 });
 
-test("a sighting says who and how long ago, with no office's advice or script", async () => {
-  const app = await startOnMonday();
-  await logCall(app, "Anyone else", {
-    Name: "Next door",
-    "Phone number": "03-0123-4567",
-    ...match("By the river"),
+test("an animal with a finder is a card like any other, with advice on meeting a stranger", async () => {
+  const app = await withDogAt("Anyone else", {
+    Name: "Sato",
+    "Phone number": "090-0123-4567",
   });
-  await comeBack(app, "2027-01-20T10:00");
-  await expectCards(app, "Next door, Reported 2 days ago, By the river");
-  await app.tap(/^Possible match from/);
+  await expectCards(app, "Sato, Go by Fri 22 Jan, Brown");
+  await app.tap(/^Possible match with Sato/);
+  await app.expectText(/meet in public/);
   await app.expectNoText(/seal|fees/);
-  await tapAll(app, "Back", "Call Next door", "Phone script", "Copy");
+  await tapAll(app, "Back", "Call Sato", "Phone script", "Copy");
   expect(await app.clipboard()).toMatch(/^I am looking for my lost pet/);
+  await saveAs(app);
+  await answer(app, "Not my pet");
+  await expectCards(app);
+});
+
+test("a card's screen has its number and its calls' notes whole, and opens a call", async () => {
+  const app = await startOnMonday();
+  const notes = `${"They are open late on Thursdays. ".repeat(9)}Cage 4`;
+  await logCall(app, HEALTH, {
+    ...KITA,
+    ...match("Brown", 22),
+    "Reference number": "D-41",
+  });
+  await logCall(app, HEALTH, { ...KITA, Notes: notes, answers: ["New date"] });
+  await giveDate(app, "2027-01-20");
+  await expectCards(app, "Kita, Go by Wed 20 Jan, Brown, Reference D-41");
+  await app.tap(/^Possible match at/);
+  expect(await app.namesOf("button", /^Mon 18 Jan/)).toEqual([
+    `Mon 18 Jan, Kita, Date given: Wed 20 Jan, ${notes}`,
+    "Mon 18 Jan, Kita, Date given: Fri 22 Jan, Reference D-41, Brown",
+  ]);
+  await app.type("Description", "Tan");
+  await app.tap(/Cage 4$/);
+  await app.expectText("The card has its description from another call: Tan");
+  await tapAll(app, "Delete", "Delete");
+  await answer(app, /^Wed 20 Jan/);
+  await expectCards(app, "Kita, Go by Wed 20 Jan, Tan, Reference D-41");
 });
 
 test("each outcome keeps its own date through a change of mind", async () => {
   const app = await withDogAt(HEALTH, KITA);
   await openLatestCall(app);
   await app.tap("Spoke to them", "radio");
-  await app.expectText("This takes away the card for “Brown”.");
+  await app.expectText(
+    "This takes away the card for “Brown”: Kita, Go by Fri 22 Jan",
+  );
   await app.pick("Call again on", "2027-01-25");
   await app.tap("Possible match", "radio");
   await app.expectDay("Go by", "2027-01-22");

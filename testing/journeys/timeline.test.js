@@ -309,7 +309,7 @@ test("with every task ticked, Now points to the call or the match that is left",
     /2 calls are still to make. Most offices open at 08:30 on Thu 21 Jan/,
   );
   await logCall(app, "Public health centre", { outcome: "Possible match" });
-  await logCall(app, "Animal welfare centre");
+  await logCall(app, "Animal welfare centre", { answers: [/^No/] });
   await openTab(app, "Now");
   await app.expectText(/What matters now is the possible match/);
   await app.tap(/^Possible match at/);

@@ -2,7 +2,9 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { execFileSync } from "node:child_process";
 import path from "node:path";
 import { AccessibilityInfo, Platform, StyleSheet } from "react-native";
-import { logCall, openNewCall, startSearch } from "../owner";
+import { DateWheel } from "../../components/DateWheel";
+import { answer, logCall, openNewCall, startSearch } from "../owner";
+import { disk } from "./sqlite";
 import { system } from "./system";
 
 async function openDialog() {
@@ -16,31 +18,83 @@ async function openDialog() {
 const TEXT_HEIGHT = 200;
 // What ScrollView.js gives a vertical one, and its Jest mock leaves out.
 const SCROLLING = { flexGrow: 1, flexShrink: 1, overflow: "scroll" };
+// The picker sets its own size natively: UIKit's 320 pt, and 10 more.
+const WHEEL = { width: 330, height: 216 };
 
 function viewsOf(element) {
   const { type, props } = element;
   if (type === "Text")
     return [{ style: { height: TEXT_HEIGHT }, children: [] }];
+  if (type === "RNDateTimePicker") {
+    const style = { ...StyleSheet.flatten(props.style), ...WHEEL };
+    return [{ label: "wheel", style, children: [] }];
+  }
   const children = element.children.flatMap(viewsOf);
   if (typeof type !== "string") return children;
   const style = StyleSheet.flatten([
     type === "RCTScrollView" && SCROLLING,
     props.style,
   ]);
-  return [{ label: props.accessibilityLabel, style, children }];
+  const holdsWheel = children.some(({ label }) => label === "wheel");
+  return [
+    { label: holdsWheel ? "room" : props.accessibilityLabel, style, children },
+  ];
+}
+
+/** Each labelled view's box in the open dialog. */
+function layOutDialog(phone) {
+  const [tree] = viewsOf(screen.UNSAFE_getAllByProps({ role: "dialog" })[0]);
+  return JSON.parse(
+    execFileSync(process.execPath, [path.join(__dirname, "layOut.mjs")], {
+      input: JSON.stringify({ tree, phone }),
+    }),
+  );
 }
 
 test("a tall dialog keeps its buttons on the screen", async () => {
   await openDialog();
   const phone = { width: 320, height: 568 };
-  const [tree] = viewsOf(screen.UNSAFE_getAllByProps({ role: "dialog" })[0]);
-  const bottoms = JSON.parse(
-    execFileSync(process.execPath, [path.join(__dirname, "layOut.mjs")], {
-      input: JSON.stringify({ tree, ...phone }),
-    }),
-  );
-  expect(bottoms["Not called yet"]).toBeGreaterThan(phone.height);
-  expect(bottoms["Keep editing"]).toBeLessThanOrEqual(phone.height);
+  const boxes = layOutDialog(phone);
+  expect(boxes["Not called yet"].bottom).toBeGreaterThan(phone.height);
+  expect(boxes["Keep editing"].bottom).toBeLessThanOrEqual(phone.height);
+});
+
+describe("the picker under By when?", () => {
+  async function openPicker() {
+    const app = await openDialog();
+    await answer(app, "Possible match");
+    await app.tap("Go by");
+    return app;
+  }
+
+  test("chooses no date by being opened", async () => {
+    const app = await openPicker();
+    await app.tap("Save");
+    await app.expectText("Choose a date, or No date given.");
+    await app.tap(/^No date given/);
+    expect(disk.query("SELECT outcome, goBy FROM contactRecords")).toEqual([
+      { outcome: "match", goBy: null },
+    ]);
+  });
+
+  // Android's is a dialog of the system's own.
+  if (Platform.OS === "ios") {
+    test.each([320, 375, 430])("fits a phone %i pt wide", async (width) => {
+      await openPicker();
+      const { room, wheel } = layOutDialog({ width, height: 667 });
+      const picker = () => screen.UNSAFE_getByType("RNDateTimePicker");
+      const holder = screen.UNSAFE_getByType(DateWheel).children[0];
+      fireEvent(picker(), "layout", { nativeEvent: { layout: wheel } });
+      fireEvent(holder, "layout", { nativeEvent: { layout: room } });
+
+      const [{ scale }] = StyleSheet.flatten(picker().props.style).transform;
+      const left = wheel.left + (wheel.width * (1 - scale)) / 2;
+      expect(left).toBeGreaterThan(room.left - 0.5);
+      expect(left + wheel.width * scale).toBeLessThan(room.right + 0.5);
+      expect(room.right).toBeLessThan(width);
+      expect(scale).toBeGreaterThan(0.74);
+    });
+  }
 });
 
 test("a dialog takes the screen reader's focus, and again with each question", async () => {

@@ -2,6 +2,7 @@
 // ES module, so Jest runs this as a process, with JSON in and out.
 import fs from "node:fs";
 import Yoga, {
+  Align,
   Edge,
   FlexDirection,
   Justify,
@@ -13,11 +14,15 @@ const SETTERS = {
   flex: (node, value) => node.setFlex(value),
   flexGrow: (node, value) => node.setFlexGrow(value),
   flexShrink: (node, value) => node.setFlexShrink(value),
+  width: (node, value) => node.setWidth(value),
   height: (node, value) => node.setHeight(value),
   minHeight: (node, value) => node.setMinHeight(value),
   maxHeight: (node, value) => node.setMaxHeight(value),
   margin: (node, value) => node.setMargin(Edge.All, value),
   padding: (node, value) => node.setPadding(Edge.All, value),
+  paddingHorizontal: (node, value) => node.setPadding(Edge.Horizontal, value),
+  left: (node, value) => node.setPosition(Edge.Left, value),
+  right: (node, value) => node.setPosition(Edge.Right, value),
   top: (node, value) => node.setPosition(Edge.Top, value),
   bottom: (node, value) => node.setPosition(Edge.Bottom, value),
   position: (node, value) =>
@@ -26,6 +31,8 @@ const SETTERS = {
     value === "row" && node.setFlexDirection(FlexDirection.Row),
   justifyContent: (node, value) =>
     value === "center" && node.setJustifyContent(Justify.Center),
+  alignSelf: (node, value) =>
+    value === "center" && node.setAlignSelf(Align.Center),
   overflow: (node, value) =>
     value === "scroll" && node.setOverflow(Overflow.Scroll),
 };
@@ -41,13 +48,23 @@ function build({ label, style, children }) {
   return node;
 }
 
-const topOf = (node) =>
-  node ? node.getComputedTop() + topOf(node.getParent()) : 0;
+const sumUp = (node, offset) =>
+  node ? node.getComputedLayout()[offset] + sumUp(node.getParent(), offset) : 0;
 
-const { tree, width, height } = JSON.parse(fs.readFileSync(0, "utf8"));
-build(tree).calculateLayout(width, height);
-const bottoms = [...labelled].map(([label, node]) => [
-  label,
-  topOf(node) + node.getComputedHeight(),
-]);
-console.log(JSON.stringify(Object.fromEntries(bottoms)));
+function boxOf(node) {
+  const { width, height } = node.getComputedLayout();
+  const [left, top] = [sumUp(node, "left"), sumUp(node, "top")];
+  return {
+    left,
+    top,
+    width,
+    height,
+    right: left + width,
+    bottom: top + height,
+  };
+}
+
+const { tree, phone } = JSON.parse(fs.readFileSync(0, "utf8"));
+build(tree).calculateLayout(phone.width, phone.height);
+const boxes = [...labelled].map(([label, node]) => [label, boxOf(node)]);
+console.log(JSON.stringify(Object.fromEntries(boxes)));

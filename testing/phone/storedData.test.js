@@ -294,6 +294,7 @@ describe("a format 2 file", () => {
       "Reference number": "007",
       Notes: "Typed",
     });
+    await app.expectDay("Call again on", "2027-01-20");
     await app.type("Office name", "Minami");
     await app.tap("Save");
     await answer(app, "Spoke to them");
@@ -457,4 +458,22 @@ test("no stored form or draft keeps the owner from the log or a screen", async (
     ),
     { numRuns: 60, examples },
   );
+});
+
+test("a date that was cleared in a format 3 form stays cleared", async () => {
+  fs.copyFileSync(path.join(__dirname, "../fixtures/format-3.db"), disk.file);
+  disk.query("DELETE FROM unsavedForms");
+  const [{ id, officeType }] = disk.query(
+    "SELECT * FROM contactRecords WHERE outcome = 'match' AND nextDay NOT NULL",
+  );
+  storeForm("key", {
+    screen: "ContactEditor",
+    params: { officeType, id },
+    values: { id, goBy: "" },
+  });
+  const app = await install({ now: "2027-01-13T10:00:00+09:00" });
+  await app.tap("Save");
+  expect(
+    disk.query("SELECT goBy FROM contactRecords WHERE id = ?", [id]),
+  ).toEqual([{ goBy: null }]);
 });

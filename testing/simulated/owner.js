@@ -1,76 +1,31 @@
 // An owner who first settles what is true, then uses the editor and answers its
-// questions truthfully. The log is read only for ids, as a finger finds a row.
-import { askInTurn } from "../../helpers/app/askInTurn";
-import { withCardValues } from "../../helpers/log/cardForm";
-import { decideDelete, decideSave } from "../../helpers/log/decideSave";
-import { EMPTY_LOG, findById, NEW } from "../../helpers/log/entries";
-import { withNumber } from "../../helpers/log/officeNumbers";
-import { shiftDay } from "../../helpers/timeline/days";
-import { fill, newId, openEditor, tapChip, TODAY } from "../log";
-import { createTruth, digitsOf } from "./truth";
+// questions truthfully.
+import { NEW } from "../../helpers/log/entries";
+import { fill, tapChip } from "../log";
+import { aboutAnimals } from "./animals";
+import { createDesk } from "./desk";
+import { pickFrom } from "./truth";
 
 const inFullWidth = (phone) =>
   phone
     .replace(/\d/g, (digit) => "０１２３４５６７８９"[digit])
     .replace(/-/g, " ");
-const pickFrom = (list, number) => list[number % list.length];
-const isCentre = ({ kind }) => kind === "health" || kind === "welfare";
-const isOpen = ({ status }) => status === "there" || status === "sent";
-const answerWith =
-  (phone) =>
-  ({ answers }) =>
-    answers.find(({ label }) => digitsOf(label) === digitsOf(phone))?.id;
 
 // An office that the call came from is asked about only for a new spelling.
-const isTheirs = (officeId, { values }) =>
+const officeAnswer = (officeId, { values }) =>
   officeId !== NEW && values.officeId === officeId ? "rename" : officeId;
-
-/** "office" for "Which office?", and so on. */
-export const nameOf = ({ scope }) =>
-  scope.endsWith(".which") ? "office" : scope.replace("asks.", "");
 
 /** `hear(question, answer)` gives the answer that reaches the app. */
 export function createOwner(hear) {
-  const truth = createTruth();
-  let log = EMPTY_LOG;
-  let today = TODAY;
-  let count = 0;
+  const desk = createDesk(hear);
+  const { truth, open, officeIdOf } = desk;
+  const { meanMatch, meanNews, actions: animalActions } = aboutAnimals(desk);
 
-  const rowOf = (entry) => findById(log.entries, entry?.id);
-  const officeIdOf = (real) => rowOf(truth.entriesAt(real)[0])?.officeId ?? NEW;
-  const open = (real, from) =>
-    openEditor(log, { officeType: real.kind, today, ...from });
-  const animalIn = ({ values }) =>
-    truth.diary.find(({ description, notes }) =>
-      values.card
-        .split("\n")
-        .some(
-          (line) => line === description || `${line} `.startsWith(`${notes} `),
-        ),
-    ).animal;
-  const inDays = (days) => (days === null ? null : shiftDay(today, days));
-
-  /** `answers` are by the question's name. An unexpected question fails. */
-  async function run(questions, answers) {
-    const decided = await askInTurn(questions, (question) => {
-      if (!question.answers) return true;
-      const given = answers[nameOf(question)];
-      const id = typeof given === "function" ? given(question) : given;
-      expect(question.answers.map((answer) => answer.id)).toContain(id);
-      return hear(question, id);
-    });
-    expect(decided.errors).toBeUndefined();
-    log = decided.log;
-    return decided;
-  }
-  const save = (editing, answers = {}) =>
-    run(decideSave(editing, newId), answers);
-
-  /** Settles on one of the office's numbers, and gives the answer that says so. */
+  /** Picks one of the office's numbers to ring from now on. */
   function chooseNumber(real, number) {
     const phone = pickFrom(truth.numbersAt(real), number);
     truth.ringOn(real, phone);
-    return answerWith(phone);
+    return phone;
   }
 
   function meanNumber(real, phone, meaning) {
@@ -87,11 +42,9 @@ export function createOwner(hear) {
   function reach({ real, other, route, spelling, line, isWide, meaning }) {
     const officeId = officeIdOf(real);
     // Under Anyone else another name is another person, so the owner keeps to one.
+    const keepsName = real.kind === "other" && route !== "office";
     const officeName =
-      (real.kind === "other" &&
-        route !== "office" &&
-        truth.offices.get(real)?.name) ||
-      real.names[spelling];
+      (keepsName && truth.offices.get(real)?.name) || real.names[spelling];
     const isTypedOver =
       route === "typedOver" &&
       other !== real &&
@@ -125,118 +78,6 @@ export function createOwner(hear) {
     };
   }
 
-  /** A match is about a new animal, or one that is on Now or under this office. */
-  function meanMatch(step, entry) {
-    const { real } = step;
-    const isKnownHere = (animal) =>
-      animal.at === real ||
-      (animal.at.kind === "other" ? animal.status === "sent" : isOpen(animal));
-    const known =
-      real.kind === "other"
-        ? []
-        : [...truth.animals().values()].filter(isKnownHere);
-    const animal = pickFrom([undefined, ...known], step.pick);
-    const name = animal?.name ?? `animal-${count}`;
-    const typed = {
-      description: `${name} as seen in ${count}`,
-      goBy: inDays(step.goBy),
-    };
-    const staysAway =
-      animal?.status === "there" && animal.at !== real && !step.isHere;
-    const isStillSent = animal?.at === real && animal.status === "sent";
-    Object.assign(
-      entry,
-      staysAway
-        ? {
-            outcome: "spoke",
-            alsoNoted: step.isHurried ? "" : typed.description,
-          }
-        : { ...typed, animal: name, status: isStillSent ? "sent" : "there" },
-    );
-    // In a hurry, the card's own screen takes the date, and a new animal's looks.
-    if (step.isHurried && animal) entry.description = "";
-    // There, a date that is left as it was is no new date.
-    if (step.isHurried && animal?.at === real && animal.goBy === typed.goBy)
-      entry.goBy = null;
-    const onScreen = {
-      ...(typed.goBy && { goBy: typed.goBy }),
-      ...(!animal && typed),
-    };
-    return {
-      typed: step.isHurried ? {} : typed,
-      onScreens: step.isHurried && !staysAway ? [[entry, onScreen]] : [],
-      answers: {
-        animal: rowOf(animal?.lastHeard)?.animalId ?? NEW,
-        where: staysAway ? "there" : "here",
-      },
-    };
-  }
-
-  /** Any other talk brings news of the animals there, and may find one handed on. */
-  function meanNews(step, entry) {
-    const { real } = step;
-    const animals = [...truth.animals().values()];
-    const goBy = inDays(step.goBy ?? 1);
-    const news = {};
-    const onScreens = [];
-    const here = animals.filter(
-      (a) => a.at === real && a.status === "there" && real.kind !== "other",
-    );
-    for (const [index, { name, lastHeard, goBy: old }] of here.entries()) {
-      news[name] = pickFrom(
-        ["none", "date", "sent", "notMine"],
-        step.pick + index,
-      );
-      if (news[name] === "date") {
-        onScreens.push([lastHeard, { goBy }]);
-        if (goBy !== old) lastHeard.goBy = goBy;
-      } else if (news[name] !== "none") lastHeard.status = news[name];
-    }
-    const arrived =
-      step.isHere &&
-      isCentre(real) &&
-      animals.find(
-        (a) =>
-          a.at !== real &&
-          (a.status === "sent" ||
-            (a.status === "there" && a.at.kind === "police")),
-      );
-    if (arrived) {
-      Object.assign(entry, {
-        outcome: "match",
-        animal: arrived.name,
-        status: "there",
-        goBy,
-      });
-      onScreens.push([entry, { goBy }]);
-    }
-    return {
-      onScreens,
-      answers: {
-        news: (question) => news[animalIn(question)],
-        here: (question) =>
-          animalIn(question) === arrived?.name ? "yes" : "no",
-      },
-    };
-  }
-
-  function newEntry(editing, { real, outcome, reference }, phone) {
-    count += 1;
-    const texts = { notes: `note ${count}`, referenceNo: reference };
-    return [
-      {
-        id: editing.values.id,
-        real,
-        day: today,
-        outcome,
-        phone,
-        description: "",
-        ...texts,
-      },
-      texts,
-    ];
-  }
-
   async function call(given) {
     const hasCalls = truth
       .entriesAt(given.real)
@@ -245,9 +86,9 @@ export function createOwner(hear) {
       hasCalls && given.outcome === "notCalled" ? "spoke" : given.outcome;
     const step = { ...given, outcome };
     const { editing, officeId, phone } = reach(step);
-    const [entry, texts] = newEntry(editing, step, phone);
+    const [entry, texts] = desk.newEntry(editing, step, phone);
     if (!step.isHurried && outcome !== "finished")
-      entry.promised = inDays(step.promise);
+      entry.promised = desk.inDays(step.promise);
     const chosen = {
       outcome,
       [outcome === "notCalled" ? "callOn" : "callAgainOn"]:
@@ -256,30 +97,26 @@ export function createOwner(hear) {
     const mean = { match: meanMatch, spoke: meanNews, finished: meanNews }[
       outcome
     ];
-    const { typed, answers, onScreens = [] } = mean?.(step, entry) ?? {};
+    const { typed, answers, afterwards } = mean?.(step, entry) ?? {};
     truth.diary.push(entry);
 
-    const { cardsToOpen = [] } = await save(
+    await desk.save(
       fill(editing, { ...texts, ...typed, ...(!step.isHurried && chosen) }),
       {
         outcome,
-        office: isTheirs(officeId, editing),
+        office: officeAnswer(officeId, editing),
         number: step.meaning,
         ...answers,
       },
     );
-    const expected = onScreens.map(([heard]) => rowOf(heard).animalId);
-    expect([...cardsToOpen].sort()).toEqual(expected.sort());
-    for (const [heard, values] of onScreens)
-      log = withCardValues(log, rowOf(heard).animalId, values);
+    afterwards?.();
   }
 
   const actions = {
+    ...animalActions,
     call,
-    nextDay() {
-      today = inDays(1);
-    },
-    async correct({ spelling, line, meaning, reference }, entry) {
+    nextDay: desk.nextDay,
+    async correct({ spelling, line, meaning, reference, pick }, entry) {
       const { real } = entry;
       const office = truth.offices.get(real);
       const phone = real.phones[line] ?? entry.phone;
@@ -291,22 +128,21 @@ export function createOwner(hear) {
       const typed = {
         phone,
         referenceNo: reference,
-        notes: `corrected ${++count}`,
+        notes: `corrected ${pick}`,
       };
       Object.assign(entry, typed, { alsoNoted: "" });
-      await save(
+      await desk.save(
         fill(open(real, { id: entry.id }), {
           ...typed,
           officeName: office.name,
         }),
-        {
-          office: "rename",
-          number: meaning,
-        },
+        { office: "rename", number: meaning },
       );
     },
     async remove({ pick }, entry) {
       const { real, phone } = entry;
+      // A match that was never made is one of the mistakes in animals.js.
+      if (entry.outcome === "match") return;
       truth.diary.splice(truth.diary.indexOf(entry), 1);
       const rest = truth.entriesAt(real);
       const wasLastOnNumber =
@@ -315,68 +151,24 @@ export function createOwner(hear) {
         rest.every((other) => other.phone !== phone);
       const ring = wasLastOnNumber && chooseNumber(real, pick);
       if (rest.length === 0) truth.offices.delete(real);
-      await run(decideDelete(open(real, { id: entry.id })), { ring });
+      await desk.remove(open(real, { id: entry.id }), { ring });
     },
     otherNumber({ pick }, { real }) {
-      const phone = pickFrom(truth.numbersAt(real), pick);
-      if (!phone) return;
-      truth.ringOn(real, phone);
-      log = withNumber(log, officeIdOf(real), phone);
+      if (truth.numbersAt(real).length > 0)
+        desk.chooseNumber(real, chooseNumber(real, pick));
     },
-    editCard({ pick, goBy }) {
-      const animal = pickFrom([...truth.animals().values()], pick);
-      if (!animal) return;
-      const values = {
-        goBy: inDays(goBy ?? 4),
-        matchStatus: pickFrom(["there", "sent", "notMine", "done"], pick >> 2),
-      };
-      if (values.goBy !== animal.goBy) animal.lastHeard.goBy = values.goBy;
-      animal.lastHeard.status = values.matchStatus;
-      log = withCardValues(log, rowOf(animal.lastHeard).animalId, values);
-    },
-    // A match that is logged next day, by when the card's date may be the newer.
-    async logLate(step) {
-      const dated = [...truth.animals().values()].filter(
-        ({ at, status, goBy }) =>
-          at.kind !== "other" && status === "there" && goBy,
-      );
-      const animal = pickFrom(dated, step.pick);
-      if (!animal) return;
-      const real = animal.at;
-      const typed = { outcome: "match", contactDate: today, goBy: inDays(7) };
-      actions.nextDay();
-      const editing = open(real, { officeId: officeIdOf(real) });
-      const [entry, texts] = newEntry(
-        editing,
-        { ...step, real, outcome: "match" },
-        truth.offices.get(real).phone,
-      );
-      truth.diary.push({
-        ...entry,
-        day: typed.contactDate,
-        animal: animal.name,
-        status: "there",
-        ...(step.isCardNewer
-          ? { alsoNoted: "Old date" }
-          : { goBy: typed.goBy }),
-      });
-      await save(fill(editing, { ...texts, ...typed }), {
-        animal: rowOf(animal.lastHeard).animalId,
-        date: step.isCardNewer ? animal.goBy : typed.goBy,
-      });
-    },
-    // A call filed under another office, or a twin of its own, and then moved.
+    // A call filed under another office, or a twin of its own, and then moved or joined.
     async misfile(step, { real }) {
       const { other, line, pick } = step;
       const wrongId =
         other !== real && other.kind === real.kind ? officeIdOf(other) : NEW;
       const twin = wrongId === NEW && {
-        officeName: real.names[2],
+        officeName: "Twin",
         phone: real.phones[line] ?? "",
       };
       const editing = tapChip(open(real), wrongId);
       const office = truth.offices.get(real);
-      const [entry, texts] = newEntry(
+      const [entry, texts] = desk.newEntry(
         editing,
         { ...step, real, outcome: "noAnswer" },
         twin?.phone || office.phone,
@@ -388,16 +180,27 @@ export function createOwner(hear) {
       // The other office is asked about if only this call held its number.
       const ring = twin
         ? isInDoubt && chooseNumber(real, pick)
-        : answerWith(truth.offices.get(other).phone);
-      await save(fill(editing, { ...texts, ...twin, outcome: "noAnswer" }));
-      const moved = tapChip(open(real, { id: entry.id }), officeIdOf(real));
-      await save(fill(moved, { phone: entry.phone }), { ring });
+        : truth.offices.get(other).phone;
+      await desk.save(
+        fill(editing, { ...texts, ...twin, outcome: "noAnswer" }),
+      );
+      const misfiled = open(real, { id: entry.id });
+      const moved =
+        twin && step.isHere
+          ? fill(misfiled, { officeName: office.name })
+          : tapChip(misfiled, officeIdOf(real));
+      await desk.save(fill(moved, { phone: entry.phone }), {
+        ring,
+        office: ({ answers }) =>
+          answers.find(({ label }) => /^Join/.test(label)).id,
+      });
     },
   };
 
   return async function take(step) {
+    desk.interruptedAt = step.interruptedAt;
     const entry = pickFrom(truth.diary, step.pick);
     await (entry ? actions[step.action] : call)(step, entry);
-    return { truth, log, today };
+    return desk;
   };
 }

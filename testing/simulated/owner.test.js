@@ -7,7 +7,8 @@ import {
 } from "../../helpers/log/entries";
 import { followUpOf } from "../../helpers/log/followUp";
 import { numbersOf } from "../../helpers/log/officeNumbers";
-import { createOwner, nameOf } from "./owner";
+import { nameOf } from "./desk";
+import { createOwner } from "./owner";
 import { digitsOf, REAL_OFFICES } from "./truth";
 
 const byName = (items) =>
@@ -36,10 +37,9 @@ function asShown({ log, today }) {
     };
   });
   const animals = cardsIn(log, today).map((card) => ({
-    name: card.calls[0].id,
+    name: card.description,
     at: card.office.name,
     goBy: card.goBy,
-    description: card.description,
     status: card.matchStatus,
   }));
   return {
@@ -71,13 +71,12 @@ function asKnown({ truth }) {
       ]),
     };
   });
-  const animals = [...truth.animals().values()].map(
-    ({ lastHeard, at, ...animal }) => ({
-      ...animal,
-      name: lastHeard.id,
-      at: truth.offices.get(at).name,
-    }),
-  );
+  const animals = truth.animals.map((animal) => ({
+    name: animal.looks,
+    at: truth.offices.get(animal.at).name,
+    goBy: truth.goByOf(animal),
+    status: animal.status,
+  }));
   return {
     count: truth.offices.size,
     offices: byName(offices),
@@ -88,7 +87,8 @@ function asKnown({ truth }) {
 const oneOf = (words) => fc.constantFrom(...words.split(" "));
 const step = fc.record({
   action: oneOf(
-    "call call call call call call nextDay correct remove otherNumber editCard logLate misfile",
+    "call call call call call call nextDay correct remove otherNumber editCard misfile " +
+      "duplicate logLate logLateElsewhere misdate joinAndPart",
   ),
   route: oneOf("plus office chip typedOver"),
   real: fc.constantFrom(...REAL_OFFICES),
@@ -104,6 +104,7 @@ const step = fc.record({
   isHurried: fc.constantFrom(false, false, true),
   isHere: fc.boolean(),
   isCardNewer: fc.boolean(),
+  interruptedAt: fc.constantFrom(null, null, null, 0, 1, 2, 3),
   pick: fc.nat(999),
 });
 
@@ -130,7 +131,8 @@ test("the log shows what the owner knows, after every step", () =>
 test.each([
   ["outcome", /^No answer/, "finished"],
   ["office", /^Rename/, NEW],
-  ["office", /^(?!Rename|New office|Someone)/, NEW],
+  ["office", /^(?!Rename|Join|New office|Someone)/, NEW],
+  ["office", /^Join/, NEW],
   ["office", /^New office/, "the first"],
   ["number", /^Only this call/, "fromNow"],
   ["number", /^Use it from now on/, "once"],
@@ -139,21 +141,23 @@ test.each([
   ["ring", /^0/, "the first"],
   ["animal", /^Same animal/, NEW],
   ["animal", /^Another animal/, "the first"],
-  ["where", /This office/, "there"],
+  ["where", /It is here/, "there"],
   ["where", /Still there/, "here"],
   ["date", /From this call/, "the first"],
-  ["date", /On the card/, "the last"],
+  ["date", /From the call of/, "the last"],
+  ["byWhen", /^\d/, "none"],
   ["news", /^No change/, "sent"],
   ["news", /^New date/, "none"],
   ["news", /^Sent elsewhere/, "none"],
   ["news", /^Not my pet/, "none"],
   ["here", /^Yes/, "no"],
-  ["here", /^No/, "yes"],
+  ["here", /^No/, "the first"],
 ])(
   "the owner notices if, asked of the %s, %s acts as %s",
   async (name, pattern, effect) => {
     function hear({ scope, answers }, id) {
-      const { label, detail } = answers.find((answer) => answer.id === id);
+      const { label = id, detail } =
+        answers.find((answer) => answer.id === id) ?? {};
       if (nameOf({ scope }) !== name || !pattern.test(`${label} ${detail}`))
         return id;
       const byPlace = { "the first": answers[0], "the last": answers.at(-1) };

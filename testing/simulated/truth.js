@@ -9,21 +9,30 @@ export const REAL_OFFICES = [
   ["police", ["茅ヶ崎警察署", "茅ヶ崎 警察署", "茅ヶ崎署"], "0467-01-234"],
   ["police", ["駅前交番", "駅前 交番", "北口交番"], "0467-01-999"],
   ["other", ["Next door", "next door", "Next dor"], "045-012-345"],
+  ["other", ["Kita vet", "kita vet", "Kita vets"], "045-012-999"],
 ].map(([kind, names, start], index) => ({
   kind,
   names,
   phones: [`${start}7`, `${start}8`, `090-0123-000${index}`],
 }));
 
+export const pickFrom = (list, number) => list[number % list.length];
+
 export const digitsOf = (phone) => phone.normalize("NFKC").replace(/\D/g, "");
 
 export function createTruth() {
   // By real office: its `name`, the `phone` to ring, and all that it has `had`.
   const offices = new Map();
-  // Every call and plan, earliest first.
+  // Every call and plan, in the order logged.
   const diary = [];
+  // Each animal's `looks`, where it is `at`, its `status`, and the last date that each
+  // office `told`. None of this is worked out from the diary.
+  const animals = [];
 
-  const entriesAt = (real) => diary.filter((entry) => entry.real === real);
+  const entriesAt = (real) =>
+    diary
+      .filter((entry) => entry.real === real)
+      .sort((a, b) => a.day.localeCompare(b.day));
 
   function ringOn(real, phone) {
     const office = offices.get(real);
@@ -52,22 +61,23 @@ export function createTruth() {
     return promised ?? planned;
   }
 
-  /** By name: where each animal is `at`, its `goBy`, `description` and `status`. */
-  function animals() {
-    const known = new Map();
-    for (const entry of diary.filter(({ animal }) => animal)) {
-      const before = known.get(entry.animal);
-      known.set(entry.animal, {
-        name: entry.animal,
-        at: entry.real,
-        goBy: entry.goBy ?? (before?.at === entry.real ? before.goBy : null),
-        description: before?.description || entry.description,
-        status: entry.status,
-        lastHeard: entry,
-      });
-    }
-    return known;
+  const nextLooks = () => `dog no. ${animals.length + 1}.`;
+
+  function meet(firstCall) {
+    animals.push({ looks: nextLooks(), firstCall, told: new Map() });
+    return animals.at(-1);
   }
 
-  return { offices, diary, entriesAt, ringOn, numbersAt, promiseAt, animals };
+  /** The animal is at `real`, which may have given a date. */
+  function hear(animal, real, goBy) {
+    Object.assign(animal, { at: real, status: "there" });
+    if (goBy) animal.told.set(real, goBy);
+  }
+
+  const goByOf = ({ told, at }) => told.get(at) ?? null;
+
+  return {
+    ...{ offices, diary, entriesAt, ringOn, numbersAt, promiseAt },
+    ...{ animals, nextLooks, meet, hear, goByOf },
+  };
 }
