@@ -27,7 +27,7 @@ function Questions({ officeType }) {
   ));
 }
 
-/** What to say and ask, and what was said, beside where the answers go. */
+/** What to say and ask, and what was said, one at a time beside where the answers go. */
 export const CallPrompts = memo(function CallPrompts({
   officeType,
   log,
@@ -36,7 +36,7 @@ export const CallPrompts = memo(function CallPrompts({
   isFound,
   today,
 }) {
-  const [opened, setOpened] = useState({});
+  const [opened, setOpened] = useState(null);
   const office = officeWithEntries(log, officeId);
   const entries = office.entries.filter(({ id }) => id !== entryId);
   const known = { id: officeId, officeType, entries };
@@ -62,19 +62,15 @@ export const CallPrompts = memo(function CallPrompts({
             look="chip"
             key={name}
             label={t(`editor.panels.${name}`)}
-            icon={opened[name] ? "expand-less" : "expand-more"}
-            aria-expanded={Boolean(opened[name])}
-            onPress={() => setOpened({ ...opened, [name]: !opened[name] })}
+            icon={opened === name ? "expand-less" : "expand-more"}
+            aria-expanded={opened === name}
+            onPress={() => setOpened(opened === name ? null : name)}
             style={styles.opener}
           />
         ))}
       </Wrap>
-      {(opened.script || opened.ask) && <ScriptLanguageChoice />}
-      {names
-        .filter((name) => opened[name])
-        .map((name) => (
-          <Card key={name}>{panels[name]()}</Card>
-        ))}
+      {(opened === "script" || opened === "ask") && <ScriptLanguageChoice />}
+      {panels[opened] && <Card>{panels[opened]()}</Card>}
     </>
   );
 });
