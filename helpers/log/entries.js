@@ -84,3 +84,10 @@ export const referencesOf = ({ entries }) =>
     entries.map(({ referenceNo }) => referenceNo).reverse(),
     nameKey,
   );
+
+/** Every different extension or person in some `entries`, given latest first. */
+export const askForsIn = (entries) =>
+  distinctTexts(
+    entries.map(({ askFor }) => askFor),
+    nameKey,
+  );

@@ -17,6 +17,7 @@ export const ENTRY_FIELDS = {
   callAgainOn: { kind: "laterDay" },
   callOn: { kind: "laterDay" },
   referenceNo: { kind: "text", limit: 50 },
+  askFor: { kind: "text", limit: 50 },
   contactDate: { kind: "callDay" },
 };
 

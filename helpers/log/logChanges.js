@@ -1,6 +1,13 @@
 // Each change gives a new log. `putLog` compares rows by identity, so a changed row
 // is always a new object and an untouched one never is.
-import { findById, isAnyoneElse, isIdentified } from "./entries";
+import { joinParts } from "../wording/format";
+import {
+  askForsIn,
+  entriesAt,
+  findById,
+  isAnyoneElse,
+  isIdentified,
+} from "./entries";
 import { blankOf, ROW_FIELDS } from "./entryFields";
 import { isPlan } from "./outcomes";
 
@@ -84,7 +91,7 @@ export const withoutEntry = (log, id) =>
     log.entries.filter((entry) => entry.id !== id),
   );
 
-/** For a new search: each named or numbered office, as "Not called yet". */
+/** For a new search: each named or numbered office, as "Not called yet", with whom to ask for. */
 export function asPlans(log, stamp) {
   const offices = log.offices.filter(
     (office) => isIdentified(office) && !isAnyoneElse(office),
@@ -97,6 +104,7 @@ export function asPlans(log, stamp) {
     officeId: id,
     officeType,
     phone,
+    askFor: joinParts(askForsIn(entriesAt(log, id))),
     outcome: "notCalled",
     position: index + 1,
   }));

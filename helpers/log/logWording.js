@@ -29,6 +29,8 @@ export const referenceLine = (referenceNo) =>
 export const referencesLine = (office) =>
   referenceLine(joinParts(referencesOf(office)));
 
+export const askForLine = (askFor) => askFor && t("call.askFor", { askFor });
+
 /** Beside its title, enough to tell an office from another of that name. */
 export const officeDetail = ({ name, phone, entries }, today) =>
   name && phone ? phone : formatNearDay(entries[0].contactDate, today);

@@ -94,6 +94,11 @@ function LastFields({ editor, office }) {
         keyboard="code"
         {...textField(editor, "referenceNo")}
       />
+      <TextField
+        icon="support-agent"
+        placeholder={t("editor.askForHint")}
+        {...textField(editor, "askFor")}
+      />
       {!isPlan(values) && (
         <DateField
           mode="date"

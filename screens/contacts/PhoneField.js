@@ -6,6 +6,8 @@ import { TextField } from "../../components/TextField";
 import { Wrap } from "../../components/Wrap";
 import { dial } from "../../device/dialler";
 import { checkContactPhone } from "../../helpers/log/contactForm";
+import { askForsIn, entriesAt } from "../../helpers/log/entries";
+import { askForLine } from "../../helpers/log/logWording";
 import { isPlan } from "../../helpers/log/outcomes";
 import { hasDigit } from "../../helpers/phone/pastedNumbers";
 import {
@@ -13,17 +15,24 @@ import {
   diallable,
   isSameLine,
 } from "../../helpers/phone/phoneNumbers";
+import { joinParts } from "../../helpers/wording/format";
 import { t } from "../../helpers/wording/translate";
 import { copyWithToast } from "../shared/copyWithToast";
 import { dialledNow } from "./useContactForm";
 
 export function PhoneField({ editor, office, hasCall }) {
   const { form, editing, dials, isInLog } = editor;
-  const { officeType, region, values } = editing;
+  const { officeType, region, log, values } = editing;
   const { phone } = values;
   const isNotOffices = Boolean(
     isInLog && office?.phone && !isSameLine(phone, office.phone, region),
   );
+  const askFor = useMemo(() => {
+    const others = entriesAt(log, office?.id).filter(
+      ({ id }) => id !== values.id,
+    );
+    return askForLine(joinParts(askForsIn(others)));
+  }, [log, office?.id, values.id]);
   const isEmpty = !hasDigit(phone);
   const { isDoubtful } = useMemo(
     () => checkPhone(phone, region),
@@ -83,6 +92,9 @@ export function PhoneField({ editor, office, hasCall }) {
                 onPress={() => withNumber(copyWithToast)}
               />
             </Wrap>
+          )}
+          {hasCall && askFor !== "" && (
+            <Note icon="support-agent" tone="body" selectable text={askFor} />
           )}
           {isNotOffices && (
             <Note

@@ -276,7 +276,7 @@ describe("a number looked up for later", () => {
     await app.restart();
     await app.expectText("Contacted: 0/4 offices");
     await app.tap("Call Kita");
-    await app.expectText("Your note, Mon 18 Jan");
+    await app.expectText("Your note for this call");
     await app.type("Notes", "Nothing yet");
     await saveAs(app);
     await app.expectControl("button", "Contacted: 1/4 offices");
@@ -475,4 +475,40 @@ test("a refusal after How did it go? keeps the answer", async () => {
     "button",
     /^Public health centre, .*1 not reached yet/,
   );
+});
+
+test("whom to ask for stands beside Call on every later call, and goes into a new search", async () => {
+  const app = await startOnMonday();
+  const note = `${"Reception is slow before ten. ".repeat(9)}Ext. 12`;
+  await logCall(app, HEALTH, {
+    ...KITA,
+    outcome: "Not called yet",
+    Notes: note,
+  });
+  for (const askFor of ["", "Ext. 214", "Ms Sato", "ext.214", ""])
+    await logCall(app, HEALTH, { ...KITA, "Ask for": askFor, Notes: "None" });
+  await openList(app);
+  await app.tap("Log another call");
+  await app.expectText("Ask for: ext.214, Ms Sato");
+  await app.expectText(note);
+  await app.tap("Back");
+  await openTab(app, "Now");
+  await tapAll(
+    app,
+    /Edit the missing time$/,
+    "Start a new search",
+    "New search",
+    "Save",
+  );
+  await app.restart();
+  await app.tap("Call Kita");
+  await app.expectText("Ask for: ext.214, Ms Sato");
+});
+
+test("opening Ask them folds the script away", async () => {
+  const app = await startOnMonday();
+  await openNewCall(app, "Police");
+  await tapAll(app, "Phone script", "Ask them");
+  await app.expectText(/^Is a report by phone enough/);
+  await app.expectNoText(/went missing around/);
 });
