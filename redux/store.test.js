@@ -166,3 +166,22 @@ test("through edits, failed writes and restarts, the screens' state is the datab
     { numRuns: 40 },
   );
 });
+
+test("a Save decided on a log that has since changed is refused, and undoes nothing", async () => {
+  const store = await launch();
+  await store.dispatch(startCase(""));
+  const newCall = (notes) =>
+    decided(
+      decideSave,
+      fill(openEditor(store.getState().contacts), { outcome: "spoke", notes }),
+      0,
+    );
+  const [first, stale] = [await newCall("first"), await newCall("stale")];
+  await store.dispatch(first);
+  await expect(store.dispatch(stale)).rejects.toThrow(
+    "The log changed during Save",
+  );
+  expect(disk.query("SELECT notes FROM contactRecords")).toEqual([
+    { notes: "first" },
+  ]);
+});
