@@ -9,6 +9,7 @@ import { gotThrough, isCall } from "../helpers/log/outcomes";
 import { hasFreshLead } from "../helpers/log/sightings";
 import { searchOf } from "../helpers/timeline/tasks";
 import { ticksFollowingLog } from "../helpers/timeline/taskTicks";
+import { refreshClock } from "./clock";
 import { commit } from "./commit";
 import {
   everythingDeleted,
@@ -75,7 +76,12 @@ const logChange = (change) => async (db, state) => {
   const ticks = ticksFollowingLog(selectReachedKinds(state), reachedKinds(log));
   if (hasFreshLead(before, log, currentTime()))
     ticks.push({ id: searchOf(selectStage(state)).id, isDone: false });
-  return [actions.changed(log), ...(await taskTicks.write(db, state, ticks))];
+  // A clock up to a minute old would show a sighting of "1 h ago" as 59 minutes.
+  return [
+    refreshClock(),
+    actions.changed(log),
+    ...(await taskTicks.write(db, state, ticks)),
+  ];
 };
 
 /** Stores the log that `decideSave` or `decideDelete` made from `before`. */

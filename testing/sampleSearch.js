@@ -93,9 +93,25 @@ function logOf(
   return { offices: known, entries: calls };
 }
 
+const sightingOf = ({ seenPlace, callCount }, seenAt) => ({
+  ...{ id: "sighting", caseId, officeType: "other", outcome: "sighting" },
+  ...{
+    phone: "",
+    referenceNo: "",
+    notes: "",
+    description: "",
+    seenPlace,
+    seenAt,
+  },
+  contactDate: seenAt.slice(0, 10),
+  position: callCount + 1,
+  updatedAt: seenAt,
+});
+
 /**
  * `search` is `{ now, hoursMissing, callCount }`, and may add `language`,
- * `species`, `name`, `hasMatch`, each office's `oldPhones` and the `tickedIds` of tasks.
+ * `species`, `name`, `hasMatch`, a sighting's `seenPlace`, each office's `oldPhones`
+ * and the `tickedIds` of tasks.
  */
 async function writeSampleSearch(file, search) {
   const { now, language = "en", species = "cat", tickedIds = [] } = search;
@@ -123,6 +139,14 @@ async function writeSampleSearch(file, search) {
     name: search.name ?? texts.pet.name,
   });
   await write.putLog(db, { offices: [], entries: [] }, logOf(search, texts));
+  if (search.seenPlace) {
+    const entries = [sightingOf(search, doneAt)];
+    await write.putLog(
+      db,
+      { offices: [], entries: [] },
+      { offices: [], entries },
+    );
+  }
   for (const id of tickedIds) {
     await write.putTaskTick(db, caseId, id, {
       doneAt,

@@ -11,6 +11,7 @@ import {
   textRule,
 } from "../../helpers/log/contactForm";
 import { outcomesOffered } from "../../helpers/log/decideSave";
+import { isAnyoneElse } from "../../helpers/log/entries";
 import { kindTitle, partyWord } from "../../helpers/log/logWording";
 import { isMatch, isPlan, isSighting } from "../../helpers/log/outcomes";
 import { formatDay, joinParts } from "../../helpers/wording/format";
@@ -36,7 +37,7 @@ function WhoFields({ editor, office, hasCall = true }) {
   return (
     <>
       <TextField
-        icon="business"
+        icon={isAnyoneElse(editing) ? "person" : "business"}
         keyboard="name"
         label={partyWord(editing, "name")}
         rule={textRule(editing, "officeName")}
@@ -53,7 +54,7 @@ function OutcomeField({ editor: { form, editing }, office }) {
     <ChoiceField
       icon="phone-in-talk"
       options={labelsOf("outcome", outcomesOffered(editing, office))}
-      footer={<OutcomeNote {...editing} />}
+      footer={<OutcomeNote editing={editing} />}
       {...labelledField(form, "outcome")}
       onChange={(outcome) =>
         form.change((values) =>
@@ -64,10 +65,9 @@ function OutcomeField({ editor: { form, editing }, office }) {
   );
 }
 
-function OutcomeNote({ values, officeType }) {
-  if (isPlan(values)) return <Detail>{t("editor.notContact")}</Detail>;
-  const mayBeSighting = officeKinds[officeType].isAnyoneElse;
-  return mayBeSighting && <Detail>{t("sighting.orMatch")}</Detail>;
+function OutcomeNote({ editing }) {
+  if (isPlan(editing.values)) return <Detail>{t("editor.notContact")}</Detail>;
+  return isAnyoneElse(editing) && <Detail>{t("sighting.orMatch")}</Detail>;
 }
 
 function NotesField({ editor }) {

@@ -96,7 +96,7 @@ test.each(["en", "ja"])(
     await withLargeText(app.page, async () => {
       expect(await layoutFaults(app.page)).toEqual([]);
       expect(await seriousViolations(app.page)).toEqual([]);
-      await app.tap(t("editor.newOffice"), "radio");
+      await app.tap(t("party.office.new"), "radio");
     });
     await app.expectControl("tab", t("tabs.ContactsTab"));
   },

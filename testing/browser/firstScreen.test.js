@@ -5,7 +5,7 @@ const { openSample } = require("./tour");
 const HOUR_MS = 3_600_000;
 // A Monday. Some of the times below fall in office hours, and some do not.
 const START = Date.parse("2027-01-18T09:00:00+09:00");
-const HOURS = [0.5, 2, 4, 8, 18, 30, 16 * 24 + 12];
+const HOURS = [0.5, 2, 4, 8, 18, 30, 5 * 24 + 15, 16 * 24 + 12, 33 * 24 + 17];
 // `bars` is what the system's status and home bars take.
 const SCREENS = [
   { width: 390, height: 844, bars: 47 + 34, scale: 1 },
@@ -66,6 +66,24 @@ describe.each(["dog", "cat", null])("for %s, the first screen", (species) => {
 
 test.each([
   ["a long name", { name: "Wolfgang ".repeat(22), callCount: 4 }],
+  [
+    "a long sighting",
+    {
+      seenPlace: "Behind the shrine ".repeat(5),
+      name: "Wolfgang ".repeat(22),
+      callCount: 4,
+      tickedIds: ["police"],
+    },
+  ],
+  [
+    "a Japanese sighting",
+    {
+      language: "ja",
+      seenPlace: "神社の裏手".repeat(20),
+      name: "長い名前".repeat(9),
+      callCount: 1,
+    },
+  ],
   ["a possible match", { hasMatch: true, callCount: 1 }],
   ["Japanese", { language: "ja", name: "長い名前".repeat(9), callCount: 4 }],
 ])("the first screen has something to do with %s", async (_, search) => {

@@ -9,8 +9,18 @@ const { openApp } = require("./openApp");
 const NOW = "2027-01-14T10:00:00+09:00";
 
 const TYPED = {
-  en: { office: "Nishi health centre", animal: "White cat, red collar" },
-  ja: { office: "西区保健所", animal: "白い猫、赤い首輪" },
+  en: {
+    office: "Nishi health centre",
+    animal: "White cat, red collar",
+    place: "Behind Kita Shrine, heading for the river",
+    witness: "Next door",
+  },
+  ja: {
+    office: "西区保健所",
+    animal: "白い猫、赤い首輪",
+    place: "北神社の裏。川の方へ歩いて行った",
+    witness: "お隣さん",
+  },
 };
 
 /** The app holding a sample search. Other options are `writeSampleSearch`'s. */
@@ -33,6 +43,8 @@ async function openSample({ browser, locale, now = NOW, ...search } = {}) {
 
 const startingWith = (text) => new RegExp(`^${text}`);
 
+const cardWith = (t, key) => new RegExp(`^${t(key, { name: ".+" })}`);
+
 const answer = (name) => ({ name, role: "radio" });
 
 async function tourLog({ app, t, show, typed }) {
@@ -50,19 +62,22 @@ async function tourLog({ app, t, show, typed }) {
   await show("calls", back, startingWith(`${health}[,、]`));
   await app.control("button", t("office.logAnother")).first().click();
   await show("editor");
-  const panels = ["script", "ask", "earlier"].map((p) =>
-    t(`editor.panels.${p}`),
-  );
-  await show("editor-prompts", ...panels);
-  for (const panel of panels) await app.tap(panel);
+  for (const panel of ["script", "ask", "earlier"])
+    await show(`editor-${panel}`, t(`editor.panels.${panel}`));
+  await app.tap(t("editor.panels.earlier"));
   await app.type(t("party.office.name"), typed.office);
   await app.type(t("editor.fields.phone"), "03-0123-0000");
+  await app.type(t("editor.fields.askFor"), "214");
   await show("ask-outcome", save);
   await show("ask-office", answer(t("outcome.match")));
   await show("ask-number", answer(/^Rename|に直す$/));
-  await show("new-card", answer(startingWith(t("asks.number.fromNow"))));
-  await app.type(t("editor.fields.description"), typed.animal);
+  await show("ask-by-when", answer(startingWith(t("asks.number.fromNow"))));
+  await show("by-when-error", save);
   await app.pick(t("editor.fields.goBy"), "2027-01-16");
+  await show("by-when-date");
+  await app.tap(save);
+  await app.tap(cardWith(t, "party.office.match"));
+  await app.type(t("editor.fields.description"), typed.animal);
   await show("card");
   await show("card-in-list", save);
   await show("other-numbers", startingWith(t("office.otherNumbers")));
@@ -87,7 +102,8 @@ async function tourMatches({ app, t, show, typed }) {
   const sameAnimal = answer(
     startingWith(t("asks.animal.same", { animal: "" })),
   );
-  const card = new RegExp(`^${t("match.at", { name: ".+" })}`);
+  const card = cardWith(t, "party.office.match");
+  const sentCard = cardWith(t, "match.wasAt");
   await show("match", ["NowTab"]);
   await app.tap(t("office.callName", { name: typed.office }));
   await app.wait(10_000);
@@ -98,7 +114,7 @@ async function tourMatches({ app, t, show, typed }) {
   await show("editor-with-match", t("asks.date.cancel"), spoke);
   await show("ask-news", save);
   await show("sent-elsewhere", answer(t("matchStatus.sent")));
-  await show("card-sent", card);
+  await show("card-sent", sentCard);
   await app.tap(t("matchStatus.there"), "radio");
   await show(
     "new-office",
@@ -119,9 +135,10 @@ async function tourMatches({ app, t, show, typed }) {
   );
   await show("card-warning", spoke);
   await show("delete-call", t("common.delete"));
-  await app.tap(t("common.delete"));
+  await show("ask-date-left", t("common.delete"));
   await show(
     "ask-here",
+    answer(/16/),
     ["NowTab"],
     card,
     answer(t("matchStatus.sent")),
@@ -135,13 +152,35 @@ async function tourMatches({ app, t, show, typed }) {
     "not-my-pet",
     answer(t("asks.here.isNot")),
     ["NowTab"],
-    card,
+    sentCard,
     answer(t("matchStatus.notMine")),
   );
   await show("taken-off", save);
   await app.leave();
   await app.returnAt("2027-01-15T21:00:00+09:00");
   await show("at-night");
+}
+
+async function tourSightings({ app, t, show, typed }) {
+  const save = t("common.save");
+  await app.wait(10_000);
+  await app.tapFirst(t("sighting.log"));
+  await show("new-sighting");
+  await app.type(t("editor.fields.seenPlace"), typed.place);
+  await app.type(t("party.person.name"), typed.witness);
+  await app.tap(t("setup.ago.60"), "radio");
+  await show("sighting", save);
+  await show("sightings", new RegExp(`${typed.place}$`));
+  await show("saved-sighting", startingWith(t("call.edit")));
+  await app.tap(t("common.back"));
+  await app.tap(t("contacts.add", { kind: t("kinds.other.title") }));
+  await show("anyone-else-outcome", save);
+  await show("sighting-error", answer(startingWith(t("outcome.sighting"))));
+  for (const key of ["common.back", "form.discard.yes", "common.back"])
+    await app.tap(t(key));
+  await app.leave();
+  await app.returnAt("2027-01-15T23:10:00+09:00");
+  await show("late-at-night");
 }
 
 async function tourTools({ app, t, show }) {
@@ -186,9 +225,9 @@ async function tourStart({ app, t, show }) {
   await app.wait(10_000);
   await show("welcome");
   await show("setup", t("welcome.start"));
-  await app.pick(t("pet.fields.missingAt"), "2027-01-15T23:30");
+  await app.pick(t("pet.fields.missingAt"), "2027-01-15T23:50");
   await show("setup-error", t("common.save"));
-  await app.pick(t("pet.fields.missingAt"), "2027-01-15T18:30");
+  await app.pick(t("pet.fields.missingAt"), "2027-01-15T20:30");
   await app.tap(t("species.cat"), "radio");
   await app.tap(t("common.save"));
   await app.tap(startingWith(t("tasks.1-describe.text")), "checkbox");
@@ -230,7 +269,13 @@ async function tour(options, visit) {
     t("now.position.earlier", { stage: t("stages.2.title") }),
   );
   await app.tap(t("now.backToCurrent"));
-  for (const part of [tourLog, tourMatches, tourTools, tourStart])
+  for (const part of [
+    tourLog,
+    tourMatches,
+    tourSightings,
+    tourTools,
+    tourStart,
+  ])
     await part({ app, t, show, typed: TYPED[options.language ?? "en"] });
 
   const secondTab = await app.page.context().newPage();

@@ -126,7 +126,7 @@ test("Sighting in How did it go? goes back to the form for its place", async () 
   await app.tap("1 h ago", "radio");
   await app.tap("Save");
   await openTab(app, "Now");
-  await app.expectControl("button", /^Latest sighting: (1 h|59 min) ago/);
+  await app.expectControl("button", /^Latest sighting: 1 h ago/);
   await openNewCall(app, "Police");
   expect(await app.namesOf("radio", "Sighting")).toEqual([]);
 });
