@@ -20,6 +20,7 @@ export function Row({
   isLocked,
   endIcon = isLocked ? "lock" : "chevron-right",
   isInCard,
+  numberOfLines,
   style,
   ...props
 }) {
@@ -34,7 +35,7 @@ export function Row({
       {...props}
     >
       {icon && <Icon name={icon} />}
-      <Words lines={lines} style={styles.words} />
+      <Words {...{ lines, numberOfLines }} style={styles.words} />
       {endIcon && <Icon name={endIcon} />}
     </Touch>
   );

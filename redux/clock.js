@@ -1,4 +1,9 @@
-import { createAction, createReducer, createSelectorCreator, lruMemoize } from "@reduxjs/toolkit";
+import {
+  createAction,
+  createReducer,
+  createSelectorCreator,
+  lruMemoize,
+} from "@reduxjs/toolkit";
 import { currentTime } from "../device/clock";
 import { dayOf } from "../helpers/timeline/days";
 import { hourOf, searchDayOf } from "../helpers/timeline/hours";

@@ -6,6 +6,9 @@ import { t } from "../../helpers/wording/translate";
 import { selectNow, selectToday } from "../../redux/clock";
 import { selectLatestSighting } from "../../redux/sightings";
 
+// Any more would push the first task off the screen. The list has the place whole.
+const LINES_SHOWN = 4;
+
 function SightingRow({ sighting }) {
   const minutes = elapsedMinutes(sighting.seenAt, useSelector(selectNow));
   const title = t(minutes ? "sighting.latest" : "sighting.latestJustNow", {
@@ -20,6 +23,7 @@ function SightingRow({ sighting }) {
         { text: formatNearMoment(sighting.seenAt, today) },
         { text: sighting.seenPlace, variant: "body", ink: "onSurface" },
       ]}
+      numberOfLines={LINES_SHOWN}
       to="KindList"
       params={{ officeType: sighting.officeType }}
     />

@@ -3,6 +3,7 @@ import { useSelector } from "react-redux";
 import { Card } from "../../components/Card";
 import { RevealContext } from "../../components/Page";
 import { selectCallsToMake, selectMatches } from "../../redux/followUp";
+import { selectLatestSighting } from "../../redux/sightings";
 import { selectMayBeOver } from "../../redux/tasks";
 import { NewSearchButton } from "../shared/NewSearchButton";
 import { useOnReturn } from "../shared/useOnReturn";
@@ -23,6 +24,7 @@ export function Timeline({ current }) {
   const hasRoom = useHasRoom();
   const hasMatch = useSelector((state) => selectMatches(state).length > 0);
   const hasCalls = useSelector((s) => selectCallsToMake(s).now.length > 0);
+  const hasSighting = useSelector((s) => Boolean(selectLatestSighting(s)));
   const isOld = useAsOnOpening(useSelector(selectMayBeOver));
   const { rows, open, sunk } = useTaskOrder();
   const [shown, setShown] = useState(current);
@@ -40,12 +42,14 @@ export function Timeline({ current }) {
   const toDo = open.map((row) => <Task key={row.task.id} {...row} />);
   if (rows.every((row) => row.isDone)) toDo.push(<ClosingLine key="closing" />);
   // Where room is short, the first thing to do follows the hero directly.
-  const isLed = shown === current && !hasMatch && !hasRoom;
+  const isShort = !hasRoom || (isOld && hasSighting);
+  const isLed = shown === current && !hasMatch && isShort;
   const leadCount = isLed && !hasCalls ? 1 : 0;
   const areCallsFirst = isLed && hasCalls;
 
   return (
     <>
+      {leadCount > 0 && <NightLine />}
       {toDo.slice(0, leadCount)}
       {leadCount > 0 && <LatestSighting />}
       {areCallsFirst && (
@@ -67,7 +71,7 @@ export function Timeline({ current }) {
         <>
           {leadCount === 0 && <LatestSighting />}
           <Progress rows={rows} />
-          <NightLine />
+          {leadCount === 0 && <NightLine />}
           {toDo.slice(leadCount)}
           {sunk.length > 0 && (
             <Card isFlush>

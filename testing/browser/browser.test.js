@@ -338,6 +338,6 @@ test.each(["ko-KR", "it-IT"])(
   "a browser in %s on Japan's time knows its holidays",
   async (locale) => {
     const app = await startSearch({ locale, now: "2027-01-11T10:00:00+09:00" });
-    await app.expectText(/Most offices open at 08:30 on Tue 12 Jan/);
+    await app.expectText(/closed until 08:30 on Tue 12 Jan/);
   },
 );

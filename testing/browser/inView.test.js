@@ -45,7 +45,7 @@ test("another stage comes into view, and the way back leads to the top", async (
   const app = await startSearch(onScreen(360, 640));
   await app.tap("6–12 hours, upcoming");
   await expectInView(
-    app.page.getByText("Search at a quiet hour, with company"),
+    app.page.getByText(/^Search at a quiet hour/).locator(".."),
   );
   await app.tap("Back to the current stage");
   await expectInView(app.control("heading", "Up to 1 hour"));

@@ -135,10 +135,9 @@ async function tourMatches({ app, t, show, typed }) {
   );
   await show("card-warning", spoke);
   await show("delete-call", t("common.delete"));
-  await show("ask-date-left", t("common.delete"));
+  await app.tap(t("common.delete"));
   await show(
     "ask-here",
-    answer(/16/),
     ["NowTab"],
     card,
     answer(t("matchStatus.sent")),

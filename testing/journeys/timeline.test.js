@@ -425,7 +425,7 @@ test("the centres move up for an owner who comes back once they have opened", as
 
 test("the night has its own line", async () => {
   const app = await startSearch({ now: "2027-01-12T22:58:00+09:00" });
-  const night = "Go out at night only with company, and get some sleep.";
+  const night = "Go out only with company, and get some sleep.";
   await app.expectNoText(night);
   await app.wait(2 * MINUTE);
   await app.expectText(night);
