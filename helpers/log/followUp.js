@@ -54,7 +54,7 @@ export function followUpOf(office, { today, inJapan }) {
     isNotReached,
     isOwnersDay: ownersDay !== null,
     isOwnersToday: ownersDay === today,
-    waitsForOpening: !isAlwaysOpen && ownersDay !== today,
+    waitsForOpening: isOffice && !isAlwaysOpen && ownersDay !== today,
   });
 
   if (ownersDay || !due || !isOffice) return on(ownersDay);

@@ -179,6 +179,7 @@ test.each([
 
 test.each([
   [{ outcome: "noAnswer" }, true],
+  [{ officeType: "other", outcome: "spoke", callAgainOn: "2027-01-21" }, false],
   [{ officeType: "police", outcome: "spoke" }, true],
   [{ officeType: "police", outcome: "noAnswer" }, false],
   [{ outcome: "spoke", callAgainOn: "2027-01-22" }, false],
