@@ -1,6 +1,5 @@
 // Each change gives a new log. `putLog` compares rows by identity, so a changed row
 // is always a new object and an untouched one never is.
-import { joinParts } from "../wording/format";
 import {
   askForsIn,
   entriesAt,
@@ -91,22 +90,22 @@ export const withoutEntry = (log, id) =>
     log.entries.filter((entry) => entry.id !== id),
   );
 
-/** For a new search: each named or numbered office, as "Not called yet", with whom to ask for. */
+/** For a new search: each named or numbered office as "Not called yet", once for each "Ask for". */
 export function asPlans(log, stamp) {
   const offices = log.offices.filter(
     (office) => isIdentified(office) && !isAnyoneElse(office),
   );
-  const entries = offices.map(({ id, caseId, officeType, phone }, index) => ({
-    ...blankOf(ROW_FIELDS),
-    ...stamp,
-    id,
-    caseId,
-    officeId: id,
-    officeType,
-    phone,
-    askFor: joinParts(askForsIn(entriesAt(log, id))),
-    outcome: "notCalled",
-    position: index + 1,
-  }));
-  return { offices, entries };
+  const plans = offices.flatMap(({ id, caseId, officeType, phone }) => {
+    const askFors = askForsIn(entriesAt(log, id)).reverse();
+    return (askFors.length > 0 ? askFors : [""]).map((askFor, index) => ({
+      ...blankOf(ROW_FIELDS),
+      ...stamp,
+      ...{ id: `${id} ${index}`, caseId, officeId: id, officeType },
+      ...{ phone, askFor, outcome: "notCalled" },
+    }));
+  });
+  return {
+    offices,
+    entries: plans.map((plan, index) => ({ ...plan, position: index + 1 })),
+  };
 }

@@ -501,8 +501,10 @@ test("whom to ask for stands beside Call on every later call, and goes into a ne
     "Save",
   );
   await app.restart();
-  await app.tap("Call Kita");
-  await app.expectText("Ask for: ext.214, Ms Sato");
+  await logCall(app, HEALTH, { ...KITA, "Ask for": "Ms Sato" });
+  await openList(app);
+  await app.tap("Log another call");
+  await app.expectText("Ask for: Ms Sato, ext.214");
 });
 
 test("opening Ask them folds the script away", async () => {
