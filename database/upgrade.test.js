@@ -70,7 +70,9 @@ test.each(seedsOf(3))(
   },
 );
 
-/** What 1.3.0 showed, but for the two dates that the changelog says are moved. */
+const APP_NOTE = /Old date|Date mentioned/;
+
+/** What 1.3.0 showed, but for what the changelog says has changed. */
 function withRulesSince({ offices, cards }, { entries }) {
   const entryOf = (id) => entries.find((entry) => entry.id === id);
   const isUnanswered = ({ entryIds }) =>
@@ -91,6 +93,9 @@ function withRulesSince({ offices, cards }, { entries }) {
     })),
     cards: cards.map((card) => ({
       ...card,
+      description: APP_NOTE.test(card.description)
+        ? expect.not.stringMatching(APP_NOTE)
+        : card.description,
       goBy: card.goBy ?? lastDateThere(card) ?? null,
     })),
   };

@@ -9,7 +9,7 @@ import { withEntry } from "./logChanges";
 import { officeOrKindTitle } from "./logWording";
 import { gotThrough, isSighting } from "./outcomes";
 import { asMatch, hasMoved } from "./whichAnimal";
-import { askByWhen, decideDate } from "./whichDate";
+import { askByWhen, decideDate, decideSecondDate } from "./whichDate";
 
 const anyNews = (card, today) => ({
   scope: "asks.news",
@@ -61,7 +61,7 @@ export function* decideNews(editing, log, entry) {
     if (!isStillThere(card) || card.office.id !== office.id) continue;
     const news = yield anyNews(card, today);
     if (news === "date")
-      dated.push([card.id, yield* askByWhen(editing, entry, card)]);
+      dated.push({ card, goBy: yield* askByWhen(editing, entry, card) });
     if (news === "sent" || news === "notMine")
       decided = withCardValues(decided, card.id, { matchStatus: news });
     if (news === "notMine")
@@ -78,15 +78,21 @@ export function* decideNews(editing, log, entry) {
     findById(expected, yield isItHere(expected, office, today));
   if (arrived) {
     const moved = findCard(withUndatedMatch(arrived), arrived.id);
-    dated.unshift([arrived.id, yield* askByWhen(editing, entry, moved)]);
+    dated.unshift({
+      card: arrived,
+      goBy: yield* askByWhen(editing, entry, moved),
+    });
   }
   if (dated.length === 0) return { log: decided, notice };
 
   // A call is about one animal, and one that has come here cannot move without it.
-  const [[ownId, ownDate], ...others] = dated;
-  for (const [id, goBy] of others)
-    if (goBy) decided = withCardValues(decided, id, { goBy });
-  const match = { ...asMatch(entry, ownId), goBy: ownDate };
+  const own = (!arrived && dated.find(({ goBy }) => goBy)) || dated[0];
+  for (const { card, goBy } of dated.filter((each) => each !== own))
+    decided = yield* decideSecondDate(editing, decided, card, {
+      ...entry,
+      goBy,
+    });
+  const match = { ...asMatch(entry, own.card.id), goBy: own.goBy };
   return {
     log: yield* decideDate(editing, withEntry(decided, match, editing), match),
     notice,

@@ -2,6 +2,7 @@ import { excerpt } from "../forms/typedText";
 import { formatNearDay, joinLines, joinParts } from "../wording/format";
 import { t } from "../wording/translate";
 import { findCard, isOpen, isSent, isStillThere } from "./cards";
+import { ownersNotes } from "./dateNotes";
 import { officeOrKindTitle, partyWord, referencesLine } from "./logWording";
 import { isUsuallyClosed } from "./officeHours";
 
@@ -17,7 +18,8 @@ export function cardTitle(card) {
 
 /** The description, or with none the start of the first notes. */
 export const describe = ({ description, describedIn }) =>
-  excerpt(description, Infinity) || excerpt(describedIn.notes, NOTES_SHOWN);
+  excerpt(description, Infinity) ||
+  excerpt(ownersNotes(describedIn), NOTES_SHOWN);
 
 export const notedLine = ({ describedIn }, today) =>
   t("match.notedOn", { day: formatNearDay(describedIn.contactDate, today) });

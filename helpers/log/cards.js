@@ -1,4 +1,5 @@
 // A card is one animal, worked out from the Possible match calls about it.
+import { ownersNotes } from "./dateNotes";
 import { findById, groupsOf, latestFirst } from "./entries";
 import { isMatch } from "./outcomes";
 
@@ -17,7 +18,7 @@ function cardOf(calls, offices) {
   const datedIn = callsThere.find((call) => call.goBy);
   const describedIn =
     calls.findLast((call) => call.description) ??
-    calls.findLast((call) => call.notes) ??
+    calls.findLast(ownersNotes) ??
     calls.at(-1);
   return {
     id: latest.animalId,

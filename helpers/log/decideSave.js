@@ -124,11 +124,13 @@ export function* decideSave(typed, newId) {
 
 /** Returns the new `log`. */
 export function* decideDelete(editing) {
-  const { log: before, today } = editing;
+  const { log: before, today, isFound } = editing;
   const entry = storedEntry(editing);
   const after = withoutEntry(before, entry.id);
   // A change of date alone is asked about next.
-  const expected = { goBy: findCard(after, entry.animalId)?.goBy };
+  const expected = isFound
+    ? {}
+    : { goBy: findCard(after, entry.animalId)?.goBy };
   const isLast = entriesAt(before, entry.officeId).length === 1;
   const record = isSighting(entry)
     ? "sighting"

@@ -10,6 +10,8 @@ import {
   describe,
 } from "./cardWording";
 import { checkDayFrom, storedEntry } from "./contactForm";
+import { withDateNote } from "./dateNotes";
+import { withEntriesChanged } from "./logChanges";
 import { closedDayHint } from "./logWording";
 
 // A null answer would cancel.
@@ -40,6 +42,17 @@ export function* askByWhen({ today, inJapan }, entry, card) {
   );
 }
 
+/** The log once an answer has given a card this date, which goes to its latest call. */
+function withDate(log, card, goBy) {
+  if (goBy === card.goBy) return log;
+  const [latest] = card.calls;
+  return withEntriesChanged(
+    withCardValues(log, card.id, { goBy }),
+    ({ id }) => id === latest.id,
+    { notes: withDateNote(latest.notes, "replaced", latest.goBy) },
+  );
+}
+
 /** Asks between the dates of `calls`, of which one may be undefined, and gives it to the card. */
 function* decideBetween(calls, log, card, { today, values }) {
   const answerFor = (call) =>
@@ -60,7 +73,7 @@ function* decideBetween(calls, log, card, { today, values }) {
     values: { animal: animalLabel(card, today) },
     answers: calls.map(answerFor),
   };
-  return withCardValues(log, card.id, { goBy: dayIn(answer) });
+  return withDate(log, card, dayIn(answer));
 }
 
 /**
@@ -90,11 +103,24 @@ export function* decideDate(editing, log, entry) {
     : log;
 }
 
+/** For a second animal's new date, which the `call` that brought it cannot hold. */
+export function* decideSecondDate(editing, log, card, call) {
+  if (!call.goBy) return log;
+  const isInDoubt =
+    call.contactDate < editing.today && card.goBy && card.goBy !== call.goBy;
+  return isInDoubt
+    ? yield* decideBetween([card.datedIn, call], log, card, editing)
+    : withDate(log, card, call.goBy);
+}
+
 /** Returns `log`, from which `entry` has been deleted. */
 export function* decideDateLeft(editing, log, entry) {
   const [was, card] = [editing.log, log].map((each) =>
     findCard(each, entry.animalId),
   );
-  if (!card || card.goBy === was.goBy || editing.isFound) return log;
+  // A card that goes back to another office takes that office's date.
+  const isInDoubt =
+    card && card.office.id === was.office.id && card.goBy !== was.goBy;
+  if (!isInDoubt || editing.isFound) return log;
   return yield* decideBetween([was.datedIn, card.datedIn], log, card, editing);
 }

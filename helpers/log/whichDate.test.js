@@ -8,9 +8,11 @@ import {
   save,
   TODAY,
 } from "../../testing/log";
+import { setAppLanguage } from "../wording/translate";
 import { withCardValues } from "./cardForm";
 import { cardsIn } from "./cards";
 import { describe as describeCard } from "./cardWording";
+import { decideDelete } from "./decideSave";
 import { NEW } from "./entries";
 
 const [SUN, MON] = ["2027-01-17", "2027-01-18"];
@@ -148,3 +150,53 @@ test.each(["goBy", "callAgainOn"])(
     });
   },
 );
+
+test("a date that does not stand is kept in its call's notes, and describes nothing", async () => {
+  const late = match(TODAY, FRI, { contactDate: SUN });
+  const log = await logOf(match(MON, WED), [late, "Same animal", "Fri"]);
+  expect(log.entries[0].notes).toBe(
+    "Old date (since changed): Wed 20 Jan 2027",
+  );
+  setAppLanguage("ja");
+  expect(describeCard(cardsIn(log, TODAY)[0])).toBe("");
+});
+
+test("deleting a wrong Yes gives the card back to its office with that office's date", async () => {
+  const atPolice = { ...match(MON, WED), ...on(MON, "police") };
+  const log = await logOf(atPolice, [on(TODAY), "Yes", FRI]);
+  expect(datesOf(await remove(log, fromEntry(log)))).toEqual([WED]);
+});
+
+test("a call logged late asks which date stands for each animal", async () => {
+  const log = await logOf(
+    match(TODAY, WED),
+    [match(TODAY, THU), "Another"],
+    [
+      { ...on(TODAY), contactDate: MON },
+      "New date",
+      FRI,
+      "New date",
+      FRI,
+      "Thu",
+      "Wed",
+    ],
+  );
+  expect(datesOf(log)).toEqual([WED, THU]);
+});
+
+test("of two animals, the call is about the one whose date it brought", async () => {
+  const log = await logOf(
+    match(MON, WED),
+    [match(MON, THU), "Another"],
+    [on(TODAY), "New date", "No date", "New date", FRI],
+  );
+  expect(log.entries.map(({ goBy }) => goBy)).toEqual([WED, THU, FRI]);
+});
+
+test("once the pet is found, Delete says which date comes back", async () => {
+  const log = await logOf(match(MON, FRI), again(TODAY, WED));
+  const { value } = decideDelete(
+    openEditor(log, { ...fromEntry(log), isFound: true }),
+  ).next();
+  expect(value.values.warning).toMatch(/Go by Fri 22 Jan/);
+});

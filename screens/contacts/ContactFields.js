@@ -149,7 +149,7 @@ export function SightingFirstFields({ editor, office }) {
           startsTyping={!isInLog && !form.isReopened}
         />
       )}
-      <Detail>{t("sighting.witness")}</Detail>
+      {!isInLog && <Detail>{t("sighting.witness")}</Detail>}
       <WhoFields {...{ editor, office }} hasCall={isInLog} />
       <NotesField editor={editor} />
       {isInLog && (

@@ -260,8 +260,8 @@ describe("follow-up", () => {
     for (let call = 0; call < 6; call++) await logCall(app, "Police");
     await app.tap(/^Police, 6 records/);
     expect(await app.namesOf("button", /^Edit call/)).toHaveLength(3);
-    await app.tap("Show 3 earlier calls");
-    await app.expectNoText("Show 3 earlier calls");
+    await app.tap("Show 3 earlier records");
+    await app.expectNoText("Show 3 earlier records");
   });
 });
 

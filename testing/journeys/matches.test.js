@@ -196,7 +196,7 @@ describe("a dog that the police hand to a centre", () => {
       /Possible match, Date given: Fri 22 Jan, Brown$/,
     );
     await app.expectText(
-      /^The card has its date from another call.*Kita, Go by Wed 20 Jan/,
+      /^This is not the card’s date.*Kita, Go by Wed 20 Jan/,
     );
     await app.tap("Open the card");
     await app.expectDay("Go by", "2027-01-20");
@@ -293,7 +293,7 @@ test("a card's screen has its number and its calls' notes whole, and opens a cal
   ]);
   await app.type("Description", "Tan");
   await app.tap(/Cage 4$/);
-  await app.expectText("The card has its description from another call: Tan");
+  await app.expectText("This is not the card’s description, which is: Tan");
   await tapAll(app, "Delete", "Delete");
   await answer(app, /^Wed 20 Jan/);
   await expectCards(app, "Kita, Go by Wed 20 Jan, Tan, Reference D-41");

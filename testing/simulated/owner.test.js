@@ -31,7 +31,8 @@ function asShown({ log, today }) {
           e.contactDate,
           e.outcome,
           digitsOf(e.phone),
-          e.notes,
+          // A date that did not stand joins the notes.
+          e.notes.replace(/\n(Old date|Date mentioned).*/g, ""),
         ])
         .reverse(),
     };
@@ -51,7 +52,7 @@ function asShown({ log, today }) {
 
 function asKnown({ truth }) {
   const notesOf = ({ notes, alsoNoted }) =>
-    alsoNoted ? expect.stringContaining(`${notes}\n${alsoNoted}`) : notes;
+    alsoNoted ? `${notes}\n${alsoNoted}` : notes;
   const offices = [...truth.offices].map(([real, { name, phone }]) => {
     const entries = truth.entriesAt(real).sort((a, b) => isPlan(b) - isPlan(a));
     return {
