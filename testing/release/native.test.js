@@ -29,10 +29,12 @@ function runTool(tool, command, cwd) {
   );
 }
 
-function linkedModules(platform) {
+function linking(platform) {
   const command = ["resolve", "--platform", platform, "--json"];
-  return JSON.parse(runTool("expo/bin/autolinking", command, ROOT)).modules;
+  return JSON.parse(runTool("expo/bin/autolinking", command, ROOT));
 }
+
+const linkedModules = (platform) => linking(platform).modules;
 
 beforeAll(() => {
   for (const name of COPIED) {
@@ -198,6 +200,35 @@ test("iOS declares both languages, with its name and permissions in Japanese", (
     "NSPhotoLibraryUsageDescription",
     "NSPhotoLibraryAddUsageDescription",
   ]);
+});
+
+describe("the photo picker on iOS", () => {
+  function livePhotoChecks() {
+    const [{ podspecDir }] = linkedModules("apple").find(
+      ({ packageName }) => packageName === "expo-image-picker",
+    ).pods;
+    return captures(
+      read(podspecDir, "MediaHandler.swift"),
+      /^ *(if .*canLoadObject\(ofClass: PHLivePhoto.*)/gm,
+    );
+  }
+
+  test("asks about a Live Photo only if one is wanted; if not, run npm run postinstall", () => {
+    const isGuarded = (line) =>
+      line.startsWith("if options.mediaTypes.contains(.livePhotos) && ");
+    expect(livePhotoChecks().filter((line) => !isGuarded(line))).toEqual([]);
+  });
+
+  test("still needs its patch; if not, remove that and buildFromSource", () => {
+    const unfixed = /\/\/ Patched by|PHLivePhoto.self\) && options/;
+    expect(livePhotoChecks()).toEqual([expect.stringMatching(unfixed)]);
+  });
+
+  test("is built from source, as a precompiled copy would lack the patch", () => {
+    expect(linking("apple").configuration.buildFromSource).toEqual([
+      "expo-image-picker",
+    ]);
+  });
 });
 
 // Autolinking lists a misspelt class too, so names are matched to the sources.
