@@ -1,11 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { execFileSync } from "node:child_process";
-import path from "node:path";
 import { AccessibilityInfo, Platform, StyleSheet } from "react-native";
 import { DateWheel } from "../../components/DateWheel";
 import { answer, logCall, openNewCall, startSearch } from "../owner";
+import { layOut } from "./boxes";
 import { disk } from "./sqlite";
-import { system } from "./system";
+import { setScreen, system } from "./system";
 
 async function openDialog() {
   const app = await startSearch();
@@ -14,49 +13,24 @@ async function openDialog() {
   return app;
 }
 
-// Tall enough that the dialog's words alone overflow any phone.
-const TEXT_HEIGHT = 200;
-// What ScrollView.js gives a vertical one, and its Jest mock leaves out.
-const SCROLLING = { flexGrow: 1, flexShrink: 1, overflow: "scroll" };
-// The picker sets its own size natively: UIKit's 320 pt, and 10 more.
-const WHEEL = { width: 330, height: 216 };
+// As in RCTUtils.mm.
+const LARGEST_TEXT = 3.571;
 
-function viewsOf(element) {
-  const { type, props } = element;
-  if (type === "Text")
-    return [{ style: { height: TEXT_HEIGHT }, children: [] }];
-  if (type === "RNDateTimePicker") {
-    const style = { ...StyleSheet.flatten(props.style), ...WHEEL };
-    return [{ label: "wheel", style, children: [] }];
-  }
-  const children = element.children.flatMap(viewsOf);
-  if (typeof type !== "string") return children;
-  const style = StyleSheet.flatten([
-    type === "RCTScrollView" && SCROLLING,
-    props.style,
-  ]);
-  const holdsWheel = children.some(({ label }) => label === "wheel");
-  return [
-    { label: holdsWheel ? "room" : props.accessibilityLabel, style, children },
-  ];
-}
-
-/** Each labelled view's box in the open dialog. */
+/** Gives the box of any native view in the open dialog. */
 function layOutDialog(phone) {
-  const [tree] = viewsOf(screen.UNSAFE_getAllByProps({ role: "dialog" })[0]);
-  return JSON.parse(
-    execFileSync(process.execPath, [path.join(__dirname, "layOut.mjs")], {
-      input: JSON.stringify({ tree, phone }),
-    }),
-  );
+  const [dialog] = screen.UNSAFE_getAllByProps({ role: "dialog" });
+  const boxes = layOut(dialog, phone);
+  return (view) => boxes.get(view);
 }
 
 test("a tall dialog keeps its buttons on the screen", async () => {
+  const phone = { width: 320, height: 568, fontScale: LARGEST_TEXT };
+  setScreen(phone);
   await openDialog();
-  const phone = { width: 320, height: 568 };
-  const boxes = layOutDialog(phone);
-  expect(boxes["Not called yet"].bottom).toBeGreaterThan(phone.height);
-  expect(boxes["Keep editing"].bottom).toBeLessThanOrEqual(phone.height);
+  const boxOf = layOutDialog(phone);
+  const bottomOf = (name) => boxOf(screen.getByLabelText(name)).bottom;
+  expect(bottomOf("Not called yet")).toBeGreaterThan(phone.height);
+  expect(bottomOf("Keep editing")).toBeLessThanOrEqual(phone.height);
 });
 
 describe("the picker under By when?", () => {
@@ -81,9 +55,10 @@ describe("the picker under By when?", () => {
   if (Platform.OS === "ios") {
     test.each([320, 375, 430])("fits a phone %i pt wide", async (width) => {
       await openPicker();
-      const { room, wheel } = layOutDialog({ width, height: 667 });
+      const boxOf = layOutDialog({ width, height: 667 });
       const picker = () => screen.UNSAFE_getByType("RNDateTimePicker");
       const holder = screen.UNSAFE_getByType(DateWheel).children[0];
+      const [room, wheel] = [holder.children[0], picker()].map(boxOf);
       fireEvent(picker(), "layout", { nativeEvent: { layout: wheel } });
       fireEvent(holder, "layout", { nativeEvent: { layout: room } });
 

@@ -4,11 +4,34 @@ import fs from "node:fs";
 import Yoga, {
   Align,
   Edge,
+  Errata,
   FlexDirection,
+  Gutter,
   Justify,
   Overflow,
   PositionType,
+  Wrap,
 } from "yoga-layout";
+
+const { tree, phone } = JSON.parse(fs.readFileSync(0, "utf8"));
+const config = Yoga.Config.create();
+config.setPointScaleFactor(phone.scale);
+// As React Native sets it.
+config.setErrata(Errata.All);
+
+// "flex-end" is Yoga's FlexEnd.
+const named = (values, name) =>
+  values[name.replace(/(?:^|-)(.)/g, (_, letter) => letter.toUpperCase())];
+
+const onEachEdge = (prefix, method) =>
+  Object.fromEntries(
+    ["", "Top", "Bottom", "Left", "Right", "Horizontal", "Vertical"].map(
+      (edge) => [
+        prefix + edge,
+        (node, value) => node[method](Edge[edge || "All"], value),
+      ],
+    ),
+  );
 
 const SETTERS = {
   flex: (node, value) => node.setFlex(value),
@@ -17,34 +40,58 @@ const SETTERS = {
   width: (node, value) => node.setWidth(value),
   height: (node, value) => node.setHeight(value),
   minHeight: (node, value) => node.setMinHeight(value),
+  maxWidth: (node, value) => node.setMaxWidth(value),
   maxHeight: (node, value) => node.setMaxHeight(value),
-  margin: (node, value) => node.setMargin(Edge.All, value),
-  padding: (node, value) => node.setPadding(Edge.All, value),
-  paddingHorizontal: (node, value) => node.setPadding(Edge.Horizontal, value),
+  ...onEachEdge("margin", "setMargin"),
+  ...onEachEdge("padding", "setPadding"),
+  borderWidth: (node, value) => node.setBorder(Edge.All, value),
+  gap: (node, value) => node.setGap(Gutter.All, value),
   left: (node, value) => node.setPosition(Edge.Left, value),
   right: (node, value) => node.setPosition(Edge.Right, value),
   top: (node, value) => node.setPosition(Edge.Top, value),
   bottom: (node, value) => node.setPosition(Edge.Bottom, value),
-  position: (node, value) =>
-    value === "absolute" && node.setPositionType(PositionType.Absolute),
+  position: (node, value) => node.setPositionType(named(PositionType, value)),
   flexDirection: (node, value) =>
-    value === "row" && node.setFlexDirection(FlexDirection.Row),
+    node.setFlexDirection(named(FlexDirection, value)),
+  flexWrap: (node, value) => node.setFlexWrap(named(Wrap, value)),
   justifyContent: (node, value) =>
-    value === "center" && node.setJustifyContent(Justify.Center),
-  alignSelf: (node, value) =>
-    value === "center" && node.setAlignSelf(Align.Center),
-  overflow: (node, value) =>
-    value === "scroll" && node.setOverflow(Overflow.Scroll),
+    node.setJustifyContent(named(Justify, value)),
+  alignItems: (node, value) => node.setAlignItems(named(Align, value)),
+  alignSelf: (node, value) => node.setAlignSelf(named(Align, value)),
+  overflow: (node, value) => node.setOverflow(named(Overflow, value)),
 };
 
-const labelled = new Map();
+/** A model of text: each paragraph's `width` is cut into lines of one height. */
+function linesIn(paragraphs, room) {
+  const counts = paragraphs.map(({ width }) => Math.ceil(width / room) || 1);
+  return {
+    width: Math.min(room, Math.max(...paragraphs.map(({ width }) => width))),
+    height: paragraphs.reduce(
+      (sum, { lineHeight }, index) => sum + counts[index] * lineHeight,
+      0,
+    ),
+  };
+}
 
-function build({ label, style, children }) {
-  const node = Yoga.Node.create();
+// As RCTTextLayoutManager.mm rounds what it measured.
+const upToPixel = (length) => Math.ceil(length * phone.scale) / phone.scale;
+
+const readers = [];
+
+function build({ style, paragraphs, children }) {
+  const node = Yoga.Node.create(config);
+  let textHeight;
+  readers.push(() => ({ ...boxOf(node), textHeight }));
   for (const [name, value] of Object.entries(style))
     SETTERS[name]?.(node, value);
   children.forEach((child, index) => node.insertChild(build(child), index));
-  if (label) labelled.set(label, node);
+  if (paragraphs) {
+    node.setMeasureFunc((room) => {
+      const { width, height } = linesIn(paragraphs, room || Infinity);
+      textHeight = height;
+      return { width: upToPixel(width), height: upToPixel(height) };
+    });
+  }
   return node;
 }
 
@@ -54,6 +101,7 @@ const sumUp = (node, offset) =>
 function boxOf(node) {
   const { width, height } = node.getComputedLayout();
   const [left, top] = [sumUp(node, "left"), sumUp(node, "top")];
+  const padding = (edge) => node.getComputedPadding(edge);
   return {
     left,
     top,
@@ -61,10 +109,9 @@ function boxOf(node) {
     height,
     right: left + width,
     bottom: top + height,
+    innerHeight: height - padding(Edge.Top) - padding(Edge.Bottom),
   };
 }
 
-const { tree, phone } = JSON.parse(fs.readFileSync(0, "utf8"));
 build(tree).calculateLayout(phone.width, phone.height);
-const boxes = [...labelled].map(([label, node]) => [label, boxOf(node)]);
-console.log(JSON.stringify(Object.fromEntries(boxes)));
+console.log(JSON.stringify(readers.map((read) => read())));

@@ -31,13 +31,9 @@ export function FittedText({
       link: words.length < blocks.length ? 2 * smallestLink : 0,
     };
   });
-  const [top, setTop] = useState(0);
 
   function measure({ nativeEvent: { layout } }) {
-    if (layout.height <= height) {
-      setTop((height - layout.height) / 2);
-      return onFit();
-    }
+    if (layout.height <= height) return onFit();
     const step = Math.min(0.94, Math.sqrt(height / layout.height));
     setSize({
       text: size.link > smallestLink ? size.text : size.text * step,
@@ -46,13 +42,9 @@ export function FittedText({
   }
 
   return (
-    <View style={{ height }}>
+    <View style={[styles.box, { height }]}>
       {/* Out of the flow, so that the box does not clamp the measurement. */}
-      <View
-        key={size.text + size.link}
-        onLayout={measure}
-        style={[styles.loose, { top }]}
-      >
+      <View key={size.text + size.link} onLayout={measure} style={styles.loose}>
         {/* Even an empty section has a line, so that it is measured. */}
         {(blocks.length > 0 ? blocks : [{ text: " " }]).map((block, index) => {
           const fontSize = block.isLink ? size.link : size.text;
@@ -77,5 +69,7 @@ export function FittedText({
 }
 
 const styles = StyleSheet.create({
+  // Not an offset from the measured height, which Yoga rounds by that offset.
+  box: { justifyContent: "center" },
   loose: { position: "absolute", left: 0, right: 0 },
 });
