@@ -35,7 +35,8 @@ function Question({ title, question, onAnswer, onTitleShown, children }) {
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
-        <Heading ref={heading} variant="question">
+        {/* Android gives focus only to a view that says that it is accessible. */}
+        <Heading ref={heading} accessible variant="question">
           {title}
         </Heading>
         {text && <Text>{text}</Text>}

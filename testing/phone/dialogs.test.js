@@ -86,6 +86,8 @@ test("a dialog takes the screen reader's focus, and again with each question", a
     ["How did it go?", "focus"],
     ["Which office?", "focus"],
   ]);
+  for (const [view] of send.mock.calls)
+    expect(view.props.accessible).toBe(true);
 });
 
 test("a dialog is closed by the system's Back, and not by a tap outside", async () => {
