@@ -1,12 +1,16 @@
+import { View } from "react-native";
 import { themedStyles } from "../theme/themes";
 import { Text } from "./Text";
 
 /** A few words on amber, for something that is waiting. */
 export function Badge({ label }) {
+  const styles = useStyles();
   return (
-    <Text variant="detail" ink="onTertiaryContainer" style={useStyles().badge}>
-      {label}
-    </Text>
+    <View style={styles.badge}>
+      <Text variant="detail" ink="onTertiaryContainer" style={styles.label}>
+        {label}
+      </Text>
+    </View>
   );
 }
 
@@ -17,7 +21,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: 8,
     paddingVertical: 2,
     borderRadius: 8,
-    fontWeight: "600",
     backgroundColor: colors.tertiaryContainer,
   },
+  label: { fontWeight: "600" },
 }));

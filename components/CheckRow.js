@@ -61,5 +61,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   brief: { alignItems: "center", paddingVertical: 4 },
-  words: { flex: 1, paddingVertical: 2 },
+  words: { flex: 1, marginVertical: 2 },
 }));

@@ -1,11 +1,14 @@
 import { Fragment, memo } from "react";
 import { Text as NativeText, PixelRatio, StyleSheet } from "react-native";
 import { isAppLanguage } from "../helpers/wording/translate";
-import { SCRIPT_FONTS, TYPE } from "../theme/metrics";
+import { LAST_LINE_ROOM, SCRIPT_FONTS, TYPE } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
 
-// The minimum lets a long unbroken word wrap in a browser, as on a phone.
-const styles = StyleSheet.create({ ...TYPE, base: { minWidth: 0 } });
+const styles = StyleSheet.create({
+  ...TYPE,
+  // The minimum lets a long unbroken word wrap in a browser, as on a phone.
+  base: { minWidth: 0, ...LAST_LINE_ROOM },
+});
 
 const useInks = themedStyles((colors) =>
   Object.fromEntries(

@@ -16,6 +16,11 @@ export const TYPE = {
   caption: { fontSize: 12, lineHeight: 16 },
 };
 
+// iOS leaves out a last line if the frame is short by any amount, and Yoga can
+// round a whole number of pixels down a hair (react-native#53450). It rounds any
+// other height of text up. So text has this padding, and no other above or below.
+export const LAST_LINE_ROOM = { paddingBottom: 0.01 };
+
 // On an iPhone set to another language, kanji would take their Chinese forms.
 // Android has no font that an app can name for this.
 export const SCRIPT_FONTS = { ja: Platform.select({ ios: "Hiragino Sans" }) };

@@ -3,7 +3,9 @@ import { act, render, screen } from "@testing-library/react-native";
 import * as fc from "fast-check";
 import { View } from "react-native";
 import { PosterSheet } from "../../screens/tools/poster/PosterSheet";
+import { logCall, openTab, startSearch } from "../owner";
 import { layOut } from "./boxes";
+import { setScreen } from "./system";
 
 const PAGE = { width: 1000, height: 1e6 };
 const MOST_PASSES = 20;
@@ -72,4 +74,32 @@ test("the poster's preview settles, each section centred in its box", () => {
     expect(above).toBeGreaterThan(-0.5);
     expect(Math.abs(above - below)).toBeLessThan(1);
   }
+});
+
+// iOS leaves out a line that does not fit, however little is missing.
+describe("no text's frame is shorter than its lines", () => {
+  function expectRoom(boxes) {
+    const isIcon = (view) => view.props["aria-hidden"];
+    const texts = [...boxes]
+      .filter(([view, box]) => box.textHeight && !isIcon(view))
+      .map(([, box]) => box);
+    expect(texts.length).toBeGreaterThan(20);
+    expect(texts.filter((box) => box.innerHeight < box.textHeight)).toEqual([]);
+  }
+
+  test.each([280, 552])("on a poster %i pt wide", (width) => {
+    drawPosters(width);
+    expectRoom(settle());
+  });
+
+  test.each([1, 2.143])("on Now, at text scale %d", async (fontScale) => {
+    setScreen({ width: 390, height: 844, fontScale });
+    const app = await startSearch({ since: "2027-01-09T14:00" });
+    await logCall(app, "Police", { outcome: "No answer" });
+    await openTab(app, "Now");
+    const [page] = screen.UNSAFE_getAllByType("RCTScrollView");
+    for (const pixels of [0, 1, 2]) {
+      expectRoom(layOut(page, { width: 390, height: 844, top: pixels / 3 }));
+    }
+  });
 });

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { fontFor, spokenIn } from "../../../components/Text";
 import { longestWord, posterBlocks } from "../../../helpers/drafts/posterText";
+import { LAST_LINE_ROOM } from "../../../theme/metrics";
 
 const LINE_HEIGHT = 1.25;
 // An address that needs more would leave the whole section too small to read.
@@ -55,6 +56,7 @@ export function FittedText({
               {...spokenIn(language)}
               style={[
                 style,
+                LAST_LINE_ROOM,
                 fontFor(language),
                 { fontSize, lineHeight: fontSize * LINE_HEIGHT },
               ]}
