@@ -24,6 +24,7 @@ export const Button = memoControl(function Button({
   icon = look === "chosen" && "check",
   isSquare,
   isBusy = false,
+  maxScale,
   style,
   ...props
 }) {
@@ -52,6 +53,7 @@ export const Button = memoControl(function Button({
         <Text
           variant={isChip ? "body" : "strong"}
           ink={ink}
+          maxScale={maxScale}
           style={styles.label}
         >
           {label}

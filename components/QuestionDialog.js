@@ -11,6 +11,9 @@ import { OptionalDateField } from "./OptionalDateField";
 import { Heading, Text } from "./Text";
 import { Wrap } from "./Wrap";
 
+// The buttons do not scroll, so they stop growing before they crowd out the question.
+const BUTTON_SCALE = 1.5;
+
 /** Loads Paper early: Metro runs a module when one of its names is first read. */
 export const loadDialog = () => [Modal, Surface, ThemeProvider];
 
@@ -30,7 +33,13 @@ function Question({ title, question, onAnswer, onTitleShown, children }) {
   }, [onTitleShown]);
 
   const button = (look, label, answer) =>
-    label && <Button {...{ look, label }} onPress={() => onAnswer(answer)} />;
+    label && (
+      <Button
+        {...{ look, label }}
+        maxScale={BUTTON_SCALE}
+        onPress={() => onAnswer(answer)}
+      />
+    );
   const Actions = other || Extra ? View : Wrap;
   return (
     <>
@@ -44,7 +53,7 @@ function Question({ title, question, onAnswer, onTitleShown, children }) {
         {answers && <Answers {...{ title, answers, role, onAnswer }} />}
       </ScrollView>
       <Actions style={styles.actions}>
-        {Extra && <Extra />}
+        {Extra && <Extra maxScale={BUTTON_SCALE} />}
         {button("plain", cancel ?? t("common.cancel"), null)}
         {button("outlined", other, false)}
         {/* Between two real answers, neither is the one to press by habit. */}

@@ -29,7 +29,7 @@ function copy(state) {
 }
 
 /** Nothing while the log is empty. */
-export function CopyLogButton() {
+export function CopyLogButton({ maxScale }) {
   const store = useStore();
   const isEmpty = useSelector((state) => selectLog(state).entries.length === 0);
   if (isEmpty) return null;
@@ -38,6 +38,7 @@ export function CopyLogButton() {
       look="outlined"
       icon="content-copy"
       label={t("contacts.copyLog")}
+      maxScale={maxScale}
       onPress={() => copy(store.getState())}
     />
   );

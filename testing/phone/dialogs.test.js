@@ -1,7 +1,14 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Platform, StyleSheet } from "react-native";
 import { DateWheel } from "../../components/DateWheel";
-import { answer, logCall, openNewCall, startSearch } from "../owner";
+import {
+  answer,
+  comeBack,
+  logCall,
+  openNewCall,
+  openTab,
+  startSearch,
+} from "../owner";
 import { layOut } from "./boxes";
 import { disk } from "./sqlite";
 import { setScreen, system } from "./system";
@@ -31,6 +38,34 @@ test("a tall dialog keeps its buttons on the screen", async () => {
   const bottomOf = (name) => boxOf(screen.getByLabelText(name)).bottom;
   expect(bottomOf("Not called yet")).toBeGreaterThan(phone.height);
   expect(bottomOf("Keep editing")).toBeLessThanOrEqual(phone.height);
+});
+
+test("at the largest text size, four buttons leave a small iPhone room for the question", async () => {
+  // An iPhone SE, less its status bar.
+  const phone = { width: 375, height: 647, fontScale: LARGEST_TEXT };
+  setScreen(phone);
+  const app = await startSearch();
+  await logCall(app, "Police");
+  await openTab(app, "Now");
+  await comeBack(app, "2027-05-17T10:00");
+  await app.tap(/Edit the missing time$/);
+  await app.tap("1 h ago", "radio");
+  for (const [locale, save, title, last] of [
+    ["en-US", "Save", "Is this a new search?", "New search"],
+    ["ja-JP", "保存", "新しい捜索ですか？", "新しく始める"],
+  ]) {
+    await app.setLocale(locale);
+    await app.tap(save);
+    await app.expectControl("button", /Copy the log|電話の記録をコピー/);
+    const boxOf = layOutDialog(phone);
+    const words = boxOf(screen.getByText(title)).bottom;
+    const room = boxOf(screen.UNSAFE_getAllByType("RCTScrollView").at(-1));
+    expect(room.bottom).toBeGreaterThan(words);
+    expect(room.height).toBeGreaterThan(phone.height / 2);
+    expect(boxOf(screen.getByLabelText(last)).bottom).toBeLessThan(
+      phone.height,
+    );
+  }
 });
 
 describe("the picker under By when?", () => {
