@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useDispatch, useStore } from "react-redux";
 import { useConfirm } from "../../components/Confirm";
-import { showWriteFailure } from "../../components/Toasts";
+import { hideToast, showWriteFailure } from "../../components/Toasts";
 import { watchAppState } from "../../device/clock";
 import { changesFrom, isEmpty } from "../../helpers/forms/checks";
 import { isOversized } from "../../helpers/forms/typedText";
@@ -98,6 +98,7 @@ export function useForm({
     const baseline = readBaseline(store.getState(), written);
     const typedSince = changesFrom(written, latest.current.values);
     latest.current = { baseline, values: { ...baseline, ...typedSince } };
+    problems.showErrors({});
   }
 
   /**
@@ -114,6 +115,8 @@ export function useForm({
       await dispatch(write(route.formKey));
       isWritten = true;
     } catch (error) {
+      // It may still say that the last write succeeded.
+      hideToast();
       setWriteFailure(error);
     }
     if (isWritten) reloadAfter(written);

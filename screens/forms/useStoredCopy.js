@@ -20,7 +20,9 @@ export function useStoredCopy({ screen, params, formKey }) {
 
   /** Stores `values`, or with null removes the copy. */
   async function update(values) {
-    if (values === lastSent.current || !(values || read())) return;
+    // With no copy wanted and none left, none is missing.
+    if (!values && !read()) return setFailure(null);
+    if (values === lastSent.current) return;
     lastSent.current = values;
     try {
       await dispatch(

@@ -8,8 +8,10 @@ import {
   logCall,
   openNewCall,
   openTab,
+  openTool,
   saveAs,
   startSearch,
+  startUnlocked,
   tapAll,
 } from "../owner";
 import { disk } from "./sqlite";
@@ -27,6 +29,50 @@ test("a full disk keeps the form, says so, and saves once there is room", async 
   disk.setFull(false);
   await app.tap("Save");
   await app.expectControl("button", /^Police, 1 record/);
+});
+
+describe("an error goes once the form is written", () => {
+  async function openPost() {
+    const app = await startUnlocked();
+    await openTool(app, "Post template");
+    return app;
+  }
+
+  test.each([[["Save draft"]], [["Reset to template", "Discard"]]])(
+    "by %j, after a full disk",
+    async (taps) => {
+      const app = await openPost();
+      disk.setFull(true);
+      await app.type("Description", "長".repeat(500));
+      await app.type("Where", "長".repeat(500));
+      await app.type("Contact", "長".repeat(500));
+      await app.tap("Save draft");
+      await app.expectText(/^Not saved: your phone's storage is full/);
+      disk.setFull(false);
+      await tapAll(app, ...taps);
+      await app.expectNoText(/^Not saved/);
+    },
+  );
+
+  test("by Reset to template, after text that was too long", async () => {
+    const app = await openPost();
+    await app.type("Headline", "x".repeat(101));
+    await app.tap("Save draft");
+    await app.expectText(/^Too long/);
+    await tapAll(app, "Reset to template", "Discard");
+    await app.expectNoText(/^Too long/);
+  });
+
+  test("and an earlier success goes once it is not", async () => {
+    const app = await openPost();
+    await app.tap("Save draft");
+    await app.expectText("Draft saved");
+    disk.failing = /INTO drafts/;
+    await app.type("Where", "By the pond");
+    await app.tap("Save draft");
+    await app.expectText(/^Not saved/);
+    await app.expectNoText("Draft saved");
+  });
 });
 
 test("after a failed Save the form still comes back from a kill", async () => {
