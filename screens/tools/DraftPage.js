@@ -5,7 +5,6 @@ import { showToast } from "../../components/Toasts";
 import { Wrap } from "../../components/Wrap";
 import {
   draftText,
-  dropSection,
   editSection,
   keepSection,
 } from "../../helpers/drafts/sections";
@@ -23,7 +22,7 @@ const ICONS = {
   contact: "person",
 };
 
-function StaleNotice({ draft: { form, source, stale }, name }) {
+function StaleNotice({ draft: { form, source, stale, dropWording }, name }) {
   const section = t(`draft.sections.${name}`);
   const notice = stale[name].includes("unknown")
     ? t("draft.stale.unknown")
@@ -42,9 +41,9 @@ function StaleNotice({ draft: { form, source, stale }, name }) {
         />
         <Button
           look="outlined"
-          label={t("draft.stale.drop")}
-          aria-label={joinParts([t("draft.stale.drop"), section])}
-          onPress={() => form.change(dropSection(name))}
+          label={t("draft.drop.label")}
+          aria-label={joinParts([t("draft.drop.label"), section])}
+          onPress={() => dropWording(name)}
         />
       </Wrap>
     </>

@@ -3,6 +3,7 @@ import { useSelector } from "react-redux";
 import { useConfirm } from "../../components/Confirm";
 import {
   checkEdits,
+  dropSection,
   sectionRules,
   sourceOf,
   staleSections,
@@ -45,6 +46,14 @@ export function useDraft(draftType) {
     await form.commit((formKey) => write(formKey, photoOnly));
   }
 
+  // Saved wording can still be had back, by leaving without saving.
+  async function dropWording(name) {
+    const isSaved = values[name] === baseline[name];
+    const section = t(`draft.sections.${name}`);
+    if (isSaved || (await confirm("draft.drop", { section })))
+      form.change(dropSection(name));
+  }
+
   /** Old facts never go out unnoticed. */
   async function confirmFacts() {
     const names = Object.keys(sections).filter((name) => stale[name]);
@@ -63,6 +72,7 @@ export function useDraft(draftType) {
     sections,
     stale,
     reset,
+    dropWording,
     confirmFacts,
     rules: sectionRules(source, baseline),
     /** Resolves to whether it was stored. */

@@ -108,6 +108,21 @@ describe("the post", () => {
     expect(await app.clipboard()).toMatch(/By the pond[^]*\n080-0000-1111$/);
   });
 
+  test("asks before the template replaces wording that is not saved", async () => {
+    const app = await openPost();
+    await app.type("Contact", "Ring 090-0123-4567");
+    await app.tap("Save draft");
+    await app.type("Contact", "Ring 090-0123-4567 any time");
+    await changeProfile(app, { "Your contact details": "080-0000-1111" });
+    await app.tap("Use the template, Contact");
+    await app.expectText(/^Your unsaved wording in Contact will be replaced/);
+    await app.tap("Cancel");
+    await app.expectValue("Contact", "Ring 090-0123-4567 any time");
+    await app.tap("Use the template, Contact");
+    await app.tap("Discard");
+    await app.expectValue("Contact", "080-0000-1111");
+  });
+
   test("flags an edit when the language changes, and leaves it as typed", async () => {
     const app = await openPost();
     await app.type("Contact", "Sarah Brown 090-0123-4567");
