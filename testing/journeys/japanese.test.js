@@ -82,6 +82,24 @@ test("the script and the post are Japanese on a Japanese phone", async () => {
   await app.expectValue("見出し", "迷子の猫を探しています\n名前：もち");
 });
 
+test("the post's buttons say that today's details come in, and they do", async () => {
+  const app = await startInJapanese();
+  await openTab(app, "手助け");
+  await tapAll(app, "投稿文を作る（有料）", "購入する");
+  await fillIn(app, { 見出し: "もちを探しています", 場所: "池のそば" });
+  await openTab(app, "やること");
+  await app.tap("ペットの情報");
+  await app.type("いなくなった場所", "南駅");
+  await app.tap("保存");
+  await openTab(app, "手助け");
+  await tapAll(app, "いまの情報で作り直す、場所", "作り直す");
+  await app.expectValue("場所", "場所：南駅");
+  await app.expectValue("見出し", "もちを探しています");
+  await tapAll(app, "いまの情報ですべて作り直す", "作り直す");
+  await app.expectNoText(/^この欄を書いた後に/);
+  await app.expectValue("見出し", "迷子の猫を探しています\n名前：もち");
+});
+
 test("on a French phone the app is English, and one choice turns what others read", async () => {
   const app = await startUnlocked({ locale: "fr-FR", species: "Dog" });
   await openTool(app, "Phone script");
