@@ -25,6 +25,9 @@ test.each(LANGUAGES.slice(1))(
     phrases["date.nearMoment"] += "%{year}";
     // The English script has no line for the kind of animal.
     phrases["script.animal"] = phrases["script.animal"].replace("%{value}", "");
+    // A time may be said by its parts.
+    for (const key of ["date.spokenTime", "date.spokenHour"])
+      phrases[key] = phrases[key].replace(/%\{(hour|minute)\}/g, "%{time}");
     expect(namesByKey(phrases)).toEqual(namesByKey(english));
   },
 );

@@ -1,6 +1,6 @@
 import { isAnyoneElse, referencesOf } from "../log/entries";
 import { gotThrough, isMatch } from "../log/outcomes";
-import { formatMoment } from "../wording/format";
+import { formatSpokenMoment } from "../wording/format";
 import {
   animalWord,
   factSentence,
@@ -34,7 +34,7 @@ export function scriptParts(facts, words, placeholder = "") {
   const loss = [
     sentence(words, place ? "script.lostWithPlace" : "script.lost", {
       animal: animalWord(species, words),
-      moment: formatMoment(facts.missingAt, facts.today, words),
+      moment: formatSpokenMoment(facts.missingAt, facts.today, words),
       place,
     }),
     // "My pet" does not say what it is. The English template has no such line.

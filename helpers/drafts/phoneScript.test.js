@@ -65,7 +65,23 @@ test("any set of fields is all there, with no stray punctuation", () => {
   );
 });
 
-const JA_OPENING = "うちのペットが、1月12日(火) 18:20ごろに迷子になりました。";
+test.each([
+  ["2027-01-12T08:06", "1月12日(火) 8時6分ごろ", "08:06 on Tue 12 Jan"],
+  ["2027-01-12T08:00", "1月12日(火) 8時ごろ", "08:00 on Tue 12 Jan"],
+  ["2027-01-12T00:30", "1月12日(火) 0時30分ごろ", "00:30 on Tue 12 Jan"],
+  ["2026-12-31T23:00", "2026年12月31日(木) 23時ごろ", "23:00 on Thu 31 Dec"],
+])("%s is read aloud as %s, or %s", (local, japanese, english) => {
+  const facts = {
+    ...EMPTY_PET,
+    missingAt: `${local}+09:00`,
+    today: "2027-01-12",
+  };
+  expect(scriptText(facts, ja)).toContain(`が、${japanese}に`);
+  expect(scriptText(facts, en)).toContain(english);
+});
+
+const JA_OPENING =
+  "うちのペットが、1月12日(火) 18時20分ごろに迷子になりました。";
 
 test.each([
   [{}, []],

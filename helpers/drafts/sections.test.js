@@ -48,7 +48,7 @@ test("the Japanese poster says that the pet is sought, with a fact to a line", (
   expect(templateOf(pet, "poster", "ja")).toEqual({
     headline: "迷子の猫を探しています\n名前：もち",
     description:
-      "日時：1月12日(火) 18:20ごろ\n場所：コーポかえで\n毛色：茶トラです。\n特徴：名前を呼ぶと返事をします♪\n見かけたら追わずに、時刻と場所をご連絡ください。",
+      "日時：1月12日(火) 18時20分ごろ\n場所：コーポかえで\n毛色：茶トラです。\n特徴：名前を呼ぶと返事をします♪\n見かけたら追わずに、時刻と場所をご連絡ください。",
     contact: "",
   });
 });

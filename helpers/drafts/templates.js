@@ -2,7 +2,7 @@
 // text is never used: it proves a claim.
 import { mapValues } from "../forms/checks";
 import { countCharacters } from "../forms/typedText";
-import { formatMoment, joinLines, joinParts } from "../wording/format";
+import { formatSpokenMoment, joinLines, joinParts } from "../wording/format";
 import {
   animalWord,
   factSentence,
@@ -45,7 +45,7 @@ export function templateOf(draftType, facts, words) {
     headline,
     name: headline === plain && factSentence(words, "name", name),
     when: words("template.when", {
-      moment: formatMoment(missingAt, today, words),
+      moment: formatSpokenMoment(missingAt, today, words),
     }),
     where: place && sentence(words, "template.where", { place }),
     looks: joinParts(looks, words("grammar.between")),

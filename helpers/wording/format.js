@@ -14,13 +14,16 @@ export const labelled = (label, text) =>
 const twoDigits = (number) => String(number).padStart(2, "0");
 
 // Not Intl, whose output follows the phone's calendar and may count by era.
-function formatDate(style, date, words) {
+function formatDate(style, date, words, values) {
   return words(`date.${style}`, {
     year: date.getFullYear(),
     month: words(`date.months.${date.getMonth()}`),
     day: date.getDate(),
     weekday: words(`date.weekdays.${date.getDay()}`),
     time: `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`,
+    hour: date.getHours(),
+    minute: date.getMinutes(),
+    ...values,
   });
 }
 
@@ -40,13 +43,20 @@ export function formatNearMoment(instant, today) {
   return formatDate(isThisYear(date, today) ? "nearStamp" : "stamp", date, t);
 }
 
-export function formatMoment(instant, today, words = t) {
+const momentStyle = (date, today) =>
+  isThisYear(date, today) ? "nearMoment" : "moment";
+
+export function formatMoment(instant, today) {
   const date = new Date(instant);
-  return formatDate(
-    isThisYear(date, today) ? "nearMoment" : "moment",
-    date,
-    words,
-  );
+  return formatDate(momentStyle(date, today), date, t);
+}
+
+/** With the time as it is said, for what others hear or read. */
+export function formatSpokenMoment(instant, today, words) {
+  const date = new Date(instant);
+  const style = date.getMinutes() ? "spokenTime" : "spokenHour";
+  const time = formatDate(style, date, words);
+  return formatDate(momentStyle(date, today), date, words, { time });
 }
 
 /** "35 min", "2 h 30 min", "3 days 4 h". */

@@ -75,7 +75,7 @@ test("the script and the post are Japanese on a Japanese phone", async () => {
   await app.tap("コピー");
   await app.expectText("コピーしました");
   expect(await app.clipboard()).toBe(
-    "うちの猫が、1月12日(火) 15:30ごろに迷子になりました。\n場所：多摩川の近く\n名前：もち\n毛色：白。",
+    "うちの猫が、1月12日(火) 15時30分ごろに迷子になりました。\n場所：多摩川の近く\n名前：もち\n毛色：白。",
   );
   await tapAll(app, "戻る", "投稿文を作る（有料）", "購入する");
   await app.expectText("すべての機能を使えるようになりました");
