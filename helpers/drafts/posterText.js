@@ -1,6 +1,7 @@
 // A poster shows the owner's text as typed, but for the width of a number's digits.
 import { narrow } from "../phone/pastedNumbers";
-import { JOINER, PHONE_NUMBERS, unbreakable } from "./unbreakable";
+import { JOINER, unbreakable } from "../wording/unbreakable";
+import { PHONE_LIKE, withWholeNumbers } from "./wholeNumbers";
 
 // With its scheme or www, or a host and a path. An email address is no link.
 const LINK =
@@ -16,8 +17,7 @@ const narrowNumber = (number) =>
   number.replace(/[^（）]+/g, narrow).replace(/\u3000/g, " ");
 
 export const posterText = (text) =>
-  text
-    .replace(PHONE_NUMBERS, (number) => unbreakable(narrowNumber(number)))
+  withWholeNumbers(text.replace(PHONE_LIKE, narrowNumber))
     .replace(LATIN_RUN, (run) =>
       ADDRESS_SIGN.test(run.normalize("NFKC")) ? unbreakable(run) : run,
     )
@@ -45,7 +45,7 @@ function emsOf(sign) {
 export const longestWord = (text) =>
   Math.max(
     1,
-    ...(text.match(/(?:[!-~]|\u2060+.?)+/g) ?? []).map((word) =>
+    ...(text.match(/(?:.?\u2060+.?|[!-~])+/g) ?? []).map((word) =>
       [...word].reduce((sum, sign) => sum + emsOf(sign), 0),
     ),
   );

@@ -1,3 +1,4 @@
+import * as fc from "fast-check";
 import { longestWord, posterBlocks, posterText } from "./posterText";
 
 // Here ~ is a word joiner and _ a no-break space.
@@ -13,7 +14,16 @@ test.each([
   ["03(0123)4567", "03~(~0123~)~4567"],
   ["山田（０９０－０１２３－４５６７）", "山田（090~-~0123~-~4567）"],
   ["佐藤 ０８０・０１２３・４５６７", "佐藤 080~・~0123~・~4567"],
-  ["北町２丁目", "北町２丁目"],
+  ["北町２丁目", "北町２~丁~目"],
+  ["謝礼１０，０００円です", "謝礼１~０~，~０~０~０~円です"],
+  [
+    "佐藤　０８０－１１１１－３３３３　２４時間いつでも",
+    "佐藤　080~-~1111~-~3333　２~４~時~間いつでも",
+  ],
+  ["１８：３０から", "１~８~：~３~０から"],
+  ["03-0123-4567，090-0123-4567", "03~-~0123~-~4567，090~-~0123~-~4567"],
+  ["or +44 20 7946 0958", "or +~44~_~20~_~7946~_~0958"],
+  ["連絡先1：090 0123 4567", "連絡先1~：~090~_~0123~_~4567"],
   ["山田 hanako-yamada@example.jp", "山田 hanako~-~yamada~@~example~.~jp"],
   ["090\u20090123\u200a4567", "090~_~0123~_~4567"],
   ["探してます ラッキー", "探してます ラ~ッ~キ~ー"],
@@ -23,11 +33,25 @@ test.each([
   expect(shown(typed)).toBe(set);
 });
 
+const PIECES = [..."0127０１２７-－.．,，：/ 　()（）+円時あa"];
+const typing = fc.string({ unit: fc.constantFrom(...PIECES), size: "medium" });
+
+test("no full-width digit can be parted from the next", () => {
+  fc.assert(
+    fc.property(typing, (typed) => {
+      expect(posterText(typed)).not.toMatch(
+        /[０-９][，．：－]?[\d０-９]|\d[０-９]/,
+      );
+    }),
+  );
+});
+
 test("an address is measured whole, and prose by its longest word", () => {
   const ems = (typed) => longestWord(posterText(typed));
   expect(ems("連絡は mugi.sagashiteimasu@example.com まで")).toBeGreaterThan(
     31 * 0.65,
   );
+  expect(ems("謝礼は１０，０００円です")).toBeGreaterThanOrEqual(7);
   expect(ems("Ring us at any time 迷子の猫を探しています")).toBeLessThan(4);
 });
 

@@ -10,7 +10,7 @@ import {
   scriptParts,
   scriptText,
 } from "../../helpers/drafts/phoneScript";
-import { withWholeNumbers } from "../../helpers/drafts/unbreakable";
+import { withWholeNumbers } from "../../helpers/drafts/wholeNumbers";
 import { joinLines } from "../../helpers/wording/format";
 import { t } from "../../helpers/wording/translate";
 import { selectFacts } from "../../redux/search";
