@@ -1,11 +1,12 @@
-// A poster shows the owner's text as typed, but for the width of a number's digits.
+// A poster shows the owner's text as typed, but for the width of a phone number's digits.
 import { narrow } from "../phone/pastedNumbers";
 import { JOINER, unbreakable } from "../wording/unbreakable";
-import { PHONE_LIKE, withWholeNumbers } from "./wholeNumbers";
+import { PHONE_NUMBER, withWholeNumbers } from "./wholeNumbers";
 
 // With its scheme or www, or a host and a path. An email address is no link.
 const LINK =
   /((?:https?:\/\/|(?<![\w@.-])(?:www\.|[a-z][\w-]*(?:\.[\w-]+)*\.[a-z]{2,}\/))[!-~]+)/i;
+const PHONE_NUMBERS = new RegExp(PHONE_NUMBER, "gu");
 const LATIN_RUN = /[!-~！-～\u2060]+/g;
 const ADDRESS_SIGN = /\w[@./-]\w/;
 // No line starts with a long-vowel mark or a small kana, or inside a katakana word.
@@ -17,7 +18,7 @@ const narrowNumber = (number) =>
   number.replace(/[^（）]+/g, narrow).replace(/\u3000/g, " ");
 
 export const posterText = (text) =>
-  withWholeNumbers(text.replace(PHONE_LIKE, narrowNumber))
+  withWholeNumbers(text.replace(PHONE_NUMBERS, narrowNumber))
     .replace(LATIN_RUN, (run) =>
       ADDRESS_SIGN.test(run.normalize("NFKC")) ? unbreakable(run) : run,
     )

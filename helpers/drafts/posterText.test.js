@@ -46,6 +46,38 @@ test("no full-width digit can be parted from the next", () => {
   );
 });
 
+const unjoined = (typed) => posterText(typed).replace(/\u2060/g, "");
+
+test.each([
+  "２０２７．１．６",
+  "２０２７．１．１６　１８時ごろ",
+  "２０２７．０１．０６　１８：００",
+  "０９．０１．０６　１８時",
+  "２０２７・１・１６",
+  "２０２７－０１－０６",
+  "１．０００．０００円",
+  "チップ３９２１４１０００１２３４５６",
+  "〒１６０－００２２",
+])("%s is no phone number, and stays as typed", (typed) => {
+  expect(unjoined(typed)).toBe(typed);
+});
+
+test.each([
+  ["＋８１　９０－０１２３－４５６７", "+81 90-0123-4567"],
+  ["０１２０－１２３－４５６", "0120-123-456"],
+  ["０３　０１２３　４５６７　２４時間", "03 0123 4567 ２４時間"],
+  [
+    "２０２７．０１．０６　０９００１２３４５６７",
+    "２０２７．０１．０６ 09001234567",
+  ],
+  [
+    "０６０－０００１　０９０－０１２３－４５６７",
+    "０６０－０００１ 090-0123-4567",
+  ],
+])("in %s only the phone number is made narrow", (typed, set) => {
+  expect(unjoined(typed).replace(/\u00a0/g, " ")).toBe(set);
+});
+
 test("an address is measured whole, and prose by its longest word", () => {
   const ems = (typed) => longestWord(posterText(typed));
   expect(ems("連絡は mugi.sagashiteimasu@example.com まで")).toBeGreaterThan(
