@@ -1,11 +1,9 @@
 // A poster shows the owner's text as typed, but for the width of a phone number's digits.
 import { narrow } from "../phone/pastedNumbers";
 import { JOINER, unbreakable } from "../wording/unbreakable";
+import { splitAtLinks } from "./links";
 import { PHONE_NUMBER, withWholeNumbers } from "./wholeNumbers";
 
-// With its scheme or www, or a host and a path. An email address is no link.
-const LINK =
-  /((?:https?:\/\/|(?<![\w@.-])(?:www\.|[a-z][\w-]*(?:\.[\w-]+)*\.[a-z]{2,}\/))[!-~]+)/i;
 const PHONE_NUMBERS = new RegExp(PHONE_NUMBER, "gu");
 const LATIN_RUN = /[!-~！-～\u2060]+/g;
 const ADDRESS_SIGN = /\w[@./-]\w/;
@@ -26,14 +24,10 @@ export const posterText = (text) =>
 
 /** A section as `{ text, isLink }` blocks. A link stands alone, and may break. */
 export const posterBlocks = (section) =>
-  section
-    .split(LINK)
-    .map((piece, index) => ({ text: piece.trim(), isLink: index % 2 === 1 }))
-    .filter(({ text }) => text)
-    .map(({ text, isLink }) => ({
-      text: isLink ? text : posterText(text),
-      isLink,
-    }));
+  splitAtLinks(section).map(({ text, isLink }) => ({
+    text: isLink ? text : posterText(text),
+    isLink,
+  }));
 
 // Generous widths for bold type: a word wider than its line breaks despite joiners.
 function emsOf(sign) {

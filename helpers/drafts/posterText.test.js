@@ -97,10 +97,42 @@ test.each([
     ["example.com/mochi", "www.example.jp"],
   ],
   ["a@example.jp/090-0123-4567", []],
+  ["wa.me/+819001234567", ["wa.me/+819001234567"]],
+  ["example.org/Shiba_(dog)?a[]=1,2", ["example.org/Shiba_(dog)?a[]=1,2"]],
 ])("in %j the links are %j", (typed, links) => {
   expect(
     posterBlocks(typed)
       .filter(({ isLink }) => isLink)
       .map(({ text }) => text),
   ).toEqual(links);
+});
+
+const piecesOf = (typed) =>
+  posterBlocks(typed).map(({ text }) =>
+    text.replace(/\u2060/g, "").replace(/\u00a0/g, " "),
+  );
+
+test.each([
+  [["Sato ", "(line.me/ti/p/AbCdEf)", "090-1234-5678"]],
+  [["佐藤", "（line.me/ti/p/AbCdEf）。", "いつでも"]],
+  [["<https://example.jp/a>", "TEL09012345678"]],
+  [["[example.jp/a]", "Sato"]],
+  [["example.jp/a,", "09012345678"]],
+  [["example.jp/mochi/", "090 1234 5678"]],
+  [["line.me/ti/p/AbCdEf", "090-1234-5678"]],
+  [["example.jp/a", "(090-1234-5678)"]],
+  [["example.jp/a", "(03)1234-5678"]],
+  [["example.jp/a;", "sato@example.jp"]],
+])("typed with no space between them, %j are set apart", (pieces) => {
+  expect(piecesOf(pieces.join(""))).toEqual(pieces.map((text) => text.trim()));
+});
+
+test("setting links apart loses nothing and keeps the order", () => {
+  const pieces = ["example.jp/", "www.", "090-1234-5678", ..."a1()[],、 \n"];
+  const bare = (text) => text.replace(/\s/g, "");
+  fc.assert(
+    fc.property(fc.string({ unit: fc.constantFrom(...pieces) }), (typed) => {
+      expect(bare(piecesOf(typed).join(""))).toBe(bare(typed));
+    }),
+  );
 });
