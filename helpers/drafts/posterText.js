@@ -28,19 +28,3 @@ export const posterBlocks = (section) =>
     text: isLink ? text : posterText(text),
     isLink,
   }));
-
-// Generous widths for bold type: a word wider than its line breaks despite joiners.
-function emsOf(sign) {
-  if (sign === JOINER) return 0;
-  if (/[./:ijl\u00a0]/.test(sign)) return 0.45;
-  return /[^!-~]|[A-Z@mw%&]/.test(sign) ? 1.05 : 0.72;
-}
-
-/** The width, in ems, of the longest thing in `posterText` that must stay whole. */
-export const longestWord = (text) =>
-  Math.max(
-    1,
-    ...(text.match(/(?:.?\u2060+.?|[!-~])+/g) ?? []).map((word) =>
-      [...word].reduce((sum, sign) => sum + emsOf(sign), 0),
-    ),
-  );

@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
-import { longestWord, posterBlocks, posterText } from "./posterText";
+import { longestWord } from "./posterSizes";
+import { posterBlocks, posterText } from "./posterText";
 
 // Here ~ is a word joiner and _ a no-break space.
 const shown = (typed) =>

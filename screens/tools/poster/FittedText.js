@@ -1,54 +1,48 @@
 import { useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { fontFor, spokenIn } from "../../../components/Text";
-import { longestWord, posterBlocks } from "../../../helpers/drafts/posterText";
+import {
+  LINE_HEIGHT,
+  linkSize,
+  widestType,
+} from "../../../helpers/drafts/posterSizes";
+import { posterBlocks } from "../../../helpers/drafts/posterText";
 import { LAST_LINE_ROOM } from "../../../theme/metrics";
-
-const LINE_HEIGHT = 1.25;
-// An address that needs more would leave the whole section too small to read.
-const MOST_EMS = 64;
 
 /**
  * Text centred in a box, shrunk by measuring until all of it fits; `onFit` is
- * then called. A link gives way first, down to `smallestLink`. Give it a new key
+ * then called. Sizes are in millimetres, of `mm` points each. Give it a new key
  * when the text or the box changes.
  */
 export function FittedText({
   text,
   language,
+  mm,
   width,
   height,
   largest,
-  smallestLink,
   style,
   onFit,
 }) {
   const [blocks] = useState(() => posterBlocks(text));
-  const [size, setSize] = useState(() => {
-    const words = blocks.filter(({ isLink }) => !isLink);
-    const ems = longestWord(words.map((block) => block.text).join(" "));
-    return {
-      text: Math.min(largest, width / Math.min(ems, MOST_EMS)),
-      link: words.length < blocks.length ? 2 * smallestLink : 0,
-    };
-  });
+  const [size, setSize] = useState(() =>
+    Math.min(largest, widestType(blocks, width)),
+  );
 
   function measure({ nativeEvent: { layout } }) {
-    if (layout.height <= height) return onFit();
-    const step = Math.min(0.94, Math.sqrt(height / layout.height));
-    setSize({
-      text: size.link > smallestLink ? size.text : size.text * step,
-      link: size.link * step,
-    });
+    const share = (height * mm) / layout.height;
+    if (share >= 1) return onFit();
+    setSize(size * Math.min(0.94, Math.sqrt(share)));
   }
 
   return (
-    <View style={[styles.box, { height }]}>
+    <View style={[styles.box, { height: height * mm }]}>
       {/* Out of the flow, so that the box does not clamp the measurement. */}
-      <View key={size.text + size.link} onLayout={measure} style={styles.loose}>
+      <View key={size} onLayout={measure} style={styles.loose}>
         {/* Even an empty section has a line, so that it is measured. */}
         {(blocks.length > 0 ? blocks : [{ text: " " }]).map((block, index) => {
-          const fontSize = block.isLink ? size.link : size.text;
+          const fontSize =
+            mm * (block.isLink ? linkSize(block.text, width, size) : size);
           return (
             <Text
               key={index}

@@ -1,14 +1,15 @@
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { Image, StyleSheet, View } from "react-native";
+import { linkRoom } from "../../../helpers/drafts/posterSizes";
 import { posterBlocks } from "../../../helpers/drafts/posterText";
 import { posterPalette } from "../../../theme/palettes";
 import { FittedText } from "./FittedText";
 
 // Sizes are in millimetres of an A4 page.
 const PAGE = { width: 210, height: 297, margin: 10, gap: 5 };
-const HEIGHTS = { headline: 36, photo: 112, contact: 40, link: 10 };
+const LINE = PAGE.width - 2 * PAGE.margin;
+const HEIGHTS = { headline: 36, photo: 112, contact: 40 };
 const LARGEST_TYPE = { headline: 24, description: 10, contact: 15 };
-const SMALLEST_LINK = 3;
 
 /** The poster at any `width`. `onReady` fires once all of it is drawn. */
 export function PosterSheet({
@@ -35,8 +36,8 @@ export function PosterSheet({
     if (isReady) reportReady();
   }, [isReady]);
 
-  const hasLink = posterBlocks(sections.contact).some(({ isLink }) => isLink);
-  const contact = HEIGHTS.contact + (hasLink ? HEIGHTS.link : 0);
+  const contact =
+    HEIGHTS.contact + linkRoom(posterBlocks(sections.contact), LINE);
   const taken = HEIGHTS.headline + contact + 6 * PAGE.gap;
   const heights = {
     ...HEIGHTS,
@@ -52,10 +53,10 @@ export function PosterSheet({
       key={`${sections[name]}${heights[name] * mm}`}
       text={sections[name]}
       language={language}
-      width={(PAGE.width - 2 * PAGE.margin) * mm}
-      height={heights[name] * mm}
-      largest={LARGEST_TYPE[name] * mm}
-      smallestLink={SMALLEST_LINK * mm}
+      mm={mm}
+      width={LINE}
+      height={heights[name]}
+      largest={LARGEST_TYPE[name]}
       style={style}
       onFit={() => markDrawn(name)}
     />
