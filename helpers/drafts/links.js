@@ -1,9 +1,10 @@
 // Where a link starts and ends in text that may have no spaces around it.
 import { PHONE_NUMBER } from "./wholeNumbers";
 
-// With its scheme or www, or a host and a path. An email address is no link.
+// With its scheme or www, or a host and a path. It starts inside no word or email
+// address, but may straight after a phone number.
 const START =
-  /https?:\/\/|(?<![\w@.-])(?:www\.|[a-z][\w-]*(?:\.[\w-]+)*\.[a-z]{2,}\/)/
+  /https?:\/\/|(?:(?<![\w@.-])|(?<=\d-\d{4}))(?:www\.|[a-z][\w-]*(?:\.[\w-]+)*\.[a-z]{2,}\/)/
     .source;
 const SIGN = /(?![()[\]<>"|])[!-~]/.source;
 // A bracket is the link's own only as one of a pair.

@@ -121,6 +121,7 @@ test.each([
   [["example.jp/a,", "09012345678"]],
   [["example.jp/mochi/", "090 1234 5678"]],
   [["line.me/ti/p/AbCdEf", "090-1234-5678"]],
+  [["090-1234-5678", "line.me/ti/p/AbCdEf"]],
   [["example.jp/a", "(090-1234-5678)"]],
   [["example.jp/a", "(03)1234-5678"]],
   [["example.jp/a;", "sato@example.jp"]],
