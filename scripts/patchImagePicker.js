@@ -1,6 +1,9 @@
-// Runs after each install. expo-image-picker 57 asks iOS whether every picked
-// photo is a Live Photo, which can crash on iOS 27.1 (expo/expo#50435). The app
-// never wants one, so testing that first avoids the question.
+// expo-image-picker 57 asks iOS whether every picked photo is a Live Photo, which
+// can crash on iOS 27.1 (expo/expo#50435). The app never wants one, so testing
+// that first avoids the question.
+//
+// npm runs this as the "dependencies" script, whenever it changes node_modules.
+// With a "postinstall" script, it cannot install a git URL globally.
 const fs = require("node:fs");
 const path = require("node:path");
 

@@ -14,6 +14,9 @@ if (npm("ls", "ignore").status !== 0) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
+// npm has not run this if it installed the project as a package, or ignored scripts.
+require("./patchImagePicker");
+
 const folder = path.join(root, "node_modules", tool);
 const { bin } = require(path.join(folder, "package.json"));
 const entry = path.join(folder, bin[tool] ?? bin);

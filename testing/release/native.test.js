@@ -213,10 +213,15 @@ describe("the photo picker on iOS", () => {
     );
   }
 
-  test("asks about a Live Photo only if one is wanted; if not, run npm run postinstall", () => {
+  test("asks about a Live Photo only if one is wanted; if not, run npm run dependencies", () => {
     const isGuarded = (line) =>
       line.startsWith("if options.mediaTypes.contains(.livePhotos) && ");
     expect(livePhotoChecks().filter((line) => !isGuarded(line))).toEqual([]);
+  });
+
+  test("is patched by npm's own install, for a build made in Xcode", () => {
+    const { scripts } = require("../../package.json");
+    expect(scripts.dependencies).toBe("node scripts/patchImagePicker.js");
   });
 
   test("still needs its patch; if not, remove that and buildFromSource", () => {
