@@ -1,6 +1,7 @@
 import { Fragment, memo } from "react";
 import { Text as NativeText, PixelRatio, StyleSheet } from "react-native";
 import { isAppLanguage } from "../helpers/wording/translate";
+import { withWholeDates } from "../helpers/wording/unbreakable";
 import { LAST_LINE_ROOM, SCRIPT_FONTS, TYPE } from "../theme/metrics";
 import { themedStyles } from "../theme/themes";
 
@@ -24,6 +25,13 @@ export const fontFor = (language) =>
   language &&
   !isAppLanguage(language) && { fontFamily: SCRIPT_FONTS[language] };
 
+/** The props that draw `text`. It has joiners or can be selected, never both. */
+function drawing(text, { selectable }) {
+  const mayJoin = typeof text === "string" && !selectable;
+  const children = mayJoin ? withWholeDates(text) : text;
+  return children === text ? { children } : { children, selectable: false };
+}
+
 /** `variant` names a size in the type scale and `ink` a colour role. */
 export const Text = memo(function Text({
   variant = "body",
@@ -31,6 +39,7 @@ export const Text = memo(function Text({
   language,
   maxScale,
   style,
+  children,
   ...props
 }) {
   const inks = useInks();
@@ -54,6 +63,7 @@ export const Text = memo(function Text({
       ]}
       {...spokenIn(language)}
       {...props}
+      {...drawing(children, props)}
     />
   );
 });
@@ -69,7 +79,10 @@ export function Words({ lines, style, ...props }) {
         ({ text, variant = "detail", ink = "onSurfaceVariant" }, index) => (
           <Fragment key={index}>
             {index > 0 && "\n"}
-            <NativeText style={[styles[variant], inks[ink]]}>{text}</NativeText>
+            <NativeText
+              style={[styles[variant], inks[ink]]}
+              {...drawing(text, props)}
+            />
           </Fragment>
         ),
       )}

@@ -18,6 +18,14 @@ function refuseDialling() {
   });
 }
 
+/** A Japanese date is drawn with word joiners, which nobody sees. */
+function allowingJoiners(text) {
+  const source =
+    text.source ?? `^${text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&")}$`;
+  if (!/\d月/.test(source)) return text;
+  return new RegExp(source.replace(/[年月日]|\\[()]/g, "\u2060?$&\u2060?"));
+}
+
 /** The production web export in Chromium. See `testing/owner.js`. */
 async function openApp({ now, zone, locale = "en-US", databaseFile, browser }) {
   const server = await serve(WEB_EXPORT);
@@ -30,7 +38,9 @@ async function openApp({ now, zone, locale = "en-US", databaseFile, browser }) {
   const field = (label) =>
     app.page.getByLabel(label, { exact: true }).filter({ visible: true });
   const words = (text) =>
-    app.page.getByText(text, { exact: true }).filter({ visible: true });
+    app.page
+      .getByText(allowingJoiners(text), { exact: true })
+      .filter({ visible: true });
   const pageTime = () => app.page.evaluate(() => Date.now());
 
   async function startBrowser(time, timezoneId) {

@@ -1,6 +1,7 @@
 import {
   act,
   fireEvent,
+  getDefaultNormalizer,
   render,
   screen,
   userEvent,
@@ -19,6 +20,11 @@ import { disk } from "./sqlite";
 import { system } from "./system";
 
 const FRAME_MS = 20;
+
+// Text is found as it looks, without its word joiners.
+const AS_SEEN = {
+  normalizer: (text) => getDefaultNormalizer()(text.replaceAll("\u2060", "")),
+};
 
 function textOf(node) {
   return typeof node === "string" ? node : node.children.map(textOf).join("");
@@ -103,7 +109,7 @@ export async function openApp({
     },
     async longPress(text) {
       const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
-      await user.longPress(screen.getByText(text), { duration: 600 });
+      await user.longPress(screen.getByText(text, AS_SEEN), { duration: 600 });
       await pass(FRAME_MS);
     },
     async type(label, text) {
@@ -149,10 +155,10 @@ export async function openApp({
     },
 
     async expectText(text) {
-      expect(screen.getAllByText(text)).not.toEqual([]);
+      expect(screen.getAllByText(text, AS_SEEN)).not.toEqual([]);
     },
     async expectNoText(text) {
-      expect(screen.queryAllByText(text).map(textOf)).toEqual([]);
+      expect(screen.queryAllByText(text, AS_SEEN).map(textOf)).toEqual([]);
     },
     async expectControl(role, name, state) {
       expect(
