@@ -1,4 +1,4 @@
-// Keeps every number on one line. A full-width digit would break like a kanji.
+// Keeps numbers on one line. A full-width digit would break like a kanji.
 import { unbreakable } from "../wording/unbreakable";
 
 const DIGIT = "[\\d０-９]";
@@ -28,7 +28,10 @@ const SPACE = anywhere(`[${SPACES}]`);
 const PHONE_LIKE = anywhere(LONG, SPACED);
 const NUMBERS = anywhere(LONG, ANY);
 
+const withFixedSpaces = (number) => number.replace(SPACE, "\u00a0");
+
+export const withWholePhones = (text) =>
+  text.replace(PHONE_LIKE, (number) => unbreakable(withFixedSpaces(number)));
+
 export const withWholeNumbers = (text) =>
-  text
-    .replace(PHONE_LIKE, (number) => number.replace(SPACE, "\u00a0"))
-    .replace(NUMBERS, unbreakable);
+  text.replace(PHONE_LIKE, withFixedSpaces).replace(NUMBERS, unbreakable);

@@ -10,7 +10,7 @@ import {
   scriptParts,
   scriptText,
 } from "../../helpers/drafts/phoneScript";
-import { withWholeNumbers } from "../../helpers/drafts/wholeNumbers";
+import { withWholePhones } from "../../helpers/drafts/wholeNumbers";
 import { joinLines } from "../../helpers/wording/format";
 import { t } from "../../helpers/wording/translate";
 import { selectFacts } from "../../redux/search";
@@ -20,7 +20,7 @@ import { useScriptLanguage } from "./ScriptLanguage";
 /** Text in the language of `words`, with each gap for an empty field in grey. */
 function Passage({ text, words, ...type }) {
   const gap = words("script.notEntered");
-  const pieces = withWholeNumbers(text).split(gap);
+  const pieces = withWholePhones(text).split(gap);
   return (
     <Text {...type}>
       {pieces.map((piece, index) => (
