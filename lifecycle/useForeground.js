@@ -14,13 +14,17 @@ export function useForeground() {
   useEffect(() => {
     let timer;
     // Timers stop in the background, so the time is read and never counted.
-    function tick() {
+    function readClock() {
       clearTimeout(timer);
-      dispatch(followPhone());
       const action = dispatch(refreshClock());
       timer = setTimeout(tick, msToNextTick(missingAt, action.payload));
     }
-    tick();
+    function tick() {
+      dispatch(followPhone());
+      readClock();
+    }
+    // Not a whole tick, as the store has only just asked for the zone and language.
+    readClock();
     const stopWatching = watchAppState("active", tick);
     return () => {
       clearTimeout(timer);
