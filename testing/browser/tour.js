@@ -212,6 +212,9 @@ async function tourTools({ app, t, show }) {
     t("draft.copyAll"),
   );
   await show("old-section", t("draft.stale.cancel"));
+  await app.type(t("draft.sections.contact"), "090-0123-0000 ☎");
+  await show("use-template", startingWith(t("draft.drop.label")));
+  await app.tap(t("draft.drop.yes"));
   await show("settings", ["SettingsTab"]);
   await show("about", t("about.title"));
   await show("privacy", t("privacy.title"));
