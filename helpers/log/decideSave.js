@@ -142,7 +142,9 @@ export function* decideDelete(editing) {
     scope: `editor.remove.${record}`,
     values: {
       warning: joinLines([
-        office && t("editor.remove.officeGoes", { name: officeTitle(office) }),
+        office &&
+          isIdentified(office) &&
+          t("editor.remove.officeGoes", { name: officeTitle(office) }),
         cardWarning(entry.animalId, { before, after, expected, today }),
       ]),
     },
