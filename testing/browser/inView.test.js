@@ -84,7 +84,7 @@ test.each(["en", "ja"])(
 test("Missing again shows all of its buttons on the smallest phone", async () => {
   const app = await openSample({ language: "ja", ...onScreen(320, 568) });
   await tapAll(app, "見つかった", "キャンセル", "またいなくなった");
-  for (const name of ["電話の記録をコピー", "新しく始める"]) {
+  for (const name of ["記録をまとめてコピー", "新しく始める"]) {
     await expectInView(app.control("button", name));
   }
 });

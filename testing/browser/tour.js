@@ -103,7 +103,7 @@ async function tourMatches({ app, t, show, typed }) {
     startingWith(t("asks.animal.same", { animal: "" })),
   );
   const card = cardWith(t, "party.office.match");
-  const sentCard = cardWith(t, "match.wasAt");
+  const sentCard = cardWith(t, "party.office.sentMatch");
   await show("match", ["NowTab"]);
   await app.tap(t("office.callName", { name: typed.office }));
   await app.wait(10_000);

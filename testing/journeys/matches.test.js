@@ -150,7 +150,7 @@ test("a card stays until it is taken off Now, and comes back from under its offi
   await app.tap("Back");
   await expectCards(
     app,
-    "Kita, The date was Fri 22 Jan. Ring them now., Brown",
+    "Kita, The date was Fri 22 Jan. Ring them or go now., Usually closed today, so ring first., Brown",
   );
 });
 
@@ -175,11 +175,12 @@ describe("a dog that the police hand to a centre", () => {
   test("is one card all the way", async () => {
     const app = await withDogAt("Police", KOBAN);
     await app.tap("Call Koban");
+    await app.type("Notes", "Gone to Kita");
     await saveAs(app);
     await answer(app, "Sent elsewhere");
     await expectCards(
       app,
-      "Koban, Sent elsewhere. Ring the new place today, The date given there was Fri 22 Jan., Brown",
+      "Koban, Sent elsewhere. Ring the new place today, Your note, Mon 18 Jan: Gone to Kita, The date given there was Fri 22 Jan., Brown",
     );
     await tapAll(app, "Open Contacts", `Add contact, ${HEALTH}`);
     await fillIn(app, KITA);
@@ -312,15 +313,23 @@ test("each outcome keeps its own date through a change of mind", async () => {
   await app.expectDay("Call again on", "2027-01-25");
 });
 
-test("a card warns while its last day is a closed one still to come", async () => {
+test("a card says when closed days leave less time than its date does", async () => {
   const app = await startOnMonday();
   await logCall(app, HEALTH, { ...KITA, ...match("", 24) });
   await expectCards(
     app,
     "Kita, Go by Sun 24 Jan, Usually closed that day, so go sooner.",
   );
+  await comeBack(app, "2027-01-22T09:00");
+  await expectCards(
+    app,
+    "Kita, Go by Sun 24 Jan, Usually closed from tomorrow until then, so go today.",
+  );
   await comeBack(app, "2027-01-24T09:00");
-  await expectCards(app, "Kita, Go today, the last day");
+  await expectCards(
+    app,
+    "Kita, Go today, the last day, Usually closed today, so ring first.",
+  );
 });
 
 test("the copied log has the open matches, or that the pet is found, near its top", async () => {

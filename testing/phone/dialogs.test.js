@@ -56,7 +56,7 @@ test("at the largest text size, four buttons leave a small iPhone room for the q
   ]) {
     await app.setLocale(locale);
     await app.tap(save);
-    await app.expectControl("button", /Copy the log|電話の記録をコピー/);
+    await app.expectControl("button", /Copy the log|記録をまとめてコピー/);
     const boxOf = layOutDialog(phone);
     const words = boxOf(screen.getByText(title)).bottom;
     const room = boxOf(screen.UNSAFE_getAllByType("RCTScrollView").at(-1));
